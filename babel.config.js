@@ -1,0 +1,8 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset', 'nativewind/babel'],
+  plugins: [
+    // zod's ES module build uses `export * as`, which the preset does not transform.
+    '@babel/plugin-transform-export-namespace-from',
+    ['module:react-native-dotenv', { allowUndefined: false, quiet: true }],
+  ],
+};
