@@ -1,0 +1,29 @@
+"""Base classes and field types that every API schema uses."""
+
+from decimal import Decimal
+from typing import Annotated
+
+from pydantic import BaseModel, ConfigDict, PlainSerializer, StringConstraints, WithJsonSchema
+from pydantic.alias_generators import to_camel
+
+MAX_NAME_LENGTH = 120
+MAX_NOTE_LENGTH = 2_000
+
+# PostgreSQL cannot store NUL. A constrained string also refuses unpaired surrogates.
+WITHOUT_NUL = r"^[^\x00]*$"
+ShortText = Annotated[str, StringConstraints(max_length=MAX_NAME_LENGTH, pattern=WITHOUT_NUL)]
+LongText = Annotated[str, StringConstraints(max_length=MAX_NOTE_LENGTH, pattern=WITHOUT_NUL)]
+
+# pydantic serialises Decimal as a JSON string by default.
+JsonDecimal = Annotated[
+    Decimal, PlainSerializer(float, when_used="json"), WithJsonSchema({"type": "number"})
+]
+
+
+class Schema(BaseModel):
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        validate_by_name=True,
+        serialize_by_alias=True,
+        from_attributes=True,
+    )
