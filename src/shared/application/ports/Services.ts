@@ -1,0 +1,22 @@
+import type { AppLifecycle } from './AppLifecycle';
+import type { Clock } from './Clock';
+import type { Connectivity } from './Connectivity';
+import type { DatePicker } from './DatePicker';
+import type { KeyValueStore } from './KeyValueStore';
+import type { TokenStore } from './TokenStore';
+
+/** The adapters and settings that an entry point passes to `App`. */
+export interface Services {
+  /** The server's origin, without a trailing slash. */
+  apiBaseUrl: string;
+  appVersion: string;
+  appLifecycle: AppLifecycle;
+  clock: Clock;
+  connectivity: Connectivity;
+  /** Returns a random UUID. */
+  createId: () => string;
+  DatePicker: DatePicker;
+  fetch: (request: Request) => Promise<Response>;
+  keyValueStore: KeyValueStore;
+  tokenStore: TokenStore;
+}

@@ -1,0 +1,4 @@
+export type AccountRoutes = {
+  SignIn: undefined;
+  Account: undefined;
+};

@@ -1,0 +1,3 @@
+export type AssistantRoutes = {
+  GuideArticle: { articleId: string };
+};

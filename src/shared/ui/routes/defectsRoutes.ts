@@ -1,0 +1,3 @@
+export type DefectsRoutes = {
+  DefectForm: { projectId: string; defectId?: string };
+};

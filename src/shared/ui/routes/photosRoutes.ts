@@ -1,0 +1,3 @@
+export type PhotosRoutes = {
+  PhotoViewer: { projectId: string; photoId: string };
+};

@@ -1,0 +1,5 @@
+export type ProjectsRoutes = {
+  Projects: undefined;
+  NewProject: undefined;
+  ProjectSettings: { projectId: string };
+};

@@ -1,0 +1,3 @@
+export type QuotesRoutes = {
+  QuoteForm: { projectId: string; quoteId?: string };
+};
