@@ -1,0 +1,32 @@
+/**
+ * A day number counts calendar days from 1970-01-01. The conversions use UTC,
+ * so the device's time zone and daylight saving cannot affect them.
+ */
+const MILLISECONDS_PER_DAY = 86_400_000;
+const WEEKDAY_OF_DAY_ZERO = 3;
+
+export const DAYS_PER_WEEK = 7;
+export const SUNDAY = 6;
+
+export function toDayNumber(date: string): number {
+  const time = Date.parse(`${date}T00:00:00Z`);
+  if (Number.isNaN(time)) {
+    throw new RangeError(`date must be yyyy-MM-dd, received "${date}".`);
+  }
+  return time / MILLISECONDS_PER_DAY;
+}
+
+export function fromDayNumber(dayNumber: number): string {
+  return new Date(dayNumber * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
+}
+
+/** Returns 0 for Monday to 6 for Sunday. */
+export function getWeekday(dayNumber: number): number {
+  const remainder = (dayNumber + WEEKDAY_OF_DAY_ZERO) % DAYS_PER_WEEK;
+  return (remainder + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+}
+
+/** The result is negative when `toDate` is before `fromDate`. */
+export function countDaysBetween(fromDate: string, toDate: string): number {
+  return toDayNumber(toDate) - toDayNumber(fromDate);
+}
