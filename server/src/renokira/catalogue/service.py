@@ -1,0 +1,28 @@
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from renokira.catalogue.models import BenchmarkRow, PropertyTypeRow, ScopePresetRow, WorkCategoryRow
+from renokira.catalogue.public_holidays import list_public_holidays
+from renokira.catalogue.schemas import Catalogue
+
+# By field of StoredCatalogue. A table follows the tables that it refers to.
+MODELS: dict[str, type[PropertyTypeRow | WorkCategoryRow | BenchmarkRow | ScopePresetRow]] = {
+    "property_types": PropertyTypeRow,
+    "work_categories": WorkCategoryRow,
+    "benchmarks": BenchmarkRow,
+    "scope_presets": ScopePresetRow,
+}
+
+
+async def read_catalogue(session: AsyncSession, current_year: int) -> Catalogue:
+    # One snapshot for all four queries, so that a concurrent load is seen whole or not at all.
+    await session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+    tables = {
+        field: (
+            await session.execute(select(model.__table__).order_by(model.order, model.id))
+        ).all()
+        for field, model in MODELS.items()
+    }
+    return Catalogue.model_validate(
+        {**tables, "public_holidays": list_public_holidays(current_year)}
+    )
