@@ -54,6 +54,12 @@ module.exports = {
       haste: { defaultPlatform: 'android', platforms: ['android', 'native'] },
       testMatch: ['**/*.acceptance.test.tsx', '**/*.native.test.ts?(x)'],
     },
-    { ...node, displayName: 'server', testMatch: ['**/*.server.test.ts'] },
+    {
+      ...node,
+      displayName: 'server',
+      testMatch: ['**/*.server.test.ts'],
+      globalSetup: '<rootDir>/test/startServerProject.ts',
+      globalTeardown: '<rootDir>/test/stopServerProject.ts',
+    },
   ],
 };

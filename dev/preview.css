@@ -1,0 +1,24 @@
+html,
+body,
+#root {
+  height: 100%;
+}
+
+body {
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+}
+
+/* Inter stands in for the phone's system font. */
+body * {
+  font-family: 'Inter Variable', sans-serif !important;
+}
+
+/* A phone draws no focus ring around a text input. */
+input:focus,
+textarea:focus {
+  outline: none;
+}

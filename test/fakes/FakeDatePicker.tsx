@@ -1,0 +1,10 @@
+import { TextInput } from 'react-native';
+
+import type { DatePickerProps } from '../../src/shared/application/ports/DatePicker';
+
+/** Select a date with `fireEvent.changeText(screen.getByLabelText('Date picker'), '2027-03-01')`. */
+export function FakeDatePicker({ value, onSelect }: DatePickerProps) {
+  return (
+    <TextInput aria-label="Date picker" value={value} onChangeText={onSelect} />
+  );
+}

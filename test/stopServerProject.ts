@@ -1,0 +1,5 @@
+declare const stopApiServer: () => Promise<void>;
+
+export default async function stopServerProject() {
+  await stopApiServer();
+}
