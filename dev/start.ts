@@ -18,12 +18,12 @@ if (packageCheck.status !== 0) {
   process.exit(1);
 }
 
-const preparation = spawnSync(
+const databaseCheck = spawnSync(
   'poetry',
   ['-C', 'server', 'run', 'python', '-m', 'dev.check_database'],
   { stdio: 'inherit' },
 );
-if (preparation.status !== 0) {
+if (databaseCheck.status !== 0) {
   process.exit(1);
 }
 

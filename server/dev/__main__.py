@@ -3,14 +3,13 @@
 import argparse
 import signal
 import sys
-from contextlib import ExitStack
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
-import psycopg
 import uvicorn
 from fastapi.middleware.cors import CORSMiddleware
 
+from dev.check_database import check_database
 from dev.databases import create_database_if_missing, create_temporary_database, get_database_url
 from dev.stand_ins import create_dev_services, create_dev_settings
 from renokira.app import create_app
@@ -22,6 +21,7 @@ def parse_arguments() -> argparse.Namespace:
     parser.add_argument("--host", default="127.0.0.1")
     parser.add_argument("--port", type=int, default=8000)
     parser.add_argument("--preview-port", type=int, default=5173)
+    parser.add_argument("--seed", action="store_true", help="create the demo account if missing")
     parser.add_argument(
         "--temporary",
         action="store_true",
@@ -47,21 +47,15 @@ def serve(arguments: argparse.Namespace, database_url: str, media_directory: Pat
 
 def main() -> None:
     arguments = parse_arguments()
-    # uvicorn raises SIGTERM again after its shutdown; exiting lets the ExitStack unwind.
+    check_database()
+    # uvicorn raises SIGTERM again after its shutdown; exiting lets the context managers unwind.
     signal.signal(signal.SIGTERM, lambda *_: sys.exit(0))
-    with ExitStack() as stack:
-        media_directory = None
-        try:
-            if arguments.temporary:
-                database_url = stack.enter_context(create_temporary_database())
-                media_directory = Path(stack.enter_context(TemporaryDirectory()))
-            else:
-                database_url = get_database_url()
-                create_database_if_missing(database_url)
-        except psycopg.Error as error:
-            cause = str(error).splitlines()[0]
-            sys.exit(f"PostgreSQL is not available at DATABASE_URL (see README.md): {cause}")
-        serve(arguments, database_url, media_directory)
+    if arguments.temporary:
+        with create_temporary_database() as database_url, TemporaryDirectory() as media_directory:
+            serve(arguments, database_url, Path(media_directory))
+    else:
+        create_database_if_missing(get_database_url())
+        serve(arguments, get_database_url(), None)
 
 
 if __name__ == "__main__":
