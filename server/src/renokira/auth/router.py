@@ -1,3 +1,52 @@
 from fastapi import APIRouter
 
+from renokira.auth.codes import redeem_code, send_code
+from renokira.auth.dependencies import ClientAddress, CurrentSessionId
+from renokira.auth.messages import SIGN_IN_MESSAGE
+from renokira.auth.schemas import CodeRequest, CodeSubmission, SignInResult
+from renokira.auth.sessions import get_or_create_user, revoke_session, start_session
+from renokira.database import SessionDependency
+from renokira.errors import declare_errors
+from renokira.services import ServicesDependency
+from renokira.settings import SettingsDependency
+
 router = APIRouter(tags=["auth"])
+
+
+@router.post("/auth/code", status_code=204, responses=declare_errors(429))
+async def request_code(
+    body: CodeRequest,
+    client_address: ClientAddress,
+    session: SessionDependency,
+    settings: SettingsDependency,
+    services: ServicesDependency,
+) -> None:
+    await send_code(
+        session,
+        settings,
+        services,
+        email=body.email,
+        client_address=client_address,
+        message=SIGN_IN_MESSAGE,
+    )
+
+
+@router.post("/auth/verify", responses=declare_errors(401))
+async def verify_code(
+    body: CodeSubmission,
+    session: SessionDependency,
+    settings: SettingsDependency,
+    services: ServicesDependency,
+) -> SignInResult:
+    now = services.get_time()
+    await redeem_code(session, settings, email=body.email, code=body.code, now=now)
+    user = await get_or_create_user(session, body.email, now)
+    result = start_session(session, settings, user, now)
+    await session.commit()
+    return result
+
+
+@router.post("/auth/logout", status_code=204, responses=declare_errors(401))
+async def sign_out(session_id: CurrentSessionId, session: SessionDependency) -> None:
+    await revoke_session(session, session_id)
+    await session.commit()

@@ -1,0 +1,76 @@
+"""Session rows, and the signed tokens that name them."""
+
+from datetime import datetime, timedelta
+from uuid import UUID, uuid4
+
+import jwt
+from sqlalchemy import delete, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from renokira.auth.models import UserSession
+from renokira.auth.schemas import Account, SignInResult
+from renokira.errors import UnauthorizedError
+from renokira.records.user import User
+from renokira.settings import Settings
+
+SESSION_LIFETIME = timedelta(days=90)
+TOKEN_ALGORITHM = "HS256"
+
+
+def load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
+
+
+async def get_or_create_user(session: AsyncSession, email: str, now: datetime) -> User:
+    # DO NOTHING would return no row for an existing user, so the conflict rewrites the e-mail.
+    statement = (
+        insert(User)
+        .values(email=email, created_at=now)
+        .on_conflict_do_update(index_elements=[User.email], set_={"email": email})
+        .returning(User)
+    )
+    return (await session.scalars(statement)).one()
+
+
+def start_session(
+    session: AsyncSession, settings: Settings, user: User, now: datetime
+) -> SignInResult:
+    row = UserSession(id=uuid4(), user_id=user.id, expires_at=now + SESSION_LIFETIME)
+    session.add(row)
+    claims = {"sub": str(user.id), "jti": str(row.id), "exp": row.expires_at}
+    token = jwt.encode(claims, load_signing_key(settings), algorithm=TOKEN_ALGORITHM)
+    return SignInResult(token=token, user=Account.model_validate(user))
+
+
+def decode_session_id(token: str, settings: Settings) -> UUID:
+    try:
+        claims = jwt.decode(
+            token,
+            load_signing_key(settings),
+            algorithms=[TOKEN_ALGORITHM],
+            # get_session_user_id checks the expiry, against the session row.
+            options={"require": ["exp", "jti", "sub"], "verify_exp": False},
+        )
+    except jwt.InvalidTokenError:
+        raise UnauthorizedError("The bearer token is invalid.") from None
+    return UUID(claims["jti"])
+
+
+async def get_session_user_id(session: AsyncSession, session_id: UUID, now: datetime) -> UUID:
+    user_id = await session.scalar(
+        select(UserSession.user_id).where(
+            UserSession.id == session_id, UserSession.expires_at > now
+        )
+    )
+    if user_id is None:
+        raise UnauthorizedError("The session has expired or was revoked.")
+    return user_id
+
+
+async def revoke_session(session: AsyncSession, session_id: UUID) -> None:
+    await session.execute(delete(UserSession).where(UserSession.id == session_id))
+
+
+async def delete_expired_sessions(session: AsyncSession, now: datetime) -> None:
+    await session.execute(delete(UserSession).where(UserSession.expires_at <= now))
