@@ -1,1 +1,1 @@
-pytest_plugins = ["tests.fixtures.application"]
+pytest_plugins = ["tests.fixtures.application", "tests.fixtures.auth"]
