@@ -5,6 +5,7 @@ from pathlib import Path
 
 from pydantic import SecretStr
 
+from renokira.photos.disk_media_store import DiskMediaStore
 from renokira.services import Services
 from renokira.settings import Settings
 
@@ -37,4 +38,8 @@ def create_dev_settings(
 
 
 def create_dev_services(settings: Settings) -> Services:
-    return Services(mailer=ConsoleMailer(), generate_code=lambda: SIGN_IN_CODE)
+    return Services(
+        mailer=ConsoleMailer(),
+        generate_code=lambda: SIGN_IN_CODE,
+        media_store=DiskMediaStore(settings.media_directory),
+    )

@@ -6,6 +6,7 @@ from typing import Annotated
 from fastapi import Depends, Request
 
 from renokira.auth.mailer import Mailer
+from renokira.photos.media_store import MediaStore
 
 
 def get_system_time() -> datetime:
@@ -18,6 +19,7 @@ class Services:
 
     mailer: Mailer
     generate_code: Callable[[], str]
+    media_store: MediaStore
     get_time: Callable[[], datetime] = get_system_time
 
 

@@ -2,7 +2,11 @@ import type { AppLifecycle } from './AppLifecycle';
 import type { Clock } from './Clock';
 import type { Connectivity } from './Connectivity';
 import type { DatePicker } from './DatePicker';
+import type { FileStore } from './FileStore';
+import type { FileTransfer } from './FileTransfer';
 import type { KeyValueStore } from './KeyValueStore';
+import type { Permissions } from './Permissions';
+import type { PhotoPicker } from './PhotoPicker';
 import type { TokenStore } from './TokenStore';
 
 /** The adapters and settings that an entry point passes to `App`. */
@@ -17,6 +21,10 @@ export interface Services {
   createId: () => string;
   DatePicker: DatePicker;
   fetch: (request: Request) => Promise<Response>;
+  fileStore: FileStore;
+  fileTransfer: FileTransfer;
   keyValueStore: KeyValueStore;
+  permissions: Permissions;
+  photoPicker: PhotoPicker;
   tokenStore: TokenStore;
 }
