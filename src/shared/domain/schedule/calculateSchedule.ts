@@ -6,7 +6,7 @@ import {
 import {
   buildTaskGraph,
   type LinkedTask,
-  type TaskLink,
+  type TaskGraph,
   type TaskNode,
 } from './taskGraph';
 
@@ -40,7 +40,7 @@ export interface TaskTiming {
 export interface Schedule {
   /** In the order of the input. */
   tasks: TaskTiming[];
-  ignoredLinks: TaskLink[];
+  graph: TaskGraph<ScheduleInputTask>;
   calendar: WorkingCalendar;
   /** Working days from the start to the end of the last task but Handover. */
   workDayCount: number;
@@ -127,7 +127,8 @@ export function calculateSchedule({
     ...nonWorkingDates.map(date => ({ startDate: date, endDate: date })),
     ...nonWorkingPeriods,
   ]);
-  const { nodes, ignoredLinks } = buildTaskGraph(tasks);
+  const graph = buildTaskGraph(tasks);
+  const { nodes } = graph;
   const { earlyFinishes, workDayCount, totalDayCount } = runForwardPass(
     nodes,
     calendar,
@@ -149,11 +150,5 @@ export function calculateSchedule({
       critical: slackDays === 0,
     };
   });
-  return {
-    tasks: timings,
-    ignoredLinks,
-    calendar,
-    workDayCount,
-    totalDayCount,
-  };
+  return { tasks: timings, graph, calendar, workDayCount, totalDayCount };
 }

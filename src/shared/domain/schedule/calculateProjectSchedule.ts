@@ -1,0 +1,110 @@
+import type { PublicHoliday } from '../../api/catalogue';
+import { getWeek } from '../calendar/calendarDate';
+import {
+  countDaysBetween,
+  DAYS_PER_WEEK,
+  getWeekday,
+  SUNDAY,
+  toDayNumber,
+} from '../calendar/dayNumber';
+import { calculateDelay, type Delay } from './calculateDelay';
+import {
+  calculatePlan,
+  type Plan,
+  type PlanInput,
+  type PlannedTask,
+} from './calculatePlan';
+import {
+  calculatePercentComplete,
+  countTasksByStatus,
+  getProjectStatus,
+  type ProjectStatus,
+  type TaskStatus,
+} from './taskProgress';
+
+export interface ProjectScheduleInput extends PlanInput {
+  today: string;
+}
+
+export type ScheduledTask = PlannedTask & {
+  /** The finish date at the current pace; `earlyFinish` for a done task. */
+  projectedFinish: string;
+  /** Not done, and its planned finish date has passed. */
+  isOverdue: boolean;
+};
+
+export interface ProjectSchedule
+  extends Omit<Plan, 'tasks'>, Omit<Delay, 'projectedFinishById'> {
+  /** In schedule order: by start date, with Handover last. */
+  tasks: ScheduledTask[];
+  taskById: ReadonlyMap<string, ScheduledTask>;
+  percentComplete: number;
+  status: ProjectStatus;
+  taskCountByStatus: Record<TaskStatus, number>;
+  /** The milestone that is not done and finishes first. */
+  nextMilestone: ScheduledTask | null;
+  /** The tasks in progress, and the open ones that are due to start by Sunday. */
+  thisWeekTasks: ScheduledTask[];
+  overdueTasks: ScheduledTask[];
+  /** The public holidays from the start to Handover, Sundays left out. */
+  holidays: PublicHoliday[];
+  /** "Week 5 of 10". `weekNumber` is null before the start and after Handover. */
+  weekNumber: number | null;
+  weekCount: number;
+}
+
+function findNextMilestone(openTasks: ScheduledTask[]): ScheduledTask | null {
+  return openTasks
+    .filter(task => task.isMilestone || task.isHandover)
+    .reduce<ScheduledTask | null>(
+      (next, task) =>
+        next && next.earlyFinish <= task.earlyFinish ? next : task,
+      null,
+    );
+}
+
+function getWeekNumber(startDate: string, date: string): number {
+  const dayCount = countDaysBetween(getWeek(startDate).startDate, date);
+  return Math.floor(dayCount / DAYS_PER_WEEK) + 1;
+}
+
+/** Everything that the screens show about a project's dates and progress. */
+export function calculateProjectSchedule(
+  input: ProjectScheduleInput,
+): ProjectSchedule {
+  const { publicHolidays, today } = input;
+  const plan = calculatePlan(input);
+  const { startDate, handoverDate } = plan;
+  const { projectedFinishById, ...delay } = calculateDelay(plan, today);
+
+  const tasks = plan.tasks.map(task => ({
+    ...task,
+    projectedFinish: projectedFinishById.get(task.id) ?? task.earlyFinish,
+    isOverdue: task.status !== 'done' && task.earlyFinish < today,
+  }));
+  const openTasks = tasks.filter(task => task.status !== 'done');
+  const thisSunday = getWeek(today).endDate;
+  const isInSchedule = (date: string): boolean =>
+    date >= startDate && date <= handoverDate;
+
+  return {
+    ...plan,
+    ...delay,
+    tasks,
+    taskById: new Map(tasks.map(task => [task.id, task])),
+    percentComplete: calculatePercentComplete(tasks),
+    status: getProjectStatus(tasks),
+    taskCountByStatus: countTasksByStatus(tasks),
+    nextMilestone: findNextMilestone(openTasks),
+    thisWeekTasks: openTasks.filter(
+      task => task.status === 'in_progress' || task.earlyStart <= thisSunday,
+    ),
+    overdueTasks: openTasks.filter(task => task.isOverdue),
+    holidays: publicHolidays.filter(
+      ({ date }) =>
+        isInSchedule(date) && getWeekday(toDayNumber(date)) !== SUNDAY,
+    ),
+    weekNumber: isInSchedule(today) ? getWeekNumber(startDate, today) : null,
+    weekCount: getWeekNumber(startDate, handoverDate),
+  };
+}
