@@ -1,0 +1,73 @@
+import { v5 as createUuidV5 } from 'uuid';
+
+import type { Benchmark } from '../../api/catalogue';
+import type { EstimateLine } from '../../api/records';
+
+const LINE_ID_NAMESPACE = '6f1c1d0e-8a54-4c53-9d0b-3b7a5e2f41c8';
+
+/** The fields of a benchmark that a saved line keeps a copy of. */
+export type BenchmarkCopy = Omit<Benchmark, 'id' | 'source'>;
+
+export type CustomLineFields = Pick<
+  EstimateLine,
+  'categoryId' | 'item' | 'unit' | 'order' | 'quantityOverride' | 'rateOverride'
+>;
+
+const UNEDITED_FIELDS = {
+  quantityOverride: null,
+  rateOverride: null,
+  isExcluded: false,
+  quantity: null,
+  unitRate: null,
+  amount: null,
+};
+
+/** Deterministic, so that two offline devices create the same record. */
+export function getLineId(projectId: string, benchmarkId: string): string {
+  return createUuidV5(`${projectId}:${benchmarkId}`, LINE_ID_NAMESPACE);
+}
+
+export function copyBenchmark(benchmark: Benchmark): BenchmarkCopy {
+  return {
+    propertyTypeId: benchmark.propertyTypeId,
+    categoryId: benchmark.categoryId,
+    order: benchmark.order,
+    item: benchmark.item,
+    unit: benchmark.unit,
+    qtyPerSqm: benchmark.qtyPerSqm,
+    rateBudget: benchmark.rateBudget,
+    rateStandard: benchmark.rateStandard,
+    ratePremium: benchmark.ratePremium,
+  };
+}
+
+export function createBenchmarkLine(
+  projectId: string,
+  benchmark: Benchmark,
+): EstimateLine {
+  return {
+    id: getLineId(projectId, benchmark.id),
+    projectId,
+    benchmarkId: benchmark.id,
+    ...copyBenchmark(benchmark),
+    ...UNEDITED_FIELDS,
+  };
+}
+
+/** A custom line has no benchmark values: its overrides are its quantity and rate. */
+export function createCustomLine(
+  ids: Pick<EstimateLine, 'id' | 'projectId'>,
+  fields: CustomLineFields,
+): EstimateLine {
+  return {
+    ...ids,
+    benchmarkId: null,
+    propertyTypeId: null,
+    qtyPerSqm: 0,
+    rateBudget: 0,
+    rateStandard: 0,
+    ratePremium: 0,
+    ...UNEDITED_FIELDS,
+    ...fields,
+  };
+}
