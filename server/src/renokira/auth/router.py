@@ -3,6 +3,8 @@ from fastapi import APIRouter
 from renokira.auth.codes import redeem_code, send_code
 from renokira.auth.dependencies import ClientAddress, CurrentSessionId
 from renokira.auth.messages import SIGN_IN_MESSAGE
+from renokira.auth.passkeys import router as passkeys
+from renokira.auth.passkeys import well_known
 from renokira.auth.schemas import CodeRequest, CodeSubmission, SignInResult
 from renokira.auth.sessions import get_or_create_user, revoke_session, start_session
 from renokira.database import SessionDependency
@@ -11,6 +13,8 @@ from renokira.services import ServicesDependency
 from renokira.settings import SettingsDependency
 
 router = APIRouter(tags=["auth"])
+router.include_router(passkeys.router)
+router.include_router(well_known.router)
 
 
 @router.post("/auth/code", status_code=204, responses=declare_errors(429))
