@@ -6,6 +6,7 @@ import sys
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
+import structlog
 import uvicorn
 from fastapi.middleware.cors import CORSMiddleware
 
@@ -48,6 +49,7 @@ def serve(arguments: argparse.Namespace, database_url: str, media_directory: Pat
 def main() -> None:
     arguments = parse_arguments()
     check_database()
+    structlog.configure(wrapper_class=structlog.make_filtering_bound_logger("warning"))
     # uvicorn raises SIGTERM again after its shutdown; exiting lets the context managers unwind.
     signal.signal(signal.SIGTERM, lambda *_: sys.exit(0))
     if arguments.temporary:

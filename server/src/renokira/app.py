@@ -12,8 +12,10 @@ from renokira.catalogue import router as catalogue
 from renokira.database import create_database_engine, create_session_factory
 from renokira.errors import add_error_handlers, declare_errors
 from renokira.exports import router as exports
+from renokira.jobs import schedule_cleanup_jobs
 from renokira.photos import router as photos
 from renokira.projects import router as projects
+from renokira.request_log import RequestLogMiddleware
 from renokira.services import Services
 from renokira.settings import Settings
 from renokira.sync import router as sync
@@ -27,7 +29,8 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
 
     @asynccontextmanager
     async def manage_resources(_app: FastAPI) -> AsyncIterator[None]:
-        yield
+        with schedule_cleanup_jobs(session_factory, services):
+            yield
         await engine.dispose()
 
     app = FastAPI(
@@ -45,6 +48,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app.state.services = services
     app.state.session_factory = session_factory
     add_error_handlers(app)
+    app.add_middleware(RequestLogMiddleware)
     for module in (health, auth, account, catalogue, sync, projects, photos, assistant, exports):
         app.include_router(module.router)
     return app

@@ -1,8 +1,15 @@
 from pathlib import Path
-from typing import Annotated, Literal
+from typing import Annotated, Literal, TypeVar
 
 from fastapi import Depends, Request
-from pydantic import BeforeValidator, Field, PositiveInt, SecretStr, field_validator
+from pydantic import (
+    BeforeValidator,
+    Field,
+    PositiveInt,
+    SecretStr,
+    StringConstraints,
+    field_validator,
+)
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 from sqlalchemy import make_url
 from sqlalchemy.exc import ArgumentError
@@ -14,7 +21,11 @@ def split_commas(value: str | list[str]) -> list[str]:
     return [item.strip() for item in value.split(",") if item.strip()]
 
 
-CommaSeparated = Annotated[list[str], NoDecode, BeforeValidator(split_commas)]
+Item = TypeVar("Item")
+CommaSeparated = Annotated[list[Item], NoDecode, BeforeValidator(split_commas)]
+Sha256Fingerprint = Annotated[
+    str, StringConstraints(to_upper=True, pattern=r"^[0-9A-Fa-f]{2}(:[0-9A-Fa-f]{2}){31}$")
+]
 
 
 class DatabaseSettings(BaseSettings):
@@ -59,8 +70,8 @@ class Settings(DatabaseSettings):
 
     passkey_rp_id: str | None = None
     passkey_ios_app_id: str | None = None
-    passkey_android_fingerprints: CommaSeparated = []
-    passkey_web_origins: CommaSeparated = []
+    passkey_android_fingerprints: CommaSeparated[Sha256Fingerprint] = []
+    passkey_web_origins: CommaSeparated[str] = []
 
 
 async def get_settings(request: Request) -> Settings:
