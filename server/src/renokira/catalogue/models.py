@@ -58,3 +58,12 @@ class ScopePresetRow(Base):
     order: Mapped[int]
     name: Mapped[str]
     category_ids: Mapped[list[str]] = mapped_column(ARRAY(Text))
+
+
+# By field of StoredCatalogue. A table follows the tables that it refers to.
+MODELS: dict[str, type[PropertyTypeRow | WorkCategoryRow | BenchmarkRow | ScopePresetRow]] = {
+    "property_types": PropertyTypeRow,
+    "work_categories": WorkCategoryRow,
+    "benchmarks": BenchmarkRow,
+    "scope_presets": ScopePresetRow,
+}

@@ -1,17 +1,9 @@
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from renokira.catalogue.models import BenchmarkRow, PropertyTypeRow, ScopePresetRow, WorkCategoryRow
+from renokira.catalogue.models import MODELS
 from renokira.catalogue.public_holidays import list_public_holidays
 from renokira.catalogue.schemas import Catalogue
-
-# By field of StoredCatalogue. A table follows the tables that it refers to.
-MODELS: dict[str, type[PropertyTypeRow | WorkCategoryRow | BenchmarkRow | ScopePresetRow]] = {
-    "property_types": PropertyTypeRow,
-    "work_categories": WorkCategoryRow,
-    "benchmarks": BenchmarkRow,
-    "scope_presets": ScopePresetRow,
-}
 
 
 async def read_catalogue(session: AsyncSession, current_year: int) -> Catalogue:
