@@ -1,0 +1,150 @@
+import { type ApiClient, createApiClient } from '../api/createApiClient';
+import { Emitter } from '../Emitter';
+import { Mutex } from '../Mutex';
+import {
+  getUserDirectory,
+  getUserKey,
+  SESSION_KEY,
+} from '../store/storageKeys';
+import {
+  openUserSession,
+  type SessionServices,
+  type SignInResult,
+  type User,
+  type UserSession,
+} from './UserSession';
+
+export type SessionState =
+  | { status: 'loading' }
+  /** Storage could not be read, or the first download of the catalogue failed. */
+  | { status: 'failed' }
+  /** `expiredEmail` is set when the server ended the session. That user's queue is kept. */
+  | { status: 'signedOut'; expiredEmail: string | null }
+  | { status: 'signedIn'; user: User; userSession: UserSession };
+
+/** Moves between signed out and signed in, one transition at a time. */
+export class SessionManager {
+  private readonly mutex = new Mutex();
+  private readonly changes = new Emitter();
+  private state: SessionState = { status: 'loading' };
+
+  /** For the sign-in routes. It sends no token, and its 401 ends no session. */
+  readonly publicApiClient: ApiClient;
+  readonly subscribe = this.changes.subscribe;
+  readonly getState = (): SessionState => this.state;
+
+  constructor(private readonly services: SessionServices) {
+    this.publicApiClient = createApiClient(services);
+  }
+
+  /** Resumes the stored session without the network. Call it again to retry after `failed`. */
+  readonly start = (): Promise<void> =>
+    this.mutex.runExclusive(async () => {
+      await this.closeUserSession({ status: 'loading' });
+      await this.openSession(() => this.readCredentials());
+    });
+
+  /** Rejects if the session cannot be stored. */
+  readonly signIn = (credentials: SignInResult): Promise<void> =>
+    this.mutex.runExclusive(async () => {
+      const { keyValueStore, tokenStore } = this.services;
+      // The user is written last, so a stored user is never paired with another's token.
+      await keyValueStore.removeMany([SESSION_KEY]);
+      await tokenStore.writeToken(credentials.token);
+      await keyValueStore.setMany({
+        [SESSION_KEY]: JSON.stringify(credentials.user),
+      });
+      await this.openSession(() => Promise.resolve(credentials));
+    });
+
+  /** Deletes the user's records, queue and files from the device. It calls no API route. */
+  readonly signOut = (): Promise<void> =>
+    this.mutex.runExclusive(async () => {
+      const { fileStore, keyValueStore, tokenStore } = this.services;
+      const user = await this.readUser();
+      await this.closeUserSession({ status: 'signedOut', expiredEmail: null });
+      if (user) {
+        const prefix = getUserKey(user.id, '');
+        const keys = await keyValueStore.getAllKeys();
+        await keyValueStore.removeMany([
+          SESSION_KEY,
+          ...keys.filter(key => key.startsWith(prefix)),
+        ]);
+        await fileStore.deletePath(getUserDirectory(user.id));
+      }
+      await tokenStore.clearToken();
+    });
+
+  /** Stops syncing and keeps everything on the device. */
+  stop(): Promise<void> {
+    return this.mutex.runExclusive(() =>
+      this.closeUserSession({ status: 'loading' }),
+    );
+  }
+
+  private setState(state: SessionState): void {
+    this.state = state;
+    this.changes.emit();
+  }
+
+  private async readUser(): Promise<User | null> {
+    const json = await this.services.keyValueStore.getItem(SESSION_KEY);
+    return json ? (JSON.parse(json) as User) : null;
+  }
+
+  private async readCredentials(): Promise<SignInResult | null> {
+    const user = await this.readUser();
+    // An unreadable keystore leads to sign-in, which writes it anew and keeps the queue.
+    const token =
+      user && (await this.services.tokenStore.readToken().catch(() => null));
+    return user && token ? { token, user } : null;
+  }
+
+  private async openSession(
+    getCredentials: () => Promise<SignInResult | null>,
+  ): Promise<void> {
+    try {
+      const credentials = await getCredentials();
+      if (!credentials) {
+        this.setState({ status: 'signedOut', expiredEmail: null });
+        return;
+      }
+      const userSession = await openUserSession(
+        this.services,
+        credentials,
+        () => void this.expireSession(credentials),
+      );
+      this.setState({
+        status: 'signedIn',
+        user: credentials.user,
+        userSession,
+      });
+      userSession.syncEngine.start();
+    } catch {
+      this.setState({ status: 'failed' });
+    }
+  }
+
+  private expireSession({ token, user }: SignInResult): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      // A late 401 for an earlier token must not end the current session.
+      const { state } = this;
+      if (state.status === 'signedIn' && state.userSession.token === token) {
+        await this.closeUserSession({
+          status: 'signedOut',
+          expiredEmail: user.email,
+        });
+        await this.services.tokenStore.clearToken();
+      }
+    });
+  }
+
+  private async closeUserSession(nextState: SessionState): Promise<void> {
+    const previous = this.state;
+    this.setState(nextState);
+    if (previous.status === 'signedIn') {
+      previous.userSession.syncEngine.stop();
+      await previous.userSession.store.close();
+    }
+  }
+}

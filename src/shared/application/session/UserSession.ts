@@ -1,0 +1,88 @@
+import type { components } from '../../api/schema.generated';
+import { type ApiClient, createApiClient } from '../api/createApiClient';
+import { CatalogueCache } from '../CatalogueCache';
+import type { Services } from '../ports/Services';
+import { LocalStore } from '../store/LocalStore';
+import { RecordWriter } from '../store/RecordWriter';
+import { SyncClient } from '../sync/SyncClient';
+import { SyncEngine } from '../sync/SyncEngine';
+
+export type SignInResult = components['schemas']['SignInResult'];
+export type User = SignInResult['user'];
+
+export type SessionServices = Pick<
+  Services,
+  | 'apiBaseUrl'
+  | 'appLifecycle'
+  | 'appVersion'
+  | 'clock'
+  | 'connectivity'
+  | 'createId'
+  | 'fetch'
+  | 'fileStore'
+  | 'keyValueStore'
+  | 'tokenStore'
+>;
+
+/** Everything that exists only while a user is signed in. */
+export interface UserSession {
+  user: User;
+  /** For requests that bypass `apiClient`, such as uploads and the chat stream. */
+  token: string;
+  /** Call when such a request gets a 401. It leads to sign-in and keeps the user's queue. */
+  reportUnauthorized: () => void;
+  apiClient: ApiClient;
+  catalogueCache: CatalogueCache;
+  store: LocalStore;
+  writer: RecordWriter;
+  syncEngine: SyncEngine;
+  /**
+   * Resolves once the queue is pushed, the server's changes are pulled, and the server has the
+   * project's current derived fields. Await it before a question or an export. Rejects offline.
+   */
+  syncProject: (projectId: string) => Promise<void>;
+}
+
+/** Needs the network only when the device has no catalogue. The caller starts `syncEngine`. */
+export async function openUserSession(
+  services: SessionServices,
+  { token, user }: SignInResult,
+  onUnauthorized: () => void,
+): Promise<UserSession> {
+  const apiClient = createApiClient(services, { token, onUnauthorized });
+  const [store, catalogueCache] = await Promise.all([
+    LocalStore.open(services.keyValueStore, user.id),
+    CatalogueCache.open(apiClient, services.keyValueStore),
+  ]);
+  const writer = new RecordWriter(store, services);
+  const updateDerivedFields = (projectId: string) =>
+    store.loadProjects([projectId]);
+  const syncClient = new SyncClient(
+    store,
+    apiClient,
+    services,
+    updateDerivedFields,
+  );
+  const syncEngine = new SyncEngine(store, services, async () => {
+    await syncClient.synchronise();
+    await catalogueCache.refreshIfStale(services.clock.getTime());
+  });
+
+  return {
+    user,
+    token,
+    reportUnauthorized: onUnauthorized,
+    apiClient,
+    catalogueCache,
+    store,
+    writer,
+    syncEngine,
+    async syncProject(projectId) {
+      await syncEngine.syncNow();
+      await updateDerivedFields(projectId);
+      if (store.countRecords('derived') > 0) {
+        await syncEngine.syncNow();
+      }
+    },
+  };
+}

@@ -1,0 +1,260 @@
+import type { EntityName, Project } from '../../api/records';
+import { Emitter } from '../Emitter';
+import { Mutex } from '../Mutex';
+import type { KeyValueStore } from '../ports/KeyValueStore';
+import {
+  EMPTY_PROJECT_ENTRY,
+  type Manifest,
+  parseManifest,
+  type ProjectEntry,
+  type StoredSummary,
+  type SyncState,
+} from './manifest';
+import { planProjectWrite, type ProjectWrite } from './planProjectWrite';
+import { ProjectRecords } from './ProjectRecords';
+import { getManifestKey, getRecordKey } from './storageKeys';
+import type { QueueState, StoredRecord } from './StoredRecord';
+
+export interface StoreUpdate {
+  /** The new state of each changed record. An id appears at most once. */
+  records?: StoredRecord[];
+  syncState?: Partial<SyncState>;
+  summaries?: Record<string, StoredSummary>;
+}
+
+/** The lists whose values a write changed. */
+export type StoreEvent = { projectId: string; entity: EntityName }[];
+
+/**
+ * One user's records on this device. Opening reads the manifest and each project's own record;
+ * a project's children are read on first use. Memory changes only after storage has.
+ */
+export class LocalStore {
+  private readonly mutex = new Mutex();
+  private readonly events = new Emitter<StoreEvent>();
+  private readonly projects = new Map<string, ProjectRecords>();
+  private readonly unloadedProjectIds: Set<string>;
+  private projectList: Project[] | null = null;
+  private isClosed = false;
+
+  /** Calls the listener after every write. */
+  readonly subscribe = this.events.subscribe;
+
+  private constructor(
+    private readonly keyValueStore: KeyValueStore,
+    readonly userId: string,
+    private manifest: Manifest,
+  ) {
+    this.unloadedProjectIds = new Set(Object.keys(manifest.projects));
+  }
+
+  static async open(
+    keyValueStore: KeyValueStore,
+    userId: string,
+  ): Promise<LocalStore> {
+    const json = await keyValueStore.getItem(getManifestKey(userId));
+    const store = new LocalStore(keyValueStore, userId, parseManifest(json));
+    await store.readSlots(store.listProjectIds(), () => [0]);
+    return store;
+  }
+
+  /** Waits for the writes already requested. Later writes reject. */
+  close(): Promise<void> {
+    return this.mutex.runExclusive(() => {
+      this.isClosed = true;
+    });
+  }
+
+  getSyncState(): SyncState {
+    return this.manifest.syncState;
+  }
+
+  getSummary(projectId: string): StoredSummary | null {
+    return this.getEntry(projectId).summary;
+  }
+
+  /** Includes deleted projects. */
+  listProjectIds(): string[] {
+    return Object.keys(this.manifest.projects);
+  }
+
+  countRecords(state: QueueState): number {
+    return Object.values(this.manifest.projects).reduce(
+      (total, { counts }) => total + counts[state],
+      0,
+    );
+  }
+
+  /** Newest first. The array keeps its identity until a project changes. */
+  listProjects(): Project[] {
+    this.projectList ??= Array.from(this.projects.values())
+      .flatMap(project => project.listRecords('project'))
+      .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
+    return this.projectList;
+  }
+
+  findProject(projectId: string): Project | undefined {
+    return this.projects.get(projectId)?.getRecord('project', projectId);
+  }
+
+  isProjectLoaded(projectId: string): boolean {
+    return !this.unloadedProjectIds.has(projectId);
+  }
+
+  getProjectRecords(projectId: string): ProjectRecords {
+    if (!this.isProjectLoaded(projectId)) {
+      throw new Error(`Project ${projectId} is not loaded.`);
+    }
+    return this.getOrCreateProject(projectId);
+  }
+
+  loadProjects(projectIds: string[]): Promise<void> {
+    return this.mutex.runExclusive(() => this.readChildren(projectIds));
+  }
+
+  listUnsyncedProjectIds(): string[] {
+    return this.listProjectIds().filter(projectId => {
+      const { edited, derived, rejected } = this.getEntry(projectId).counts;
+      return edited + derived + rejected > 0;
+    });
+  }
+
+  /** Returns the records with pending edits, loading only the projects that have any. */
+  async listUnsyncedRecords(): Promise<StoredRecord[]> {
+    const projectIds = this.listUnsyncedProjectIds();
+    await this.loadProjects(projectIds);
+    return projectIds.flatMap(id => this.getProjectRecords(id).listUnsynced());
+  }
+
+  /**
+   * Loads `projectIds`, then stores the result of `buildUpdate` with one atomic write. No other
+   * write runs in between. On rejection, storage and memory are unchanged.
+   */
+  transact(
+    projectIds: string[],
+    buildUpdate: () => StoreUpdate,
+  ): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      if (this.isClosed) {
+        throw new Error('The local store is closed.');
+      }
+      await this.readChildren(projectIds);
+      await this.commit(buildUpdate());
+    });
+  }
+
+  private getEntry(projectId: string): ProjectEntry {
+    return this.manifest.projects[projectId] ?? EMPTY_PROJECT_ENTRY;
+  }
+
+  private getOrCreateProject(projectId: string): ProjectRecords {
+    const project =
+      this.projects.get(projectId) ?? new ProjectRecords(projectId);
+    this.projects.set(projectId, project);
+    return project;
+  }
+
+  private listChildSlots(projectId: string): number[] {
+    const length = this.getEntry(projectId).slotCount - 1;
+    return Array.from({ length }, (_, index) => index + 1);
+  }
+
+  private async readChildren(projectIds: string[]): Promise<void> {
+    for (const projectId of projectIds) {
+      if (!this.isProjectLoaded(projectId)) {
+        await this.readSlots([projectId], id => this.listChildSlots(id));
+        this.unloadedProjectIds.delete(projectId);
+      }
+    }
+  }
+
+  private async readSlots(
+    projectIds: string[],
+    listSlots: (projectId: string) => number[],
+  ): Promise<void> {
+    const values = await this.keyValueStore.getMany(
+      projectIds.flatMap(projectId =>
+        listSlots(projectId).map(slot => this.getKey(projectId, slot)),
+      ),
+    );
+    for (const projectId of projectIds) {
+      const records = listSlots(projectId).flatMap(slot => {
+        const json = values[this.getKey(projectId, slot)];
+        return json ? { slot, record: JSON.parse(json) as StoredRecord } : [];
+      });
+      this.getOrCreateProject(projectId).putRecords(records);
+    }
+  }
+
+  private getKey(projectId: string, slot: number): string {
+    return getRecordKey(this.userId, projectId, slot);
+  }
+
+  private async commit(update: StoreUpdate): Promise<void> {
+    const writes = this.planWrites(update.records ?? []);
+    const projects = { ...this.manifest.projects };
+    writes.forEach(({ entry }, projectId) => (projects[projectId] = entry));
+    for (const [projectId, summary] of Object.entries(update.summaries ?? {})) {
+      projects[projectId] = { ...this.getEntry(projectId), summary };
+    }
+    const syncState = { ...this.manifest.syncState, ...update.syncState };
+    const manifest = { ...this.manifest, syncState, projects };
+
+    await this.keyValueStore.setMany(this.serialise(manifest, writes));
+
+    this.manifest = manifest;
+    this.events.emit(
+      Array.from(writes).flatMap(([id, write]) => this.applyWrite(id, write)),
+    );
+  }
+
+  private planWrites(records: StoredRecord[]): Map<string, ProjectWrite> {
+    const projectIds = new Set(records.map(({ projectId }) => projectId));
+    return new Map(
+      Array.from(projectIds, projectId => [
+        projectId,
+        planProjectWrite(
+          this.getProjectRecords(projectId),
+          this.getEntry(projectId),
+          records.filter(record => record.projectId === projectId),
+        ),
+      ]),
+    );
+  }
+
+  private serialise(
+    manifest: Manifest,
+    writes: Map<string, ProjectWrite>,
+  ): Record<string, string> {
+    const values = { [getManifestKey(this.userId)]: JSON.stringify(manifest) };
+    for (const [projectId, { records, isProjectDeletion }] of writes) {
+      // Children are blanked, because a removal cannot share the transaction of `setMany`.
+      const blankSlots = isProjectDeletion
+        ? this.listChildSlots(projectId)
+        : [];
+      for (const slot of blankSlots) {
+        values[this.getKey(projectId, slot)] = '';
+      }
+      for (const { slot, record } of records) {
+        values[this.getKey(projectId, slot)] = JSON.stringify(record);
+      }
+    }
+    return values;
+  }
+
+  private applyWrite(projectId: string, write: ProjectWrite): StoreEvent {
+    if (write.isProjectDeletion) {
+      this.projects.delete(projectId);
+    }
+    const entities = this.getOrCreateProject(projectId).putRecords(
+      write.records,
+    );
+    if (write.isProjectDeletion) {
+      entities.add('project');
+    }
+    if (entities.has('project')) {
+      this.projectList = null;
+    }
+    return Array.from(entities, entity => ({ projectId, entity }));
+  }
+}

@@ -1,0 +1,132 @@
+import type { SyncResponse } from '../../api/records';
+import { ApiError, unwrapResponse } from '../api/ApiError';
+import type { ApiClient } from '../api/createApiClient';
+import type { Services } from '../ports/Services';
+import type { LocalStore } from '../store/LocalStore';
+import { getQueueState } from '../store/StoredRecord';
+import { rejectRecord, requeueRecord } from './mergeRecord';
+import { mergeResponse, type SentRequest } from './mergeResponse';
+import { selectBatch, toSyncChange } from './selectBatch';
+
+/** The client side of POST /sync. The caller runs one `synchronise` at a time. */
+export class SyncClient {
+  /** After a start or a failure, a pull corrects the clock offset before anything is pushed. */
+  private shouldPullFirst = true;
+
+  constructor(
+    private readonly store: LocalStore,
+    private readonly apiClient: ApiClient,
+    private readonly services: Pick<Services, 'appVersion' | 'clock'>,
+    private readonly writeDerivedFields: (projectId: string) => Promise<void>,
+  ) {}
+
+  /** Resolves once the queue is pushed and the last page is pulled. */
+  async synchronise(): Promise<void> {
+    try {
+      let request = await this.prepareRequest();
+      let hasMore: boolean;
+      do {
+        hasMore = await this.exchange(request);
+        this.shouldPullFirst = hasMore;
+        request = await this.prepareRequest();
+      } while (hasMore || request.batch.length > 0);
+    } catch (error) {
+      this.shouldPullFirst = true;
+      throw error;
+    }
+  }
+
+  private async prepareRequest(): Promise<SentRequest> {
+    const syncState = this.store.getSyncState();
+    // An earlier version of the app skipped the entities that it did not know.
+    const isUpgraded = syncState.appVersion !== this.services.appVersion;
+    const cursor = isUpgraded ? 0 : syncState.cursor;
+    if (this.shouldPullFirst) {
+      return { cursor, batch: [] };
+    }
+    const editedProjectIds = new Set(
+      (await this.store.listUnsyncedRecords())
+        .filter(record => getQueueState(record) === 'edited')
+        .map(({ projectId }) => projectId),
+    );
+    for (const projectId of editedProjectIds) {
+      await this.writeDerivedFields(projectId);
+    }
+    const records = await this.store.listUnsyncedRecords();
+    return { cursor, batch: selectBatch(records, cursor) };
+  }
+
+  /** Returns true if the server has more records to pull. */
+  private async exchange(request: SentRequest): Promise<boolean> {
+    const result = await this.apiClient.POST('/sync', {
+      body: {
+        cursor: request.cursor,
+        changes: request.batch.map(toSyncChange),
+      },
+    });
+    if (result.response.status === 403) {
+      await this.rejectForbiddenRecord(
+        request,
+        new ApiError(403, result.error),
+      );
+      return false;
+    }
+    const response = unwrapResponse(result);
+    const { epoch } = this.store.getSyncState();
+    if (epoch !== null && epoch !== response.epoch) {
+      await this.requeueAllRecords(response.epoch);
+      return true;
+    }
+    await this.storeResponse(request, response);
+    return response.hasMore;
+  }
+
+  private storeResponse(
+    request: SentRequest,
+    response: SyncResponse,
+  ): Promise<void> {
+    const now = this.services.clock.getTime();
+    const projectIds = new Set([
+      ...this.store.listUnsyncedProjectIds(),
+      ...response.records.map(({ projectId }) => projectId),
+    ]);
+    return this.store.transact(Array.from(projectIds), () => ({
+      records: mergeResponse(this.store, request, response),
+      syncState: {
+        cursor: response.cursor,
+        epoch: response.epoch,
+        clockOffset: response.serverTime - now,
+        appVersion: this.services.appVersion,
+        ...(!response.hasMore && { lastSyncedAt: now }),
+      },
+    }));
+  }
+
+  /** A 403 applies nothing and names one record, which would otherwise block the queue. */
+  private rejectForbiddenRecord(
+    { batch, cursor }: SentRequest,
+    error: ApiError,
+  ): Promise<void> {
+    const sent = batch.find(({ id }) => id === error.body?.recordId);
+    if (!sent) {
+      throw error;
+    }
+    return this.store.transact([sent.projectId], () => {
+      const project = this.store.getProjectRecords(sent.projectId);
+      const record = project.getStored(sent.id);
+      const rejection = { code: 'forbidden', field: null, cursor };
+      return { records: record ? [rejectRecord(record, sent, rejection)] : [] };
+    });
+  }
+
+  /** The server was restored from a backup. The pull that follows drops what it still has. */
+  private requeueAllRecords(epoch: string): Promise<void> {
+    return this.store.transact(this.store.listProjectIds(), () => ({
+      records: this.store
+        .listProjectIds()
+        .flatMap(id => this.store.getProjectRecords(id).listStored())
+        .map(requeueRecord),
+      syncState: { cursor: 0, epoch },
+    }));
+  }
+}
