@@ -14,6 +14,7 @@ from dev.check_database import check_database
 from dev.databases import create_database_if_missing, create_temporary_database, get_database_url
 from dev.stand_ins import create_dev_services, create_dev_settings
 from renokira.app import create_app
+from renokira.catalogue.loader import load_catalogue
 from renokira.database import migrate_database
 
 
@@ -33,6 +34,7 @@ def parse_arguments() -> argparse.Namespace:
 
 def serve(arguments: argparse.Namespace, database_url: str, media_directory: Path | None) -> None:
     migrate_database(database_url)
+    load_catalogue(database_url)
     settings = create_dev_settings(
         database_url, media_directory=media_directory, preview_port=arguments.preview_port
     )

@@ -1,1 +1,1 @@
-pytest_plugins = ["tests.fixtures.application", "tests.fixtures.auth"]
+pytest_plugins = ["tests.fixtures.application", "tests.fixtures.auth", "tests.fixtures.catalogue"]

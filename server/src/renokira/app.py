@@ -3,6 +3,7 @@ from contextlib import asynccontextmanager
 from importlib.metadata import version
 
 from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
 
 from renokira import health
 from renokira.account import router as account
@@ -48,6 +49,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app.state.services = services
     app.state.session_factory = session_factory
     add_error_handlers(app)
+    app.add_middleware(GZipMiddleware, minimum_size=4_096, compresslevel=1)
     app.add_middleware(RequestLogMiddleware)
     for module in (health, auth, account, catalogue, sync, projects, photos, assistant, exports):
         app.include_router(module.router)

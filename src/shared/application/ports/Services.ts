@@ -5,6 +5,7 @@ import type { DatePicker } from './DatePicker';
 import type { FileStore } from './FileStore';
 import type { FileTransfer } from './FileTransfer';
 import type { KeyValueStore } from './KeyValueStore';
+import type { Passkeys } from './Passkeys';
 import type { Permissions } from './Permissions';
 import type { PhotoPicker } from './PhotoPicker';
 import type { TokenStore } from './TokenStore';
@@ -24,6 +25,7 @@ export interface Services {
   fileStore: FileStore;
   fileTransfer: FileTransfer;
   keyValueStore: KeyValueStore;
+  passkeys: Passkeys;
   permissions: Permissions;
   photoPicker: PhotoPicker;
   tokenStore: TokenStore;

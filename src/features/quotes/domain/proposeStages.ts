@@ -1,0 +1,118 @@
+import type { Expense, Quote } from '../../../shared/api/records';
+import { allocateCents } from '../../../shared/domain/money/allocateCents';
+import type { ScheduledTask } from '../../../shared/domain/schedule/calculateProjectSchedule';
+import { calculateQuoteTotal } from '../../../shared/domain/totals/calculateQuoteTotal';
+import { sumExpenseCents } from '../../../shared/domain/totals/expenseCents';
+
+/** An unpaid stage. `expenseId` is null until it is saved. */
+export interface StageDraft {
+  expenseId: string | null;
+  name: string;
+  cents: number;
+  taskId: string | null;
+}
+
+interface StageTemplate {
+  name: string;
+  percent: number;
+  task?: ScheduledTask;
+}
+
+export const MAIN_CONTRACT_CATEGORY_ID = 'main_contract';
+
+/** Returns the quote's tasks by finish date, or all tasks if it has none. Handover is excluded. */
+function listWorkTasks(
+  quote: Quote,
+  tasks: readonly ScheduledTask[],
+): ScheduledTask[] {
+  const workTasks = tasks
+    .filter(task => !task.isHandover)
+    .sort((a, b) => a.earlyFinish.localeCompare(b.earlyFinish));
+  const quotedTasks = workTasks.filter(task =>
+    quote.items.some(item => item.categoryId === task.categoryId),
+  );
+  return quotedTasks.length > 0 ? quotedTasks : workTasks;
+}
+
+function listMainContractStages(
+  workTasks: ScheduledTask[],
+  handover?: ScheduledTask,
+): StageTemplate[] {
+  const milestones = workTasks.slice(1).filter(task => task.isMilestone);
+  const hasTwoMilestones = milestones.length >= 2;
+  const middleTask = hasTwoMilestones
+    ? milestones[0]
+    : workTasks[Math.floor(workTasks.length / 2)];
+  const lateTask = hasTwoMilestones ? milestones.at(-1) : workTasks.at(-1);
+  return [
+    { name: 'Deposit', percent: 10 },
+    { name: 'Start of works', percent: 15, task: workTasks[0] },
+    {
+      name: (hasTwoMilestones && middleTask?.milestoneName) || 'Halfway',
+      percent: 30,
+      task: middleTask,
+    },
+    {
+      name: (hasTwoMilestones && lateTask?.milestoneName) || 'Main works done',
+      percent: 35,
+      task: lateTask,
+    },
+    { name: 'Handover', percent: 10, task: handover },
+  ];
+}
+
+/**
+ * Proposes the unpaid stages of `quote`. Payments already recorded take the
+ * deposit's position, and together with the stages they equal the quote's total.
+ */
+export function proposeStages(
+  quote: Quote,
+  tasks: readonly ScheduledTask[],
+  recordedPayments: readonly Expense[],
+): StageDraft[] {
+  const workTasks = listWorkTasks(quote, tasks);
+  const allTemplates: StageTemplate[] = quote.isMainContract
+    ? listMainContractStages(
+        workTasks,
+        tasks.find(task => task.isHandover),
+      )
+    : [
+        { name: 'Deposit', percent: 20 },
+        { name: 'On completion', percent: 80, task: workTasks.at(-1) },
+      ];
+  const templates =
+    recordedPayments.length > 0 ? allTemplates.slice(1) : allTemplates;
+  const balanceCents =
+    calculateQuoteTotal(quote).totalCents - sumExpenseCents(recordedPayments);
+  const shares = allocateCents(
+    balanceCents,
+    templates.map(template => template.percent),
+  );
+  return templates
+    .map(({ name, task }, index) => ({
+      expenseId: null,
+      name,
+      cents: shares[index] ?? 0,
+      taskId: task?.id ?? null,
+    }))
+    .filter(stage => stage.cents > 0);
+}
+
+/** Lists the expenses that may be payments towards `quote`: its vendor's, and unassigned ones for its work. */
+export function listLinkablePayments(
+  quote: Quote,
+  expenses: readonly Expense[],
+): Expense[] {
+  const categoryIds = new Set(quote.items.map(item => item.categoryId));
+  if (quote.isMainContract) {
+    categoryIds.add(MAIN_CONTRACT_CATEGORY_ID);
+  }
+  return expenses.filter(
+    expense =>
+      expense.quoteId === null &&
+      expense.changeOrderId === null &&
+      (expense.vendorId === null
+        ? categoryIds.has(expense.categoryId)
+        : expense.vendorId === quote.vendorId),
+  );
+}

@@ -1,0 +1,47 @@
+import type { Expense } from '../../api/records';
+import type {
+  ProjectSchedule,
+  ScheduledTask,
+} from '../schedule/calculateProjectSchedule';
+
+export type TaskLookup = Pick<ProjectSchedule, 'taskById'>;
+
+/** Returns the expenses of a quote in schedule order, which is the order of `createdAt`. */
+export function listStages(
+  quoteId: string,
+  expenses: readonly Expense[],
+): Expense[] {
+  return expenses
+    .filter(expense => expense.quoteId === quoteId)
+    .sort(
+      (a, b) =>
+        Date.parse(a.createdAt) - Date.parse(b.createdAt) ||
+        Number(b.paid) - Number(a.paid),
+    );
+}
+
+/** A refund is owed to the homeowner, so it is never a payment to make. */
+export function isPayable(expense: Expense): boolean {
+  return !expense.paid && !expense.isRefund;
+}
+
+export function getStageTask(
+  expense: Pick<Expense, 'taskId'>,
+  { taskById }: TaskLookup,
+): ScheduledTask | undefined {
+  return expense.taskId === null ? undefined : taskById.get(expense.taskId);
+}
+
+/** A stage is due when its task is projected to finish, and any other expense on its own date. */
+export function getDueDate(
+  expense: Pick<Expense, 'taskId' | 'date'>,
+  schedule: TaskLookup,
+  today: string,
+): string {
+  const task = getStageTask(expense, schedule);
+  if (!task) {
+    return expense.date;
+  }
+  const isDoneEarly = task.status === 'done' && today < task.projectedFinish;
+  return isDoneEarly ? today : task.projectedFinish;
+}
