@@ -1,0 +1,47 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { TextInput, View } from 'react-native';
+
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { useThemeColors } from './theme/useThemeColors';
+
+interface SearchFieldProps {
+  /** Also the placeholder. */
+  label: string;
+  value: string;
+  onChange: (text: string) => void;
+}
+
+export function SearchField({
+  label,
+  value,
+  onChange,
+}: SearchFieldProps): ReactElement {
+  const colors = useThemeColors();
+  return (
+    <View className="flex-row items-center gap-2 rounded-control border border-border bg-card pl-3.5">
+      <Icon icon={Search} color="mutedForeground" size={18} />
+      <TextInput
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={colors.mutedForeground}
+        value={value}
+        onChangeText={onChange}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="search"
+        className="min-h-11 w-0 flex-1 py-2 text-input text-foreground outline-none"
+      />
+      {value ? (
+        <IconButton
+          icon={X}
+          label="Clear search"
+          variant="muted"
+          onPress={() => onChange('')}
+        />
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,32 @@
+import {
+  useController,
+  type Control,
+  type FieldPath,
+  type FieldValues,
+  type RefCallBack,
+} from 'react-hook-form';
+
+export interface BoundFieldProps<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+}
+
+interface Field<Value> {
+  value: Value;
+  error: string | undefined;
+  onChange: (value: Value) => void;
+  onBlur: () => void;
+  inputRef: RefCallBack;
+}
+
+/** Binds a control that edits a `Value` to the form field `name`. */
+export function useField<Value, Values extends FieldValues, Output>({
+  control,
+  name,
+}: BoundFieldProps<Values, Output>): Field<Value> {
+  const {
+    field: { value, onChange, onBlur, ref },
+    fieldState: { error },
+  } = useController({ control, name });
+  return { value, error: error?.message, onChange, onBlur, inputRef: ref };
+}
