@@ -1,7 +1,6 @@
 import { notifyManager, type QueryClient } from '@tanstack/react-query';
 
 import type { UserSession } from '../application/session/UserSession';
-import { SUMMARY_ENTITIES } from '../application/store/entityRules';
 import type { StoreEvent } from '../application/store/LocalStore';
 import { queryKeys } from './queryKeys';
 
@@ -12,8 +11,6 @@ export function connectQueryClient(
 ): () => void {
   const replaceData = (queryKey: readonly string[], read: () => unknown) =>
     queryClient.setQueriesData({ queryKey, exact: true }, read);
-  const invalidate = (queryKey: readonly string[]) =>
-    void queryClient.invalidateQueries({ queryKey });
 
   const publishStoreEvent = (event: StoreEvent) => {
     for (const { entity, projectId } of event) {
@@ -29,20 +26,17 @@ export function connectQueryClient(
         );
       }
     }
-    if (event.some(({ entity }) => SUMMARY_ENTITIES.includes(entity))) {
-      invalidate(queryKeys.projectSummaries);
-    }
-    invalidate(queryKeys.unsyncedRecords);
+    replaceData(queryKeys.projectSummaries, () => store.getSummaries());
+    void queryClient.invalidateQueries({ queryKey: queryKeys.rejectedRecords });
   };
 
   const unsubscribers = [
     store.subscribe(event =>
       notifyManager.batch(() => publishStoreEvent(event)),
     ),
-    catalogueCache.subscribe(() => {
-      replaceData(queryKeys.catalogue, () => catalogueCache.getCatalogue());
-      invalidate(queryKeys.projectSummaries);
-    }),
+    catalogueCache.subscribe(() =>
+      replaceData(queryKeys.catalogue, () => catalogueCache.getCatalogue()),
+    ),
     syncEngine.subscribe(() =>
       replaceData(queryKeys.syncStatus, () => syncEngine.getStatus()),
     ),

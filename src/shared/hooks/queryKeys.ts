@@ -12,5 +12,5 @@ export const queryKeys = {
     entity,
   ],
   syncStatus: ['syncStatus'],
-  unsyncedRecords: ['unsyncedRecords'],
+  rejectedRecords: ['rejectedRecords'],
 } as const;

@@ -119,7 +119,7 @@ export class SessionManager {
         user: credentials.user,
         userSession,
       });
-      userSession.syncEngine.start();
+      userSession.start();
     } catch {
       this.setState({ status: 'failed' });
     }
@@ -143,8 +143,7 @@ export class SessionManager {
     const previous = this.state;
     this.setState(nextState);
     if (previous.status === 'signedIn') {
-      previous.userSession.syncEngine.stop();
-      await previous.userSession.store.close();
+      await previous.userSession.close();
     }
   }
 }

@@ -1,9 +1,12 @@
 import type { components } from '../../api/schema.generated';
+import { toCalendarDate } from '../../domain/calendar/calendarDate';
 import { type ApiClient, createApiClient } from '../api/createApiClient';
 import { CatalogueCache } from '../CatalogueCache';
 import type { Services } from '../ports/Services';
 import { LocalStore } from '../store/LocalStore';
 import { RecordWriter } from '../store/RecordWriter';
+import { SummaryUpdater } from '../SummaryUpdater';
+import { listDerivedEdits } from '../sync/listDerivedEdits';
 import { SyncClient } from '../sync/SyncClient';
 import { SyncEngine } from '../sync/SyncEngine';
 
@@ -41,9 +44,13 @@ export interface UserSession {
    * project's current derived fields. Await it before a question or an export. Rejects offline.
    */
   syncProject: (projectId: string) => Promise<void>;
+  /** Starts the background work: syncing and updating the project summaries. */
+  start: () => void;
+  /** Stops the background work and waits for the store's last write. */
+  close: () => Promise<void>;
 }
 
-/** Needs the network only when the device has no catalogue. The caller starts `syncEngine`. */
+/** Needs the network only when the device has no catalogue. */
 export async function openUserSession(
   services: SessionServices,
   { token, user }: SignInResult,
@@ -55,18 +62,32 @@ export async function openUserSession(
     CatalogueCache.open(apiClient, services.keyValueStore),
   ]);
   const writer = new RecordWriter(store, services);
-  const updateDerivedFields = (projectId: string) =>
-    store.loadProjects([projectId]);
+  const writeDerivedFields = async (projectId: string) => {
+    await store.loadProjects([projectId]);
+    const project = store.findProject(projectId);
+    const edits = project
+      ? listDerivedEdits(
+          project,
+          store.getProjectRecords(projectId),
+          catalogueCache.getCatalogue(),
+          toCalendarDate(services.clock.getTime()),
+        )
+      : [];
+    if (edits.length > 0) {
+      await writer.write(projectId, edits);
+    }
+  };
   const syncClient = new SyncClient(
     store,
     apiClient,
     services,
-    updateDerivedFields,
+    writeDerivedFields,
   );
   const syncEngine = new SyncEngine(store, services, async () => {
     await syncClient.synchronise();
     await catalogueCache.refreshIfStale(services.clock.getTime());
   });
+  const summaryUpdater = new SummaryUpdater(store, catalogueCache);
 
   return {
     user,
@@ -79,10 +100,19 @@ export async function openUserSession(
     syncEngine,
     async syncProject(projectId) {
       await syncEngine.syncNow();
-      await updateDerivedFields(projectId);
+      await writeDerivedFields(projectId);
       if (store.countRecords('derived') > 0) {
         await syncEngine.syncNow();
       }
+    },
+    start() {
+      syncEngine.start();
+      summaryUpdater.start();
+    },
+    close() {
+      syncEngine.stop();
+      summaryUpdater.stop();
+      return store.close();
     },
   };
 }

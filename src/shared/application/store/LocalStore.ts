@@ -7,7 +7,7 @@ import {
   type Manifest,
   parseManifest,
   type ProjectEntry,
-  type StoredSummary,
+  type ProjectSummary,
   type SyncState,
 } from './manifest';
 import { planProjectWrite, type ProjectWrite } from './planProjectWrite';
@@ -19,7 +19,10 @@ export interface StoreUpdate {
   /** The new state of each changed record. An id appears at most once. */
   records?: StoredRecord[];
   syncState?: Partial<SyncState>;
-  summaries?: Record<string, StoredSummary>;
+  summaryUpdate?: { projectId: string } & Pick<
+    ProjectEntry,
+    'summary' | 'summaryEtag'
+  >;
 }
 
 /** The lists whose values a write changed. */
@@ -69,8 +72,16 @@ export class LocalStore {
     return this.manifest.syncState;
   }
 
-  getSummary(projectId: string): StoredSummary | null {
-    return this.getEntry(projectId).summary;
+  getEntry(projectId: string): ProjectEntry {
+    return this.manifest.projects[projectId] ?? EMPTY_PROJECT_ENTRY;
+  }
+
+  getSummaries(): Record<string, ProjectSummary> {
+    return Object.fromEntries(
+      Object.entries(this.manifest.projects).flatMap(([id, { summary }]) =>
+        summary ? [[id, summary]] : [],
+      ),
+    );
   }
 
   /** Includes deleted projects. */
@@ -143,10 +154,6 @@ export class LocalStore {
     });
   }
 
-  private getEntry(projectId: string): ProjectEntry {
-    return this.manifest.projects[projectId] ?? EMPTY_PROJECT_ENTRY;
-  }
-
   private getOrCreateProject(projectId: string): ProjectRecords {
     const project =
       this.projects.get(projectId) ?? new ProjectRecords(projectId);
@@ -194,8 +201,9 @@ export class LocalStore {
     const writes = this.planWrites(update.records ?? []);
     const projects = { ...this.manifest.projects };
     writes.forEach(({ entry }, projectId) => (projects[projectId] = entry));
-    for (const [projectId, summary] of Object.entries(update.summaries ?? {})) {
-      projects[projectId] = { ...this.getEntry(projectId), summary };
+    if (update.summaryUpdate) {
+      const { projectId, ...summary } = update.summaryUpdate;
+      projects[projectId] = { ...this.getEntry(projectId), ...summary };
     }
     const syncState = { ...this.manifest.syncState, ...update.syncState };
     const manifest = { ...this.manifest, syncState, projects };

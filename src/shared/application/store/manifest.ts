@@ -3,12 +3,10 @@ import { z } from 'zod';
 export const FORMAT_VERSION = 1;
 
 const projectSummarySchema = z.object({
-  /** The catalogue that the figures were calculated with. */
-  catalogueEtag: z.string(),
   estimateTotalCents: z.number(),
   percentComplete: z.number(),
   status: z.enum(['planning', 'in_progress', 'completed']),
-  handoverDate: z.string().nullable(),
+  handoverDate: z.string(),
   coverPhoto: z.object({ id: z.string(), thumbnailUrl: z.string() }).nullable(),
 });
 
@@ -21,8 +19,9 @@ const projectEntrySchema = z.object({
     derived: z.number(),
     rejected: z.number(),
   }),
-  /** Null when a record that it depends on has changed since it was calculated. */
   summary: projectSummarySchema.nullable(),
+  /** The ETag of the catalogue that `summary` used. Null once its records have changed. */
+  summaryEtag: z.string().nullable(),
 });
 
 const syncStateSchema = z.object({
@@ -42,7 +41,7 @@ const manifestSchema = z.object({
   projects: z.record(z.string(), projectEntrySchema),
 });
 
-export type StoredSummary = z.infer<typeof projectSummarySchema>;
+export type ProjectSummary = z.infer<typeof projectSummarySchema>;
 export type ProjectEntry = z.infer<typeof projectEntrySchema>;
 export type SyncState = z.infer<typeof syncStateSchema>;
 /** The root of a user's store. Every write includes it. */
@@ -53,6 +52,7 @@ export const EMPTY_PROJECT_ENTRY: ProjectEntry = {
   slotCount: 1,
   counts: { synced: 0, edited: 0, derived: 0, rejected: 0 },
   summary: null,
+  summaryEtag: null,
 };
 
 const EMPTY_MANIFEST: Manifest = {

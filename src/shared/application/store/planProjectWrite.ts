@@ -37,7 +37,7 @@ export function planProjectWrite(
     }
     next.counts[getQueueState(record)] += 1;
     if (SUMMARY_ENTITIES.includes(record.entity)) {
-      next.summary = null;
+      next.summaryEtag = null;
     }
     const slot =
       record === ownRecord

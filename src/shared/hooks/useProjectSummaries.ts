@@ -1,0 +1,19 @@
+import { useQuery } from '@tanstack/react-query';
+
+import type { ProjectSummary } from '../application/store/manifest';
+import { queryKeys } from './queryKeys';
+import { useUserSession } from './useSession';
+
+/**
+ * The figures of the Projects list by project id, without loading any project's records. A summary
+ * follows an edit after a short delay, and is missing until a new project's first one is stored.
+ */
+export function useProjectSummaries(): Record<string, ProjectSummary> {
+  const { store } = useUserSession();
+  const readSummaries = () => store.getSummaries();
+  return useQuery({
+    queryKey: queryKeys.projectSummaries,
+    queryFn: readSummaries,
+    initialData: readSummaries,
+  }).data;
+}
