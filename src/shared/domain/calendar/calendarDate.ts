@@ -8,13 +8,13 @@ import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
+import { DATE_PATTERN } from './dayNumber';
+
 /** Both dates are inclusive. */
 export interface DateRange {
   startDate: string;
   endDate: string;
 }
-
-const DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 
 export function isCalendarDate(text: string): boolean {
   return DATE_PATTERN.test(text) && isValid(parseISO(text));

@@ -5,11 +5,13 @@
 const MILLISECONDS_PER_DAY = 86_400_000;
 const WEEKDAY_OF_DAY_ZERO = 3;
 
+export const DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 export const DAYS_PER_WEEK = 7;
 export const SUNDAY = 6;
 
 export function toDayNumber(date: string): number {
-  const time = Date.parse(`${date}T00:00:00Z`);
+  // Date.parse reads this form as UTC, and guesses at other forms.
+  const time = DATE_PATTERN.test(date) ? Date.parse(date) : NaN;
   if (Number.isNaN(time)) {
     throw new RangeError(`date must be yyyy-MM-dd, received "${date}".`);
   }

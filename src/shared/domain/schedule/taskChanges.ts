@@ -5,7 +5,6 @@ import {
   mapPredecessorIds,
 } from './taskGraph';
 
-export const MAX_TASK_COUNT = 500;
 export const MIN_DURATION_DAYS = 1;
 export const MAX_DURATION_DAYS = 120;
 

@@ -1,0 +1,25 @@
+const { TestEnvironment } = require('jest-environment-node');
+
+/**
+ * Adds a `setTimeZone` global. A test's `process.env` is a copy, so assigning
+ * `TZ` there would leave `Date` in the machine's time zone.
+ */
+module.exports = class TimeZoneEnvironment extends TestEnvironment {
+  originalTimeZone = process.env.TZ;
+
+  async setup() {
+    await super.setup();
+    this.global.setTimeZone = timeZone => {
+      process.env.TZ = timeZone;
+    };
+  }
+
+  async teardown() {
+    if (this.originalTimeZone === undefined) {
+      delete process.env.TZ;
+    } else {
+      process.env.TZ = this.originalTimeZone;
+    }
+    await super.teardown();
+  }
+};
