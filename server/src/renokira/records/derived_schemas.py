@@ -10,7 +10,7 @@ from typing_extensions import TypedDict
 
 from renokira.records.entities import Entity
 
-ID_FIELDS = frozenset({"id", "projectId"})
+RECORD_ID_ATTRIBUTES = {"id", "project_id"}
 # The server fills these with the current time when a new record omits them.
 CREATION_TIME_FIELDS = frozenset({"createdAt", "takenAt"})
 
@@ -18,8 +18,11 @@ CREATION_TIME_FIELDS = frozenset({"createdAt", "takenAt"})
 @cache
 def get_fields(entity: Entity) -> dict[str, FieldInfo]:
     """Return the entity's fields by camelCase name, without the ids."""
-    fields = {info.alias or name: info for name, info in entity.schema.model_fields.items()}
-    return {name: info for name, info in fields.items() if name not in ID_FIELDS}
+    return {
+        info.alias or attribute: info
+        for attribute, info in entity.schema.model_fields.items()
+        if attribute not in RECORD_ID_ATTRIBUTES
+    }
 
 
 def get_field_type(info: FieldInfo) -> object:

@@ -4,7 +4,7 @@ from collections.abc import Mapping
 from dataclasses import dataclass, field
 from typing import Literal
 
-from renokira.records import schemas
+from renokira.records import models, schemas
 
 EntityName = Literal[
     "project",
@@ -24,6 +24,7 @@ EntityName = Literal[
 class Entity:
     name: EntityName
     schema: type[schemas.Record]
+    model: type[models.ContentRow]
     # Per user for projects, and per project for the other entities.
     max_count: int | None
     # The entity that each id field refers to.
@@ -35,26 +36,42 @@ class Entity:
     is_server_created: bool = False
 
 
-PROJECT = Entity("project", schemas.Project, 50, server_fields=frozenset({"ownerId", "updatedAt"}))
+PROJECT = Entity(
+    "project",
+    schemas.Project,
+    models.ProjectRow,
+    50,
+    server_fields=frozenset({"ownerId", "updatedAt"}),
+)
 # Lines outside the scope are kept, so the stored count can exceed MAX_LINE_COUNT_IN_SCOPE.
-ESTIMATE_LINE = Entity("estimateLine", schemas.EstimateLine, 5_000)
+ESTIMATE_LINE = Entity("estimateLine", schemas.EstimateLine, models.EstimateLineRow, 5_000)
 TASK = Entity(
     "task",
     schemas.Task,
+    models.TaskRow,
     schemas.MAX_TASK_COUNT,
     references={"predecessorIds": "task"},
     paired_fields=frozenset({"status", "percentDone"}),
 )
-VENDOR = Entity("vendor", schemas.Vendor, 200)
+VENDOR = Entity("vendor", schemas.Vendor, models.VendorRow, 200)
 CHANGE_ORDER = Entity(
-    "changeOrder", schemas.ChangeOrder, 500, paired_fields=frozenset({"costDelta", "daysDelta"})
+    "changeOrder",
+    schemas.ChangeOrder,
+    models.ChangeOrderRow,
+    500,
+    paired_fields=frozenset({"costDelta", "daysDelta"}),
 )
 QUOTE = Entity(
-    "quote", schemas.Quote, 50, references={"vendorId": "vendor", "coveredLineIds": "estimateLine"}
+    "quote",
+    schemas.Quote,
+    models.QuoteRow,
+    50,
+    references={"vendorId": "vendor", "coveredLineIds": "estimateLine"},
 )
 EXPENSE = Entity(
     "expense",
     schemas.Expense,
+    models.ExpenseRow,
     5_000,
     references={
         "vendorId": "vendor",
@@ -63,10 +80,11 @@ EXPENSE = Entity(
         "taskId": "task",
     },
 )
-DEFECT = Entity("defect", schemas.Defect, 500, references={"vendorId": "vendor"})
+DEFECT = Entity("defect", schemas.Defect, models.DefectRow, 500, references={"vendorId": "vendor"})
 PHOTO = Entity(
     "photo",
     schemas.Photo,
+    models.PhotoRow,
     300,
     references={"taskId": "task", "expenseId": "expense", "defectId": "defect"},
     server_fields=frozenset({"blobUrl", "thumbnailUrl", "width", "height"}),
@@ -76,11 +94,13 @@ PHOTO = Entity(
 CHAT_MESSAGE = Entity(
     "chatMessage",
     schemas.ChatMessage,
+    models.ChatMessageRow,
     None,
     server_fields=frozenset({"role", "text", "questionId", "articleIds", "createdAt"}),
     is_server_created=True,
 )
 
+# Each entity follows the entities that it refers to.
 ENTITIES: dict[str, Entity] = {
     entity.name: entity
     for entity in (

@@ -24,6 +24,8 @@ from renokira.schemas import MAX_NAME_LENGTH
 MAX_AMOUNT = 10_000_000
 # A derived total can exceed the limit of a single amount.
 MAX_TOTAL = 10**15
+MIN_INSTANT = datetime(1970, 1, 1, tzinfo=UTC)
+MAX_INSTANT = datetime(3000, 1, 1, tzinfo=UTC)
 
 NOT_BLANK = r"^[^\x00]*[^\s\x00][^\x00]*$"
 STARTS_WITH_DATE = re.compile(r"\d{4}-\d{2}-\d{2}")
@@ -44,8 +46,8 @@ def require_iso_date(value: object) -> object:
 
 def normalise_instant(value: datetime) -> datetime:
     """Convert to UTC and truncate to milliseconds, the precision of a JavaScript Date."""
-    if not 1900 <= value.year <= 2999:
-        raise ValueError("year must be between 1900 and 2999")
+    if not MIN_INSTANT <= value < MAX_INSTANT:
+        raise ValueError("year must be between 1970 and 2999")
     return value.astimezone(UTC).replace(microsecond=value.microsecond // 1000 * 1000)
 
 
