@@ -1,0 +1,77 @@
+import type { Photo } from '../../../shared/api/records';
+
+/** The fields that the user sets. */
+export type PhotoDetails = Pick<
+  Photo,
+  | 'kind'
+  | 'source'
+  | 'caption'
+  | 'taskId'
+  | 'expenseId'
+  | 'defectId'
+  | 'takenAt'
+>;
+
+export type UploadFailure = 'transfer' | 'limit' | 'refused' | 'missingFile';
+
+/** A photo that exists only on this device, as far as the device knows. */
+export interface PendingPhoto {
+  id: string;
+  projectId: string;
+  details: PhotoDetails;
+  failureCount: number;
+  /** Set once the queue has stopped retrying. */
+  failure: UploadFailure | null;
+  /** Deleted by the user. It is kept until a sync shows whether an attempt reached the server. */
+  isDiscarded: boolean;
+}
+
+/** What a screen shows of a photo, uploaded or not. The URLs are null until it is uploaded. */
+export interface PhotoItem extends PhotoDetails {
+  id: string;
+  projectId: string;
+  blobUrl: string | null;
+  thumbnailUrl: string | null;
+  failure?: UploadFailure | null;
+}
+
+export function isUploaded(photo: PhotoItem): boolean {
+  return photo.blobUrl !== null;
+}
+
+/** Newest first. A pending photo hides its record, which a sync can deliver first. */
+export function mergePhotos(
+  records: readonly Photo[],
+  pendingPhotos: readonly PendingPhoto[],
+): PhotoItem[] {
+  const pendingIds = new Set(pendingPhotos.map(({ id }) => id));
+  const pendingItems = pendingPhotos
+    .filter(({ isDiscarded }) => !isDiscarded)
+    .map(({ id, projectId, details, failure }) => ({
+      ...details,
+      id,
+      projectId,
+      failure,
+      blobUrl: null,
+      thumbnailUrl: null,
+    }));
+  return [
+    ...pendingItems,
+    ...records.filter(({ id }) => !pendingIds.has(id)),
+  ].sort(compareNewestFirst);
+}
+
+function compareNewestFirst(a: PhotoItem, b: PhotoItem): number {
+  return (
+    Date.parse(b.takenAt) - Date.parse(a.takenAt) || (a.id < b.id ? -1 : 1)
+  );
+}
+
+/** Receipts and defect photos belong to another record, and stay out of the gallery. */
+export function isAttachment({ kind }: PhotoDetails): boolean {
+  return kind === 'receipt' || kind === 'defect';
+}
+
+export function getParentId(details: PhotoDetails): string | null {
+  return isAttachment(details) ? (details.expenseId ?? details.defectId) : null;
+}

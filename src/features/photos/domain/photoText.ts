@@ -1,0 +1,28 @@
+import { describeLimit } from '../../../shared/application/store/recordLimits';
+import type { PhotoItem, UploadFailure } from './photoItem';
+
+export const KIND_LABELS: Record<PhotoItem['kind'], string> = {
+  inspiration: 'Inspiration',
+  progress: 'Progress',
+  receipt: 'Receipt',
+  defect: 'Defect',
+};
+
+export const FAILURE_MESSAGES: Record<UploadFailure, string> = {
+  transfer: 'It is safe on this phone. Check your connection and retry.',
+  limit: describeLimit('photo'),
+  refused: 'This file couldn’t be accepted. Delete it and add it again.',
+  missingFile:
+    'The file is no longer on this phone. Delete it and add it again.',
+};
+
+export function formatPhotoCount(photoCount: number): string {
+  return photoCount === 1 ? '1 photo' : `${photoCount} photos`;
+}
+
+/** The spoken equivalent of a photo. */
+export function describePhoto({ kind, source, caption }: PhotoItem): string {
+  const origin = source === 'contractor' ? ' from contractor' : '';
+  const description = `${KIND_LABELS[kind]} photo${origin}`;
+  return caption ? `${description}: ${caption}` : description;
+}
