@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 
 from renokira.auth.codes import redeem_code, send_code
-from renokira.auth.dependencies import ClientAddress, CurrentSessionId
+from renokira.auth.dependencies import ClientAddress, TokenClaimsDependency
 from renokira.auth.messages import SIGN_IN_MESSAGE
 from renokira.auth.passkeys import router as passkeys
 from renokira.auth.passkeys import well_known
@@ -51,6 +51,6 @@ async def verify_code(
 
 
 @router.post("/auth/logout", status_code=204, responses=declare_errors(401))
-async def sign_out(session_id: CurrentSessionId, session: SessionDependency) -> None:
-    await revoke_session(session, session_id)
+async def sign_out(claims: TokenClaimsDependency, session: SessionDependency) -> None:
+    await revoke_session(session, claims.session_id)
     await session.commit()

@@ -1,5 +1,6 @@
 """Session rows, and the signed tokens that name them."""
 
+from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
@@ -16,6 +17,18 @@ from renokira.settings import Settings
 
 SESSION_LIFETIME = timedelta(days=90)
 TOKEN_ALGORITHM = "HS256"
+
+
+class AccountDeletedError(UnauthorizedError):
+    """Tells a device to delete its copy of the user's data. Any other 401 keeps that copy."""
+
+    code = "account_deleted"
+
+
+@dataclass(frozen=True)
+class TokenClaims:
+    user_id: UUID
+    session_id: UUID
 
 
 def load_signing_key(settings: Settings) -> jwt.Key:
@@ -43,29 +56,35 @@ def start_session(
     return SignInResult(token=token, user=Account.model_validate(user))
 
 
-def decode_session_id(token: str, settings: Settings) -> UUID:
+def decode_token(token: str, settings: Settings) -> TokenClaims:
     try:
         claims = jwt.decode(
             token,
             load_signing_key(settings),
             algorithms=[TOKEN_ALGORITHM],
-            # get_session_user_id checks the expiry, against the session row.
+            # check_session checks the expiry, against the session row.
             options={"require": ["exp", "jti", "sub"], "verify_exp": False},
         )
     except jwt.InvalidTokenError:
         raise UnauthorizedError("The bearer token is invalid.") from None
-    return UUID(claims["jti"])
+    return TokenClaims(user_id=UUID(claims["sub"]), session_id=UUID(claims["jti"]))
 
 
-async def get_session_user_id(session: AsyncSession, session_id: UUID, now: datetime) -> UUID:
-    user_id = await session.scalar(
-        select(UserSession.user_id).where(
-            UserSession.id == session_id, UserSession.expires_at > now
-        )
+async def get_user(session: AsyncSession, user_id: UUID) -> User:
+    user = await session.get(User, user_id)
+    if user is None:
+        raise AccountDeletedError("The account was deleted.")
+    return user
+
+
+async def check_session(session: AsyncSession, claims: TokenClaims, now: datetime) -> None:
+    expires_at = await session.scalar(
+        select(UserSession.expires_at).where(UserSession.id == claims.session_id)
     )
-    if user_id is None:
+    if expires_at is None or expires_at <= now:
+        # Raises the more specific error if the account is gone too.
+        await get_user(session, claims.user_id)
         raise UnauthorizedError("The session has expired or was revoked.")
-    return user_id
 
 
 async def revoke_session(session: AsyncSession, session_id: UUID) -> None:

@@ -1,0 +1,4 @@
+<resources>
+    <color name="background">#0f172a</color>
+    <color name="accent">#60a5fa</color>
+</resources>
