@@ -69,7 +69,7 @@ class Batch:
             self._create_record(change)
         elif (stored.entity, stored.project_id) != (change.entity, change.project_id):
             raise InvalidFieldError("The id belongs to another entity or project.", field="id")
-        elif stored.is_deleted or change.is_server_creation:
+        elif stored.is_deleted or change.is_create_only:
             return
         elif not change.is_deleted:
             self._update_record(stored, change)
@@ -88,7 +88,7 @@ class Batch:
             raise UnknownReferenceError("The project does not exist.", field="projectId")
         if not change.entity.is_server_created:
             change = remove_server_fields(change)
-        elif not (change.is_server_creation or self._is_restoration(change)):
+        elif not (change.can_set_server_fields or self._is_restoration(change)):
             raise NotFoundError(f"Only the server creates a {change.entity.name}.")
         if record := merge_change(empty, change, self.now):
             self.counts.check_new_record(record, project.content if project else None)
@@ -150,7 +150,7 @@ class Batch:
 
 def remove_server_fields(change: Change) -> Change:
     server_fields = change.entity.server_fields
-    if server_fields.isdisjoint(change.fields):
+    if change.can_set_server_fields or server_fields.isdisjoint(change.fields):
         return change
     fields = {name: value for name, value in change.fields.items() if name not in server_fields}
     return replace(change, fields=fields)

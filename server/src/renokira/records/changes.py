@@ -22,8 +22,9 @@ class Change:
     is_deleted: bool = False
     fields: Mapping[str, Any] = field(default_factory=dict)
     timestamps: Mapping[str, int] = field(default_factory=dict)
-    # A creation by the server may set server fields, and leaves an existing record as it is.
-    is_server_creation: bool = False
+    can_set_server_fields: bool = False
+    # Leaves an existing record as it is.
+    is_create_only: bool = False
 
     def iterate_references(self) -> Iterator[tuple[str, UUID]]:
         """Yield the field name and the id of each record that the change refers to."""

@@ -96,7 +96,9 @@ CHAT_MESSAGE = Entity(
     schemas.ChatMessage,
     models.ChatMessageRow,
     None,
-    server_fields=frozenset({"role", "text", "questionId", "articleIds", "createdAt"}),
+    server_fields=frozenset(
+        {"role", "text", "questionId", "articleIds", "isInterrupted", "createdAt"}
+    ),
     is_server_created=True,
 )
 

@@ -40,11 +40,6 @@ def get_count_key(record: StoredRecord) -> tuple[UUID, str]:
     return scope_id, record.entity.name
 
 
-def is_in_scope(project: Project, category_id: str, property_type_id: str | None) -> bool:
-    is_for_property_type = property_type_id in (None, project.property_type_id)
-    return is_for_property_type and category_id in project.category_ids
-
-
 @dataclass
 class RecordCounts:
     by_entity: Counter[tuple[UUID, str]] = field(default_factory=Counter)
@@ -66,10 +61,10 @@ class RecordCounts:
             self.lines[line.project_id][line.category_id, line.property_type_id] += difference
 
     def _check_new_line(self, line: EstimateLine, project: Project) -> None:
-        if not is_in_scope(project, line.category_id, line.property_type_id):
+        if not project.is_in_scope(line.category_id, line.property_type_id):
             return
         groups = self.lines[project.id].items()
-        line_count = sum(count for group, count in groups if is_in_scope(project, *group))
+        line_count = sum(count for group, count in groups if project.is_in_scope(*group))
         if line_count >= MAX_LINE_COUNT_IN_SCOPE:
             raise LimitReachedError(f"The limit is {MAX_LINE_COUNT_IN_SCOPE} lines in scope.")
 

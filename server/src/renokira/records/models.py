@@ -198,5 +198,6 @@ class ChatMessageRow(ContentRow):
     text: Mapped[str]
     question_id: Mapped[UUID | None]
     article_ids: Mapped[list[str]] = mapped_column(ARRAY(Text))
+    is_interrupted: Mapped[bool]
     is_reported: Mapped[bool]
     created_at: Mapped[dt.datetime]

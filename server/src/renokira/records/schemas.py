@@ -84,6 +84,11 @@ class Project(Record):
     percent_complete: Percent | None = None
     projected_handover_date: ScheduledDate | None = None
 
+    def is_in_scope(self, category_id: str, property_type_id: str | None) -> bool:
+        """Whether an estimate line with these values counts towards the estimate."""
+        is_for_property_type = property_type_id in (None, self.property_type_id)
+        return is_for_property_type and category_id in self.category_ids
+
 
 class EstimateLine(Record):
     # benchmark_id and property_type_id are null on a custom line.
@@ -203,5 +208,6 @@ class ChatMessage(Record):
     text: Annotated[str, StringConstraints(max_length=MAX_CHAT_MESSAGE_LENGTH, pattern=WITHOUT_NUL)]
     question_id: UUID | None = None
     article_ids: list[CatalogueId] = Field(default=[], max_length=20)
+    is_interrupted: StrictBool = False
     is_reported: StrictBool = False
     created_at: Instant

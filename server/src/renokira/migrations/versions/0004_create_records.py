@@ -58,6 +58,7 @@ def upgrade() -> None:
         sa.Column("text", sa.Text(), nullable=False),
         sa.Column("question_id", sa.Uuid(), nullable=True),
         sa.Column("article_ids", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("is_interrupted", sa.Boolean(), nullable=False),
         sa.Column("is_reported", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
     )

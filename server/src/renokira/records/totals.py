@@ -1,0 +1,30 @@
+"""Sums of stored amounts, for the exports and the assistant. The app prices the estimate."""
+
+from collections.abc import Iterable
+from decimal import Decimal
+
+from renokira.records.schemas import ChangeOrder, EstimateLine, Expense, Project
+
+
+def select_lines_in_scope(project: Project, lines: Iterable[EstimateLine]) -> list[EstimateLine]:
+    return [line for line in lines if project.is_in_scope(line.category_id, line.property_type_id)]
+
+
+def sum_line_amounts(lines: Iterable[EstimateLine]) -> Decimal:
+    return sum((line.amount or Decimal(0) for line in lines), Decimal(0))
+
+
+def get_signed_amount(expense: Expense) -> Decimal:
+    return -expense.amount if expense.is_refund else expense.amount
+
+
+def sum_committed(expenses: Iterable[Expense]) -> Decimal:
+    return sum(map(get_signed_amount, expenses), Decimal(0))
+
+
+def sum_paid(expenses: Iterable[Expense]) -> Decimal:
+    return sum_committed(expense for expense in expenses if expense.paid)
+
+
+def sum_approved_cost(orders: Iterable[ChangeOrder]) -> Decimal:
+    return sum((order.cost_delta for order in orders if order.status == "approved"), Decimal(0))
