@@ -1,1 +1,3 @@
+export { ProjectGate } from './components/ProjectGate';
+
 export const syncScreens = {};

@@ -1,0 +1,47 @@
+import { getToken, HttpError, readJson } from './http';
+import type { InMemoryApi } from './InMemoryApi';
+
+/** The code that every request receives, as on the development server. */
+export const SIGN_IN_CODE = '123456';
+
+function deleteWhere<Value>(
+  map: Map<string, Value>,
+  isMatch: (value: Value) => boolean,
+): void {
+  map.forEach((value, key) => isMatch(value) && map.delete(key));
+}
+
+export function addAccountRoutes(api: InMemoryApi): void {
+  const emailsWithCode = new Set<string>();
+  const readSubmission = async (request: Request) => {
+    const body = await readJson<{ email: string; code?: string }>(request);
+    const email = body.email.trim().toLowerCase();
+    return { email, code: body.code?.replace(/\s/g, '') };
+  };
+
+  api.addRoute('POST', '/auth/code', async ({ request }) => {
+    emailsWithCode.add((await readSubmission(request)).email);
+  });
+
+  api.addRoute('POST', '/auth/verify', async ({ request }) => {
+    const { email, code } = await readSubmission(request);
+    if (code !== SIGN_IN_CODE || !emailsWithCode.delete(email)) {
+      throw new HttpError(401, 'invalid_code');
+    }
+    return api.createSession(email);
+  });
+
+  api.addRoute('POST', '/auth/logout', ({ authenticate, request }) => {
+    authenticate();
+    api.usersByToken.delete(getToken(request));
+  });
+
+  api.addRoute('GET', '/me', ({ authenticate }) => authenticate());
+
+  api.addRoute('DELETE', '/me', ({ authenticate }) => {
+    const user = authenticate();
+    api.usersByEmail.delete(user.email);
+    deleteWhere(api.usersByToken, ({ id }) => id === user.id);
+    deleteWhere(api.table.rows, ({ userId }) => userId === user.id);
+  });
+}
