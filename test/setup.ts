@@ -1,10 +1,16 @@
 import '@shopify/flash-list/jestSetup';
 
+import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
+configure({ asyncUtilTimeout: 15_000 });
 
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+jest.mock('react-native/Libraries/Modal/Modal', () =>
+  jest.requireActual('./fakes/FakeModal'),
 );

@@ -1,1 +1,6 @@
-pytest_plugins = ["tests.fixtures.application", "tests.fixtures.auth", "tests.fixtures.catalogue"]
+pytest_plugins = [
+    "tests.fixtures.application",
+    "tests.fixtures.auth",
+    "tests.fixtures.catalogue",
+    "tests.fixtures.records",
+]

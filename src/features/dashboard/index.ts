@@ -1,1 +1,1 @@
-export const dashboardScreens = {};
+export { DashboardScreen } from './screens/DashboardScreen';

@@ -8,6 +8,7 @@ import type { KeyValueStore } from './KeyValueStore';
 import type { Passkeys } from './Passkeys';
 import type { Permissions } from './Permissions';
 import type { PhotoPicker } from './PhotoPicker';
+import type { ShareSheet } from './ShareSheet';
 import type { TokenStore } from './TokenStore';
 
 /** The adapters and settings that an entry point passes to `App`. */
@@ -28,5 +29,6 @@ export interface Services {
   passkeys: Passkeys;
   permissions: Permissions;
   photoPicker: PhotoPicker;
+  shareSheet: ShareSheet;
   tokenStore: TokenStore;
 }

@@ -5,6 +5,7 @@ import type { AccountRoutes } from './accountRoutes';
 import type { AssistantRoutes } from './assistantRoutes';
 import type { CostsRoutes, CostsTabParams } from './costsRoutes';
 import type { DefectsRoutes } from './defectsRoutes';
+import type { EstimateRoutes } from './estimateRoutes';
 import type { PhotosRoutes } from './photosRoutes';
 import type { ProjectsRoutes } from './projectsRoutes';
 import type { QuotesRoutes } from './quotesRoutes';
@@ -29,6 +30,7 @@ export type RootRoutes = {
   AssistantRoutes &
   CostsRoutes &
   DefectsRoutes &
+  EstimateRoutes &
   PhotosRoutes &
   ProjectsRoutes &
   QuotesRoutes &

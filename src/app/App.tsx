@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+
+import { PhotosProvider } from '../features/photos';
+import type { Services } from '../shared/application/ports/Services';
+import { SessionProvider } from '../shared/hooks/SessionProvider';
+import { ServicesContext } from '../shared/hooks/useServices';
+import { UiProvider } from '../shared/ui/UiProvider';
+import { RootNavigator } from './RootNavigator';
+
+interface AppProps {
+  services: Services;
+}
+
+export function App({ services }: AppProps): ReactElement {
+  return (
+    <ServicesContext value={services}>
+      <UiProvider>
+        <SessionProvider>
+          <PhotosProvider>
+            <RootNavigator />
+          </PhotosProvider>
+        </SessionProvider>
+      </UiProvider>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,85 @@
+import {
+  BottomTabBarHeightCallbackContext,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import type { LucideIcon } from 'lucide-react-native';
+import Calculator from 'lucide-react-native/icons/calculator';
+import ChartGantt from 'lucide-react-native/icons/chart-gantt';
+import House from 'lucide-react-native/icons/house';
+import Image from 'lucide-react-native/icons/image';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { type ReactElement, useContext } from 'react';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Icon } from '../shared/ui/Icon';
+import type { ProjectTabRoutes } from '../shared/ui/routes';
+import { Text } from '../shared/ui/Text';
+
+const TAB_ICONS: Record<keyof ProjectTabRoutes, LucideIcon> = {
+  Overview: House,
+  Estimate: Calculator,
+  Timeline: ChartGantt,
+  Tasks: ListChecks,
+  Costs: Wallet,
+  Photos: Image,
+  Ask: MessageCircle,
+};
+
+/** Seven labels fit in this width at the default text size. */
+const MIN_LABELLED_WIDTH = 360;
+
+export function ProjectTabBar({
+  state,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  const hasRoomForLabels = width / fontScale >= MIN_LABELLED_WIDTH;
+
+  return (
+    <View
+      role="tablist"
+      className="flex-row border-t border-border bg-card px-1"
+      style={{ paddingBottom: insets.bottom }}
+      onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
+    >
+      {state.routes.map((route, index) => {
+        const isSelected = index === state.index;
+        const color = isSelected ? 'primaryText' : 'mutedForeground';
+        return (
+          <Pressable
+            key={route.key}
+            role="tab"
+            aria-label={route.name}
+            aria-selected={isSelected}
+            onPress={() => navigation.navigate(route.name, route.params)}
+            className="min-h-14 min-w-10 flex-auto items-center gap-0.5 pb-1.5 pt-2 active:opacity-60"
+          >
+            <Icon
+              icon={TAB_ICONS[route.name as keyof ProjectTabRoutes]}
+              color={color}
+              size={22}
+            />
+            {hasRoomForLabels || isSelected ? (
+              <Text
+                variant="caption"
+                weight="semibold"
+                color={color}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.3}
+                style={styles.label}
+              >
+                {route.name}
+              </Text>
+            ) : null}
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ label: { fontSize: 10.5 } });

@@ -1,0 +1,27 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+
+import { DashboardScreen } from '../features/dashboard';
+import type { ProjectTabRoutes, RootScreenProps } from '../shared/ui/routes';
+import { ProjectTabBar } from './ProjectTabBar';
+
+const Tab = createBottomTabNavigator<ProjectTabRoutes>();
+
+export function ProjectTabs({
+  route,
+}: RootScreenProps<'Project'>): ReactElement {
+  const { projectId } = route.params;
+  return (
+    // Visited tabs stay mounted, so another project needs another navigator.
+    <Tab.Navigator
+      key={projectId}
+      backBehavior="none"
+      screenOptions={{ headerShown: false }}
+      tabBar={props => <ProjectTabBar {...props} />}
+    >
+      <Tab.Screen name="Overview">
+        {() => <DashboardScreen projectId={projectId} params={undefined} />}
+      </Tab.Screen>
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,51 @@
+import { createStaticNavigation, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { accountScreens } from '../features/account';
+import { assistantScreens } from '../features/assistant';
+import { costsScreens } from '../features/costs';
+import { defectsScreens } from '../features/defects';
+import { estimateScreens } from '../features/estimate';
+import { photosScreens } from '../features/photos';
+import { projectsScreens } from '../features/projects';
+import { quotesScreens } from '../features/quotes';
+import { ProjectGate, syncScreens } from '../features/sync';
+import { tasksScreens } from '../features/tasks';
+import { ProjectTabs } from './ProjectTabs';
+
+const Navigation = createStaticNavigation(
+  createNativeStackNavigator({
+    screenOptions: { headerShown: false },
+    screenLayout: ({ route, children }) => {
+      const { projectId } = (route.params ?? {}) as { projectId?: string };
+      return projectId ? (
+        <ProjectGate projectId={projectId}>{children}</ProjectGate>
+      ) : (
+        children
+      );
+    },
+    screens: {
+      // The first screen is the initial route.
+      ...projectsScreens,
+      Project: ProjectTabs,
+      ...accountScreens,
+      ...assistantScreens,
+      ...costsScreens,
+      ...defectsScreens,
+      ...estimateScreens,
+      ...photosScreens,
+      ...quotesScreens,
+      ...syncScreens,
+      ...tasksScreens,
+    },
+  }),
+);
+
+export function SignedInNavigator({ theme }: { theme: Theme }): ReactElement {
+  return (
+    <>
+      <Navigation theme={theme} />
+    </>
+  );
+}
