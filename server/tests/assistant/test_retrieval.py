@@ -1,0 +1,35 @@
+import csv
+from pathlib import Path
+
+import pytest
+
+from renokira.assistant.retrieval import find_articles
+
+
+@pytest.fixture
+async def find_ids(session_factory):
+    async with session_factory() as session:
+
+        async def find(question):
+            return [article.id for article in await find_articles(session, question)]
+
+        yield find
+
+
+async def list_misses(find_ids, file_name):
+    rows = list(csv.DictReader(Path(__file__).with_name(file_name).read_text().splitlines()))
+    assert len(rows) == 30
+    return [row for row in rows if row["article_id"] not in await find_ids(row["question"])]
+
+
+async def test_at_least_27_of_30_questions_find_their_article(find_ids):
+    assert len(await list_misses(find_ids, "development_questions.csv")) <= 3
+
+
+@pytest.mark.parametrize("question", ["Thanks!", "what is it", "厨房", "🙂"])
+async def test_unrelated_question_finds_nothing(find_ids, question):
+    assert await find_ids(question) == []
+
+
+async def test_search_operators_in_a_question_are_plain_text(find_ids):
+    assert await find_ids("GST's & (9% | !:* \\ <-> '") == ["gst"]

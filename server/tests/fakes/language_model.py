@@ -1,0 +1,31 @@
+import asyncio
+from dataclasses import dataclass, field
+
+from renokira.assistant.language_model import LanguageModelError
+
+
+@dataclass
+class FakeLanguageModel:
+    """Streams `chunks`, then ends, fails or stalls."""
+
+    chunks: list[str] = field(default_factory=lambda: ["Pay after ", "the work is done."])
+    should_fail: bool = False
+    should_stall: bool = False
+    prompts: list = field(default_factory=list)
+    sent_count: int = 0
+    stalled: asyncio.Event = field(default_factory=asyncio.Event)
+    closed: asyncio.Event = field(default_factory=asyncio.Event)
+
+    async def stream_reply(self, prompt):
+        self.prompts.append(prompt)
+        try:
+            for chunk in self.chunks:
+                self.sent_count += 1
+                yield chunk
+            if self.should_fail:
+                raise LanguageModelError("should_fail is set")
+            if self.should_stall:
+                self.stalled.set()
+                await asyncio.Event().wait()
+        finally:
+            self.closed.set()
