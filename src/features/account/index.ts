@@ -1,1 +1,7 @@
-export const accountScreens = {};
+import { AccountScreen } from './screens/AccountScreen';
+import { DeleteAccountScreen } from './screens/DeleteAccountScreen';
+
+export const accountScreens = {
+  Account: AccountScreen,
+  DeleteAccount: DeleteAccountScreen,
+};

@@ -1,4 +1,6 @@
 export type AccountRoutes = {
   SignIn: undefined;
+  EnterCode: { email: string };
   Account: undefined;
+  DeleteAccount: undefined;
 };

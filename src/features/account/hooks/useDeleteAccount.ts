@@ -1,0 +1,17 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+
+import { unwrapResponse } from '../../../shared/application/api/ApiError';
+import { useApiClient, useSession } from '../../../shared/hooks/useSession';
+import { showNotice } from '../../../shared/ui/notices';
+
+export function useDeleteAccount(): UseMutationResult<void, Error, void> {
+  const apiClient = useApiClient();
+  const { signOut } = useSession();
+  return useMutation({
+    async mutationFn() {
+      unwrapResponse(await apiClient.DELETE('/me'));
+      await signOut();
+      showNotice('Your data has been deleted');
+    },
+  });
+}
