@@ -1,1 +1,7 @@
-export const projectsScreens = {};
+import { NewProjectScreen } from './screens/NewProjectScreen';
+import { ProjectsScreen } from './screens/ProjectsScreen';
+
+export const projectsScreens = {
+  Projects: ProjectsScreen,
+  NewProject: NewProjectScreen,
+};

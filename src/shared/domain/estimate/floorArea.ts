@@ -1,6 +1,6 @@
 import Big from 'big.js';
 
-import { formatDecimal } from './decimalText';
+import { formatDecimal } from './formatDecimal';
 
 export type AreaUnit = 'sqm' | 'sqft';
 

@@ -1,0 +1,3 @@
+export function formatCategoryCount(count: number): string {
+  return count === 1 ? '1 category' : `${count} categories`;
+}

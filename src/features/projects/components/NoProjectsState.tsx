@@ -1,0 +1,47 @@
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+
+import { usePullToRefresh } from '../../../shared/hooks/usePullToRefresh';
+import { useSyncStatus } from '../../../shared/hooks/useSyncStatus';
+import { Button } from '../../../shared/ui/Button';
+import { EmptyState } from '../../../shared/ui/EmptyState';
+import { SkeletonState } from '../../../shared/ui/Skeleton';
+
+/** An empty store means "no projects" only once the device has pulled the account's records. */
+export function NoProjectsState({
+  onCreate,
+}: {
+  onCreate: () => void;
+}): ReactElement {
+  const { lastSyncedAt, hasFailed, isOnline } = useSyncStatus();
+  const { refreshing, onRefresh } = usePullToRefresh();
+
+  if (lastSyncedAt !== null) {
+    return (
+      <EmptyState
+        illustration="homes"
+        title="Start your first renovation"
+        message="Tell us about your home and the work you have in mind. You get an estimate and a timeline straight away."
+        action={{ label: 'New project', icon: Plus, onPress: onCreate }}
+      />
+    );
+  }
+  if (isOnline && !hasFailed) {
+    return <SkeletonState hasHero rowCount={2} />;
+  }
+  return (
+    <EmptyState
+      illustration="error"
+      title="Can't load your projects"
+      message="Check your connection and try again. You can start a new project in the meantime."
+      action={{ label: 'Retry', isLoading: refreshing, onPress: onRefresh }}
+    >
+      <Button
+        label="New project"
+        variant="secondary"
+        icon={Plus}
+        onPress={onCreate}
+      />
+    </EmptyState>
+  );
+}
