@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useWatch, type Control } from 'react-hook-form';
+
+import type { ChangeOrder } from '../../../shared/api/records';
+import { FieldFrame } from '../../../shared/ui/FieldFrame';
+import {
+  parseDeltas,
+  type ChangeOrderFormOutput,
+  type ChangeOrderFormValues,
+} from '../domain/changeOrderForm';
+import { useChangeImpact } from '../hooks/useChangeImpact';
+import { ChangeImpactTable } from './ChangeImpactTable';
+
+interface ChangePreviewProps {
+  projectId: string;
+  /** Undefined for a new order. */
+  order: ChangeOrder | undefined;
+  control: Control<ChangeOrderFormValues, unknown, ChangeOrderFormOutput>;
+}
+
+/** The effect of the typed cost and days, once they are valid. */
+export function ChangePreview({
+  projectId,
+  order,
+  control,
+}: ChangePreviewProps): ReactElement | null {
+  const getImpact = useChangeImpact(projectId);
+  const [direction, cost, days] = useWatch({
+    control,
+    name: ['direction', 'cost', 'days'],
+  });
+  const deltas = parseDeltas({ direction, cost, days });
+  if (!deltas) {
+    return null;
+  }
+  const draft = order ?? {
+    id: 'draft',
+    projectId,
+    title: '',
+    reason: '',
+    createdAt: '',
+  };
+  return (
+    <FieldFrame
+      label={
+        order?.status === 'approved' ? 'When you save' : 'If you approve it'
+      }
+    >
+      <ChangeImpactTable
+        impact={getImpact({ ...draft, ...deltas, status: 'approved' })}
+      />
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,78 @@
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+
+import { formatMoney } from '../../../shared/domain/money/formatMoney';
+import { useRecords } from '../../../shared/hooks/useRecords';
+import { useTotals } from '../../../shared/hooks/useTotals';
+import { Card } from '../../../shared/ui/Card';
+import { EmptyState } from '../../../shared/ui/EmptyState';
+import { FloatingButton } from '../../../shared/ui/FloatingButton';
+import { ListCardItem } from '../../../shared/ui/ListCardItem';
+import { useRootNavigation } from '../../../shared/ui/routes/useRootNavigation';
+import { getRowPosition } from '../../../shared/ui/rowPosition';
+import { ScreenList } from '../../../shared/ui/ScreenList';
+import { ScreenScroll } from '../../../shared/ui/ScreenScroll';
+import { NO_VENDOR_NAME } from '../domain/vendors';
+import { LeadingFigure } from './LeadingFigure';
+import { VendorRow } from './VendorRow';
+
+export function VendorsSection({
+  projectId,
+}: {
+  projectId: string;
+}): ReactElement {
+  const navigation = useRootNavigation();
+  const vendors = useRecords('vendor', projectId);
+  const { byVendor, paidCents, owedCents } = useTotals(projectId);
+  const addVendor = () => navigation.navigate('VendorForm', { projectId });
+
+  if (vendors.length === 0) {
+    return (
+      <ScreenScroll isRefreshable>
+        <EmptyState
+          illustration="vendors"
+          title="No vendors yet"
+          message="Add your contractors and shops to see what each has been paid and is owed."
+          action={{ label: 'Add vendor', icon: Plus, onPress: addVendor }}
+        />
+      </ScreenScroll>
+    );
+  }
+  return (
+    <>
+      <ScreenList
+        isRefreshable
+        hasFloatingButton
+        data={byVendor}
+        keyExtractor={total => total.vendorId ?? NO_VENDOR_NAME}
+        ListHeaderComponent={
+          <Card className="mb-3">
+            <LeadingFigure
+              label="Still owed"
+              text={formatMoney(owedCents, { decimals: 'always' })}
+              aside={{
+                label: 'Paid',
+                text: formatMoney(paidCents, { decimals: 'always' }),
+              }}
+            />
+          </Card>
+        }
+        renderItem={({ item: total, index }) => (
+          <ListCardItem position={getRowPosition(index, byVendor.length)}>
+            <VendorRow
+              vendor={vendors.find(vendor => vendor.id === total.vendorId)}
+              total={total}
+              onPress={() =>
+                navigation.navigate('VendorExpenses', {
+                  projectId,
+                  vendorId: total.vendorId,
+                })
+              }
+            />
+          </ListCardItem>
+        )}
+      />
+      <FloatingButton label="Add vendor" onPress={addVendor} />
+    </>
+  );
+}

@@ -1,0 +1,87 @@
+import { z } from 'zod';
+
+import type { ChangeOrder, Expense } from '../../../shared/api/records';
+import { toCents } from '../../../shared/domain/money/cents';
+import { formatAmountInput } from '../../../shared/domain/money/formatMoney';
+import {
+  createAmountRule,
+  DATE_RULE,
+  NOTE_RULE,
+  OPTIONAL_ID_RULE,
+} from '../../../shared/ui/form/fieldRules';
+
+export const EXPENSE_SCHEMA = z.object({
+  amount: createAmountRule(),
+  date: DATE_RULE,
+  categoryId: z.string().min(1, 'Choose a category'),
+  vendorId: OPTIONAL_ID_RULE,
+  note: NOTE_RULE,
+  paid: z.boolean(),
+  isRefund: z.boolean(),
+});
+
+export type ExpenseFormValues = z.input<typeof EXPENSE_SCHEMA>;
+export type ExpenseFormOutput = z.output<typeof EXPENSE_SCHEMA>;
+
+export function getExpenseFormValues(expense: Expense): ExpenseFormValues {
+  const { amount, date, categoryId, vendorId, note, paid, isRefund } = expense;
+  return {
+    amount: formatAmountInput(toCents(amount)),
+    date,
+    categoryId,
+    vendorId: vendorId ?? '',
+    note,
+    paid,
+    isRefund,
+  };
+}
+
+interface NewExpenseContext {
+  today: string;
+  categoryId?: string;
+  vendorId?: string;
+  changeOrder?: ChangeOrder;
+}
+
+/** A new expense is a payment just made, unless it records a change order, which is billed later. */
+export function getNewExpenseFormValues({
+  today,
+  categoryId = '',
+  vendorId = '',
+  changeOrder,
+}: NewExpenseContext): ExpenseFormValues {
+  const values = {
+    amount: '',
+    date: today,
+    categoryId,
+    vendorId,
+    note: '',
+    paid: true,
+    isRefund: false,
+  };
+  if (!changeOrder) {
+    return values;
+  }
+  return {
+    ...values,
+    amount: formatAmountInput(Math.abs(toCents(changeOrder.costDelta))),
+    note: changeOrder.title,
+    paid: false,
+    isRefund: changeOrder.costDelta < 0,
+  };
+}
+
+/** The fields to write when `expense` is paid. A stage's date was only a plan, so it becomes today. */
+export function getPaymentFields(
+  expense: Expense,
+  today: string,
+): Partial<Pick<Expense, 'paid' | 'date'>> {
+  return expense.quoteId === null
+    ? { paid: true }
+    : { paid: true, date: today };
+}
+
+/** The quote's schedule owns these stages, so that they keep adding up to the quote. */
+export function isScheduledStage(expense: Expense): boolean {
+  return expense.quoteId !== null && !expense.paid;
+}

@@ -1,0 +1,116 @@
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import type { ReactElement } from 'react';
+
+import type { Expense } from '../../../shared/api/records';
+import { useRecords } from '../../../shared/hooks/useRecords';
+import { useRecordWriter } from '../../../shared/hooks/useRecordWriter';
+import { useToday } from '../../../shared/hooks/useToday';
+import { SaveButton } from '../../../shared/ui/form/SaveButton';
+import { useScreenForm } from '../../../shared/ui/form/useScreenForm';
+import { IconButton } from '../../../shared/ui/IconButton';
+import type { RootScreenProps } from '../../../shared/ui/routes';
+import { Screen } from '../../../shared/ui/Screen';
+import { ScreenScroll } from '../../../shared/ui/ScreenScroll';
+import { useConfirm } from '../../../shared/ui/useConfirm';
+import { useConfirmPayment } from '../../../shared/ui/useConfirmPayment';
+import { useWriteAction } from '../../../shared/ui/useWriteAction';
+import { ExpenseInputs } from '../components/ExpenseInputs';
+import { ExpenseOrigin } from '../components/ExpenseOrigin';
+import {
+  EXPENSE_SCHEMA,
+  getExpenseFormValues,
+  getNewExpenseFormValues,
+  getPaymentFields,
+  isScheduledStage,
+  type ExpenseFormOutput,
+} from '../domain/expenseForm';
+import { useRecordEditor } from '../hooks/useRecordEditor';
+
+export function ExpenseFormScreen({
+  route,
+}: RootScreenProps<'ExpenseForm'>): ReactElement {
+  const { projectId, expenseId, categoryId, vendorId } = route.params;
+  const today = useToday();
+  const writer = useRecordWriter();
+  const confirm = useConfirm();
+  const confirmPayment = useConfirmPayment(projectId);
+  const runWrite = useWriteAction();
+  const { record: expense, save } = useRecordEditor(
+    'expense',
+    projectId,
+    expenseId,
+  );
+  const changeOrderId = expense
+    ? expense.changeOrderId
+    : (route.params.changeOrderId ?? null);
+  const changeOrder = useRecords('changeOrder', projectId).find(
+    ({ id }) => id === changeOrderId,
+  );
+  const isStage = expense !== undefined && isScheduledStage(expense);
+
+  async function saveExpense(
+    values: ExpenseFormOutput,
+    changes: Partial<ExpenseFormOutput>,
+  ) {
+    const fields = { ...values, changeOrderId };
+    if (!expense || !changes.paid) {
+      return save(fields, changes);
+    }
+    const isConfirmed = await confirmPayment({
+      ...expense,
+      ...values,
+      paid: false,
+    });
+    return (
+      isConfirmed &&
+      save(fields, { ...getPaymentFields(expense, today), ...changes })
+    );
+  }
+
+  const form = useScreenForm({
+    schema: EXPENSE_SCHEMA,
+    defaultValues: expense
+      ? getExpenseFormValues(expense)
+      : getNewExpenseFormValues({ today, categoryId, vendorId, changeOrder }),
+    onSave: saveExpense,
+  });
+
+  async function deleteExpense({ id }: Expense) {
+    const isConfirmed = await confirm({
+      title: 'Delete this expense?',
+      message: 'It comes off your totals, and its receipt photos go with it.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await writer.delete('expense', projectId, id);
+      form.leave();
+    }
+  }
+
+  const existingMode = isStage ? 'scheduledStage' : 'existing';
+  return (
+    <Screen
+      title={expense ? 'Edit expense' : 'New expense'}
+      actions={
+        expense && !isStage ? (
+          <IconButton
+            icon={Trash2}
+            label="Delete expense"
+            onPress={() => runWrite(() => deleteExpense(expense))}
+          />
+        ) : null
+      }
+      footer={<SaveButton form={form} />}
+    >
+      <ScreenScroll spacing="form">
+        <ExpenseOrigin expense={expense} changeOrder={changeOrder} />
+        <ExpenseInputs
+          projectId={projectId}
+          control={form.control}
+          mode={expense ? existingMode : 'new'}
+        />
+      </ScreenScroll>
+    </Screen>
+  );
+}
