@@ -1,5 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
+import { createFakeAppLifecycle } from './fakes/fakeAppLifecycle';
+import { createFakeConnectivity } from './fakes/fakeConnectivity';
+import { createFakeFileStore } from './fakes/fakeFiles';
+import { createFakeKeyValueStore } from './fakes/fakeKeyValueStore';
+import { createFakeTokenStore } from './fakes/fakeTokenStore';
 import type { EntityName, EntityRecord } from '../src/shared/api/records';
 import {
   openUserSession,
@@ -10,11 +15,6 @@ import {
 import type { RecordEdit } from '../src/shared/application/store/applyEdit';
 import type { UserCreatedEntity } from '../src/shared/application/store/entityRules';
 import type { StoredRecord } from '../src/shared/application/store/StoredRecord';
-import { createFakeAppLifecycle } from './fakes/fakeAppLifecycle';
-import { createFakeConnectivity } from './fakes/fakeConnectivity';
-import { createFakeFileStore } from './fakes/fakeFiles';
-import { createFakeKeyValueStore } from './fakes/fakeKeyValueStore';
-import { createFakeTokenStore } from './fakes/fakeTokenStore';
 
 export type Backend = Pick<SessionServices, 'apiBaseUrl' | 'clock' | 'fetch'>;
 

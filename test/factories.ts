@@ -1,6 +1,7 @@
 /** Complete, valid records. A child belongs to `PROJECT_ID` unless `projectId` is given. */
 import { randomUUID } from 'node:crypto';
 
+import catalogueJson from './catalogue.generated.json';
 import type { Catalogue } from '../src/shared/api/catalogue';
 import type {
   ChatMessage,
@@ -13,7 +14,6 @@ import {
   getDefaultFields,
   type UserCreatedEntity,
 } from '../src/shared/application/store/entityRules';
-import catalogueJson from './catalogue.generated.json';
 
 export const catalogue = catalogueJson as Catalogue;
 
@@ -123,6 +123,7 @@ export function buildChatMessage(
     text: 'Do I need a permit for hacking?',
     questionId: null,
     articleIds: [],
+    isInterrupted: false,
     isReported: false,
     createdAt: CREATED_AT,
     ...overrides,

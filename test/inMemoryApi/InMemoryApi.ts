@@ -1,17 +1,17 @@
 import { randomUUID } from 'node:crypto';
 
-import type { EntityName, EntityRecord } from '../../src/shared/api/records';
-import type { Clock } from '../../src/shared/application/ports/Clock';
-import type {
-  SignInResult,
-  User,
-} from '../../src/shared/application/session/UserSession';
 import { addAccountRoutes } from './accountRoutes';
 import { addCatalogueRoute } from './catalogueRoute';
 import { addCrudRoutes } from './crudRoutes';
 import { getToken, HttpError, type RouteHandler, runHandler } from './http';
 import { RecordTable } from './RecordTable';
 import { addSyncRoute } from './syncRoute';
+import type { EntityName, EntityRecord } from '../../src/shared/api/records';
+import type { Clock } from '../../src/shared/application/ports/Clock';
+import type {
+  SignInResult,
+  User,
+} from '../../src/shared/application/session/UserSession';
 
 export const API_BASE_URL = 'http://api.test';
 

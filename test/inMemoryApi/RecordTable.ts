@@ -1,3 +1,4 @@
+import { findInvalidField } from './findInvalidField';
 import type {
   EntityName,
   EntityRecord,
@@ -17,7 +18,6 @@ import {
   type RecordVersion,
   TOMBSTONE,
 } from '../../src/shared/application/store/StoredRecord';
-import { findInvalidField } from './findInvalidField';
 
 export type Change = RecordIdentity & Partial<RecordVersion>;
 export type Row = RecordIdentity &

@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import type { EntityName } from '../../src/shared/api/records';
-import type { Fields } from '../../src/shared/application/store/StoredRecord';
 import {
   createJsonResponse,
   HttpError,
@@ -10,6 +8,8 @@ import {
 } from './http';
 import type { InMemoryApi } from './InMemoryApi';
 import { type Change, type Row, toRecord } from './RecordTable';
+import type { EntityName } from '../../src/shared/api/records';
+import type { Fields } from '../../src/shared/application/store/StoredRecord';
 
 const COLLECTION_PATHS: [EntityName, string][] = [
   ['project', '/projects'],

@@ -1,3 +1,6 @@
-export { ProjectGate } from './components/ProjectGate';
+import { SyncScreen } from './screens/SyncScreen';
 
-export const syncScreens = {};
+export { ProjectGate } from './components/ProjectGate';
+export { SyncNotices } from './components/SyncNotices';
+
+export const syncScreens = { SyncIssues: SyncScreen };

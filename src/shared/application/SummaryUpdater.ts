@@ -1,15 +1,15 @@
+import type { CatalogueCache } from './CatalogueCache';
 import type { Catalogue } from '../api/catalogue';
 import type { Photo, Project } from '../api/records';
+import type { LocalStore } from './store/LocalStore';
+import type { ProjectSummary } from './store/manifest';
+import type { ProjectRecords } from './store/ProjectRecords';
 import { calculateEstimate } from '../domain/estimate/calculateEstimate';
 import { calculatePlan } from '../domain/schedule/calculatePlan';
 import {
   calculatePercentComplete,
   getProjectStatus,
 } from '../domain/schedule/taskProgress';
-import type { CatalogueCache } from './CatalogueCache';
-import type { LocalStore } from './store/LocalStore';
-import type { ProjectSummary } from './store/manifest';
-import type { ProjectRecords } from './store/ProjectRecords';
 
 /** Keeps the calculation off the path of the tap, and ends before the user is back on the list. */
 const UPDATE_DELAY_MS = 150;

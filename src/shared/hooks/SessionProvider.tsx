@@ -9,10 +9,10 @@ import {
   useSyncExternalStore,
 } from 'react';
 
-import { SessionManager } from '../application/session/SessionManager';
 import { connectQueryClient } from './connectQueryClient';
 import { useServices } from './useServices';
 import { SessionContext } from './useSession';
+import { SessionManager } from '../application/session/SessionManager';
 
 interface SessionProviderProps {
   children: ReactNode;

@@ -1,8 +1,8 @@
 import { notifyManager, type QueryClient } from '@tanstack/react-query';
 
+import { queryKeys } from './queryKeys';
 import type { UserSession } from '../application/session/UserSession';
 import type { StoreEvent } from '../application/store/LocalStore';
-import { queryKeys } from './queryKeys';
 
 /** Keeps the query cache equal to the session's data. Returns the function that disconnects it. */
 export function connectQueryClient(

@@ -1,7 +1,7 @@
-import type { Project } from '../api/records';
 import { queryKeys } from './queryKeys';
 import { useUserSession } from './useSession';
 import { useStoreQuery } from './useStoreQuery';
+import type { Project } from '../api/records';
 
 /** Requires an open project: see `useOpenProject`. */
 export function useProject(projectId: string): Project {

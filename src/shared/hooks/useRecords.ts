@@ -1,7 +1,7 @@
-import type { EntityName, EntityRecord } from '../api/records';
 import { queryKeys } from './queryKeys';
 import { useUserSession } from './useSession';
 import { useStoreQuery } from './useStoreQuery';
+import type { EntityName, EntityRecord } from '../api/records';
 
 /**
  * A project's records of one entity, in no defined order. The array and each record keep their

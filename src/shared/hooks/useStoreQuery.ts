@@ -11,5 +11,5 @@ export function useStoreQuery<Data extends object>(
     initialData: readData,
     // The store already keeps the identity of unchanged values.
     structuralSharing: false,
-  }).data as Data;
+  }).data;
 }

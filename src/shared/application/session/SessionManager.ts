@@ -2,17 +2,17 @@ import { type ApiClient, createApiClient } from '../api/createApiClient';
 import { Emitter } from '../Emitter';
 import { Mutex } from '../Mutex';
 import {
-  getUserDirectory,
-  getUserKey,
-  SESSION_KEY,
-} from '../store/storageKeys';
-import {
   openUserSession,
   type SessionServices,
   type SignInResult,
   type User,
   type UserSession,
 } from './UserSession';
+import {
+  getUserDirectory,
+  getUserKey,
+  SESSION_KEY,
+} from '../store/storageKeys';
 
 export type SessionState =
   | { status: 'loading' }
@@ -48,6 +48,14 @@ export class SessionManager {
   readonly signIn = (credentials: SignInResult): Promise<void> =>
     this.mutex.runExclusive(async () => {
       const { keyValueStore, tokenStore } = this.services;
+      const previous = await this.readUser();
+      // The same address with a new id means that the account was deleted on another device.
+      if (
+        previous?.email === credentials.user.email &&
+        previous.id !== credentials.user.id
+      ) {
+        await this.deleteUserData(previous.id);
+      }
       // The user is written last, so a stored user is never paired with another's token.
       await keyValueStore.removeMany([SESSION_KEY]);
       await tokenStore.writeToken(credentials.token);
@@ -60,19 +68,12 @@ export class SessionManager {
   /** Deletes the user's records, queue and files from the device. It calls no API route. */
   readonly signOut = (): Promise<void> =>
     this.mutex.runExclusive(async () => {
-      const { fileStore, keyValueStore, tokenStore } = this.services;
       const user = await this.readUser();
       await this.closeUserSession({ status: 'signedOut', expiredEmail: null });
       if (user) {
-        const prefix = getUserKey(user.id, '');
-        const keys = await keyValueStore.getAllKeys();
-        await keyValueStore.removeMany([
-          SESSION_KEY,
-          ...keys.filter(key => key.startsWith(prefix)),
-        ]);
-        await fileStore.deletePath(getUserDirectory(user.id));
+        await this.deleteUserData(user.id);
       }
-      await tokenStore.clearToken();
+      await this.services.tokenStore.clearToken();
     });
 
   /** Stops syncing and keeps everything on the device. */
@@ -85,6 +86,17 @@ export class SessionManager {
   private setState(state: SessionState): void {
     this.state = state;
     this.changes.emit();
+  }
+
+  private async deleteUserData(userId: string): Promise<void> {
+    const { fileStore, keyValueStore } = this.services;
+    const prefix = getUserKey(userId, '');
+    const keys = await keyValueStore.getAllKeys();
+    await keyValueStore.removeMany([
+      SESSION_KEY,
+      ...keys.filter(key => key.startsWith(prefix)),
+    ]);
+    await fileStore.deletePath(getUserDirectory(userId));
   }
 
   private async readUser(): Promise<User | null> {

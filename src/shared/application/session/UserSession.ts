@@ -1,12 +1,11 @@
 import type { components } from '../../api/schema.generated';
-import { toCalendarDate } from '../../domain/calendar/calendarDate';
 import { type ApiClient, createApiClient } from '../api/createApiClient';
 import { CatalogueCache } from '../CatalogueCache';
 import type { Services } from '../ports/Services';
 import { LocalStore } from '../store/LocalStore';
 import { RecordWriter } from '../store/RecordWriter';
 import { SummaryUpdater } from '../SummaryUpdater';
-import { listDerivedEdits } from '../sync/listDerivedEdits';
+import { DerivedFieldsWriter } from '../sync/DerivedFieldsWriter';
 import { SyncClient } from '../sync/SyncClient';
 import { SyncEngine } from '../sync/SyncEngine';
 
@@ -44,7 +43,7 @@ export interface UserSession {
    * project's current derived fields. Await it before a question or an export. Rejects offline.
    */
   syncProject: (projectId: string) => Promise<void>;
-  /** Starts the background work: syncing and updating the project summaries. */
+  /** Starts the background work: syncs, catalogue checks and project summaries. */
   start: () => void;
   /** Stops the background work and waits for the store's last write. */
   close: () => Promise<void>;
@@ -62,31 +61,18 @@ export async function openUserSession(
     CatalogueCache.open(apiClient, services.keyValueStore),
   ]);
   const writer = new RecordWriter(store, services);
-  const writeDerivedFields = async (projectId: string) => {
-    await store.loadProjects([projectId]);
-    const project = store.findProject(projectId);
-    const edits = project
-      ? listDerivedEdits(
-          project,
-          store.getProjectRecords(projectId),
-          catalogueCache.getCatalogue(),
-          toCalendarDate(services.clock.getTime()),
-        )
-      : [];
-    if (edits.length > 0) {
-      await writer.write(projectId, edits);
-    }
-  };
-  const syncClient = new SyncClient(
+  const derivedFields = new DerivedFieldsWriter(
     store,
-    apiClient,
-    services,
-    writeDerivedFields,
+    writer,
+    catalogueCache,
+    services.clock,
   );
-  const syncEngine = new SyncEngine(store, services, async () => {
-    await syncClient.synchronise();
-    await catalogueCache.refreshIfStale(services.clock.getTime());
-  });
+  const syncClient = new SyncClient(store, apiClient, services, projectId =>
+    derivedFields.writeDerivedFields(projectId),
+  );
+  const syncEngine = new SyncEngine(store, services, () =>
+    syncClient.synchronise(),
+  );
   const summaryUpdater = new SummaryUpdater(store, catalogueCache);
 
   return {
@@ -100,12 +86,19 @@ export async function openUserSession(
     syncEngine,
     async syncProject(projectId) {
       await syncEngine.syncNow();
-      await writeDerivedFields(projectId);
-      if (store.countRecords('derived') > 0) {
+      await derivedFields.saveGeneratedLines(projectId);
+      await derivedFields.writeDerivedFields(projectId);
+      if (store.countRecords('edited') + store.countRecords('derived') > 0) {
         await syncEngine.syncNow();
       }
     },
     start() {
+      // After a failure the stored catalogue stays in use, and the next sync tries again.
+      syncEngine.subscribeToSuccess(() => {
+        catalogueCache
+          .refreshIfStale(services.clock.getTime())
+          .catch(() => undefined);
+      });
       syncEngine.start();
       summaryUpdater.start();
     },

@@ -1,7 +1,6 @@
 import type { EntityName, Project } from '../../api/records';
 import { Emitter } from '../Emitter';
 import { Mutex } from '../Mutex';
-import type { KeyValueStore } from '../ports/KeyValueStore';
 import {
   EMPTY_PROJECT_ENTRY,
   type Manifest,
@@ -14,6 +13,7 @@ import { planProjectWrite, type ProjectWrite } from './planProjectWrite';
 import { ProjectRecords } from './ProjectRecords';
 import { getManifestKey, getRecordKey } from './storageKeys';
 import type { QueueState, StoredRecord } from './StoredRecord';
+import type { KeyValueStore } from '../ports/KeyValueStore';
 
 export interface StoreUpdate {
   /** The new state of each changed record. An id appears at most once. */
@@ -106,6 +106,10 @@ export class LocalStore {
 
   findProject(projectId: string): Project | undefined {
     return this.projects.get(projectId)?.getRecord('project', projectId);
+  }
+
+  findStoredProject(projectId: string): StoredRecord | undefined {
+    return this.projects.get(projectId)?.getStored(projectId);
   }
 
   isProjectLoaded(projectId: string): boolean {

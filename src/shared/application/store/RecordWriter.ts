@@ -1,5 +1,3 @@
-import type { EntityName, EntityRecord } from '../../api/records';
-import type { Services } from '../ports/Services';
 import { applyEdit, type RecordEdit } from './applyEdit';
 import type {
   CreateFields,
@@ -15,6 +13,8 @@ import {
   type StoredRecord,
   TOMBSTONE,
 } from './StoredRecord';
+import type { EntityName, EntityRecord } from '../../api/records';
+import type { Services } from '../ports/Services';
 
 /**
  * Saves the user's edits on the device and queues them. Each call is one atomic write, and rejects

@@ -1,5 +1,5 @@
-import type { EntityName } from '../../api/records';
 import { DERIVED_FIELDS } from './entityRules';
+import type { EntityName } from '../../api/records';
 
 export type Fields = Record<string, unknown>;
 

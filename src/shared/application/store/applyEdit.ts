@@ -1,4 +1,3 @@
-import type { EntityName } from '../../api/records';
 import {
   type CreateFields,
   getDefaultFields,
@@ -15,6 +14,7 @@ import {
   type StoredRecord,
   TOMBSTONE,
 } from './StoredRecord';
+import type { EntityName } from '../../api/records';
 
 type CreateEdit = {
   [Entity in UserCreatedEntity]: {

@@ -1,6 +1,6 @@
-import type { EntityName } from '../../api/records';
 import type { LocalStore } from './LocalStore';
 import { getFields, isVisible, type StoredRecord } from './StoredRecord';
+import type { EntityName } from '../../api/records';
 
 /** Projects are counted per user, estimate lines while in scope, and the rest per project. */
 export const RECORD_LIMITS = {

@@ -1,12 +1,12 @@
+import { rejectRecord, requeueRecord } from './mergeRecord';
+import { mergeResponse, type SentRequest } from './mergeResponse';
+import { selectBatch, toSyncChange } from './selectBatch';
 import type { SyncResponse } from '../../api/records';
 import { ApiError, unwrapResponse } from '../api/ApiError';
 import type { ApiClient } from '../api/createApiClient';
 import type { Services } from '../ports/Services';
 import type { LocalStore } from '../store/LocalStore';
 import { getQueueState } from '../store/StoredRecord';
-import { rejectRecord, requeueRecord } from './mergeRecord';
-import { mergeResponse, type SentRequest } from './mergeResponse';
-import { selectBatch, toSyncChange } from './selectBatch';
 
 /** The client side of POST /sync. The caller runs one `synchronise` at a time. */
 export class SyncClient {
@@ -56,7 +56,7 @@ export class SyncClient {
     return { cursor, batch: selectBatch(records, cursor) };
   }
 
-  /** Returns true if the server has more records to pull. */
+  /** Returns true if the pull is incomplete. */
   private async exchange(request: SentRequest): Promise<boolean> {
     const result = await this.apiClient.POST('/sync', {
       body: {
@@ -69,7 +69,7 @@ export class SyncClient {
         request,
         new ApiError(403, result.error),
       );
-      return false;
+      return true;
     }
     const response = unwrapResponse(result);
     const { epoch } = this.store.getSyncState();

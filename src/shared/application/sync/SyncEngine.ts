@@ -1,5 +1,6 @@
 import { Emitter } from '../Emitter';
 import { Mutex } from '../Mutex';
+import { countRejections } from './rejections';
 import type { Services } from '../ports/Services';
 import type { LocalStore } from '../store/LocalStore';
 
@@ -52,7 +53,7 @@ export class SyncEngine {
     private readonly services: Pick<Services, 'appLifecycle' | 'connectivity'>,
     private readonly synchronise: () => Promise<void>,
   ) {
-    this.settledRejectedCount = store.countRecords('rejected');
+    this.settledRejectedCount = countRejections(store);
   }
 
   start(): void {
@@ -70,7 +71,7 @@ export class SyncEngine {
   }
 
   getStatus(): SyncStatus {
-    const rejectedCount = this.store.countRecords('rejected');
+    const rejectedCount = countRejections(this.store);
     return {
       isOnline: this.services.connectivity.isOnline(),
       isSyncing: this.isSyncing,
@@ -95,7 +96,7 @@ export class SyncEngine {
 
   private async runSync(): Promise<void> {
     clearTimeout(this.timer);
-    this.settledRejectedCount = this.store.countRecords('rejected');
+    this.settledRejectedCount = countRejections(this.store);
     this.setSyncing(true);
     try {
       await this.synchronise();

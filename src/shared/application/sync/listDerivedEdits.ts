@@ -43,7 +43,7 @@ export function listDerivedEdits(
     const fields = diffFields(stored, derived);
     // An update would put a rejected record back in the queue.
     if (Object.keys(fields).length > 0 && !records.getStored(id)?.rejection) {
-      edits.push({ action: 'update', entity, id, fields } as RecordEdit);
+      edits.push({ action: 'update', entity, id, fields });
     }
   };
 
@@ -62,8 +62,12 @@ export function listDerivedEdits(
     });
   }
   for (const task of schedule.tasks) {
-    const { earlyStart, earlyFinish, slackDays, critical } = task;
-    addEdit('task', task.id, { earlyStart, earlyFinish, slackDays, critical });
+    addEdit('task', task.id, {
+      earlyStart: task.earlyStart,
+      earlyFinish: task.earlyFinish,
+      slackDays: task.slackDays,
+      critical: task.critical,
+    });
   }
   return edits;
 }

@@ -1,3 +1,9 @@
+import {
+  acknowledgeRecord,
+  receiveRecord,
+  rejectRecord,
+  restampRecord,
+} from './mergeRecord';
 import type { SyncResponse } from '../../api/records';
 import { ENTITY_NAMES } from '../store/entityRules';
 import type { LocalStore } from '../store/LocalStore';
@@ -6,12 +12,6 @@ import {
   type RecordIdentity,
   type StoredRecord,
 } from '../store/StoredRecord';
-import {
-  acknowledgeRecord,
-  receiveRecord,
-  rejectRecord,
-  restampRecord,
-} from './mergeRecord';
 
 export interface SentRequest {
   cursor: number;

@@ -1,0 +1,79 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { getWriteErrorMessage } from '../../../shared/application/store/recordLimits';
+import type { RejectedRecord } from '../../../shared/application/sync/rejections';
+import { useProjects } from '../../../shared/hooks/useProjects';
+import { useRecordWriter } from '../../../shared/hooks/useRecordWriter';
+import { Banner } from '../../../shared/ui/Banner';
+import { Button } from '../../../shared/ui/Button';
+import { Card } from '../../../shared/ui/Card';
+import { showNotice } from '../../../shared/ui/notices';
+import { Text } from '../../../shared/ui/Text';
+import { useConfirm } from '../../../shared/ui/useConfirm';
+import { describeRejection } from '../domain/describeRejection';
+import { useEditAction } from '../hooks/useEditAction';
+
+export function RejectionCard({
+  record,
+}: {
+  record: RejectedRecord;
+}): ReactElement {
+  const confirm = useConfirm();
+  const writer = useRecordWriter();
+  const openForm = useEditAction(record);
+  const project = useProjects().find(({ id }) => id === record.projectId);
+  const { title, kind, reason, discardEffect } = describeRejection(record);
+
+  async function discardChange() {
+    const isConfirmed = await confirm({
+      title: 'Discard this change?',
+      message: discardEffect,
+      confirmLabel: 'Discard change',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await writer
+        .discardEdits(record)
+        .catch(error => showNotice(getWriteErrorMessage(error), 'error'));
+    }
+  }
+
+  return (
+    <Card className="mt-3 gap-3">
+      <View className="gap-0.5">
+        <Text variant="heading" numberOfLines={2}>
+          {title}
+        </Text>
+        <Text variant="footnote" color="mutedForeground" numberOfLines={1}>
+          {project && record.entity !== 'project'
+            ? `${kind} · ${project.name}`
+            : kind}
+        </Text>
+      </View>
+      <Banner tone="warning" message={reason} />
+      <View className="flex-row gap-3">
+        <Button
+          label="Discard"
+          accessibilityLabel={`Discard ${title}`}
+          variant="secondary"
+          size="small"
+          className="flex-1"
+          onPress={() => void discardChange()}
+        />
+        {openForm ? (
+          <Button
+            label="Edit"
+            accessibilityLabel={`Edit ${title}`}
+            icon={Pencil}
+            variant="tonal"
+            size="small"
+            className="flex-1"
+            onPress={openForm}
+          />
+        ) : null}
+      </View>
+    </Card>
+  );
+}

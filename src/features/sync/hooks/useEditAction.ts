@@ -1,0 +1,44 @@
+import {
+  getFields,
+  isDeleted,
+  type StoredRecord,
+} from '../../../shared/application/store/StoredRecord';
+import { useRootNavigation } from '../../../shared/ui/routes/useRootNavigation';
+
+/** Returns the function that opens the record's form, or null if it has none. */
+export function useEditAction(record: StoredRecord): (() => void) | null {
+  const navigation = useRootNavigation();
+  const { entity, id, projectId } = record;
+  if (isDeleted(record) || entity === 'chatMessage') {
+    return null;
+  }
+
+  const openLineForm = () => {
+    const { benchmarkId, categoryId } = getFields(record);
+    const params = { projectId, lineId: id };
+    if (benchmarkId) {
+      navigation.navigate('BenchmarkLineForm', params);
+    } else {
+      navigation.navigate('CustomLineForm', {
+        ...params,
+        categoryId: String(categoryId),
+      });
+    }
+  };
+  const actions = {
+    project: () => navigation.navigate('ProjectSettings', { projectId }),
+    estimateLine: openLineForm,
+    task: () => navigation.navigate('TaskDetail', { projectId, taskId: id }),
+    vendor: () =>
+      navigation.navigate('VendorForm', { projectId, vendorId: id }),
+    changeOrder: () =>
+      navigation.navigate('ChangeOrderForm', { projectId, changeOrderId: id }),
+    quote: () => navigation.navigate('QuoteForm', { projectId, quoteId: id }),
+    expense: () =>
+      navigation.navigate('ExpenseForm', { projectId, expenseId: id }),
+    defect: () =>
+      navigation.navigate('DefectForm', { projectId, defectId: id }),
+    photo: () => navigation.navigate('EditPhoto', { projectId, photoId: id }),
+  };
+  return actions[entity];
+}
