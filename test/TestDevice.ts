@@ -107,10 +107,10 @@ export class TestDevice {
   /** Saves records of one project in one write. */
   create<Entity extends UserCreatedEntity>(
     entity: Entity,
-    ...records: [EntityRecord<Entity>, ...EntityRecord<Entity>[]]
+    ...records: EntityRecord<Entity>[]
   ): Promise<void> {
     const edits = records.map(record => toCreateEdit(entity, record));
-    return this.writer.write(records[0].projectId, edits);
+    return this.writer.write(records[0]!.projectId, edits);
   }
 
   /** The records of every project, sorted by id. */
