@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useRef, type ReactElement } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 
 import { IconTile } from './IconTile';
 import { ListCard } from './ListCard';
@@ -20,6 +20,8 @@ interface ActionMenuProps extends Pick<
   'isOpen' | 'onClose' | 'title' | 'subtitle'
 > {
   actions: MenuAction[];
+  /** Shown above the actions. */
+  children?: ReactNode;
 }
 
 /**
@@ -28,6 +30,7 @@ interface ActionMenuProps extends Pick<
  */
 export function ActionMenu({
   actions,
+  children,
   ...sheetProps
 }: ActionMenuProps): ReactElement {
   const chosenActionRef = useRef<MenuAction | null>(null);
@@ -40,6 +43,7 @@ export function ActionMenu({
 
   return (
     <Sheet {...sheetProps} onClosed={runChosenAction}>
+      {children}
       <ListCard>
         {actions.map(action => (
           <ListRow

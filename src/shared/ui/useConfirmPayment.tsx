@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 
+import { Text } from './Text';
+import { useConfirm } from './useConfirm';
 import type { Defect, Expense } from '../api/records';
 import { findPaymentRisks } from '../domain/payments/paymentRisks';
 import { useRecords } from '../hooks/useRecords';
 import { useSchedule } from '../hooks/useSchedule';
-import { Text } from './Text';
-import { useConfirm } from './useConfirm';
 
 const MAX_LISTED_DEFECT_COUNT = 4;
 

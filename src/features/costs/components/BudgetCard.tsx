@@ -5,6 +5,9 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { BudgetFigures } from './BudgetFigures';
+import { BudgetSheet } from './BudgetSheet';
+import { ForecastSheet } from './ForecastSheet';
 import { formatMoney } from '../../../shared/domain/money/formatMoney';
 import type { BudgetState } from '../../../shared/domain/totals/calculateTotals';
 import { useTotals } from '../../../shared/hooks/useTotals';
@@ -13,9 +16,6 @@ import { Card } from '../../../shared/ui/Card';
 import { Icon } from '../../../shared/ui/Icon';
 import { StatusStrip } from '../../../shared/ui/StatusStrip';
 import { Text } from '../../../shared/ui/Text';
-import { BudgetFigures } from './BudgetFigures';
-import { BudgetSheet } from './BudgetSheet';
-import { ForecastSheet } from './ForecastSheet';
 
 function BudgetBadge({ budget }: { budget: BudgetState }): ReactElement {
   if (budget.isOver) {

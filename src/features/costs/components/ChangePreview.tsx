@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 
+import { ChangeImpactTable } from './ChangeImpactTable';
 import type { ChangeOrder } from '../../../shared/api/records';
 import { FieldFrame } from '../../../shared/ui/FieldFrame';
 import {
@@ -9,7 +10,6 @@ import {
   type ChangeOrderFormValues,
 } from '../domain/changeOrderForm';
 import { useChangeImpact } from '../hooks/useChangeImpact';
-import { ChangeImpactTable } from './ChangeImpactTable';
 
 interface ChangePreviewProps {
   projectId: string;

@@ -1,6 +1,8 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, type ReactElement } from 'react';
 
+import { ChangeOrderCard } from './ChangeOrderCard';
+import { LeadingFigure } from './LeadingFigure';
 import {
   formatDate,
   formatDayCount,
@@ -20,8 +22,6 @@ import { Text } from '../../../shared/ui/Text';
 import { useWriteAction } from '../../../shared/ui/useWriteAction';
 import { sortChangeOrders } from '../domain/sortChangeOrders';
 import { useChangeDecision } from '../hooks/useChangeDecision';
-import { ChangeOrderCard } from './ChangeOrderCard';
-import { LeadingFigure } from './LeadingFigure';
 
 function ChangesSummary({ projectId }: { projectId: string }): ReactElement {
   const { forecast } = useTotals(projectId);

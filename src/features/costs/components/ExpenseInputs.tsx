@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 
+import { CategoryField } from './CategoryField';
+import { VendorField } from './VendorField';
 import { AmountField } from '../../../shared/ui/form/AmountField';
 import { DateField } from '../../../shared/ui/form/DateField';
 import { SwitchField } from '../../../shared/ui/form/SwitchField';
@@ -10,8 +12,6 @@ import type {
   ExpenseFormOutput,
   ExpenseFormValues,
 } from '../domain/expenseForm';
-import { CategoryField } from './CategoryField';
-import { VendorField } from './VendorField';
 
 interface ExpenseInputsProps {
   projectId: string;

@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { ExpenseRow } from './ExpenseRow';
 import type { Expense } from '../../../shared/api/records';
 import { formatMonth } from '../../../shared/domain/calendar/formatDate';
 import { formatMoney } from '../../../shared/domain/money/formatMoney';
@@ -18,7 +19,6 @@ import {
 } from '../domain/groupExpenses';
 import { useMarkPaid } from '../hooks/useMarkPaid';
 import { useNameLookup } from '../hooks/useNameLookup';
-import { ExpenseRow } from './ExpenseRow';
 
 const getItemKey = (item: ExpenseListItem) =>
   item.type === 'month' ? item.date : item.expense.id;

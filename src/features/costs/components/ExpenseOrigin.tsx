@@ -1,6 +1,7 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
 
+import { LeadingFigure } from './LeadingFigure';
 import type { ChangeOrder, Expense } from '../../../shared/api/records';
 import { formatDate } from '../../../shared/domain/calendar/formatDate';
 import { formatMoney } from '../../../shared/domain/money/formatMoney';
@@ -14,7 +15,6 @@ import { useRootNavigation } from '../../../shared/ui/routes/useRootNavigation';
 import { isScheduledStage } from '../domain/expenseForm';
 import { NO_VENDOR_NAME } from '../domain/vendors';
 import { useNameLookup } from '../hooks/useNameLookup';
-import { LeadingFigure } from './LeadingFigure';
 
 function StageSummary({ stage }: { stage: Expense }): ReactElement {
   const names = useNameLookup(stage.projectId);

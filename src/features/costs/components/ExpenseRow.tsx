@@ -32,12 +32,12 @@ export function ExpenseRow({
   onPress,
   onMarkPaid,
 }: ExpenseRowProps): ReactElement {
-  const { note, categoryId, vendorId, paid, isRefund } = expense;
+  const { note, categoryId, vendorId, paid: isPaid, isRefund } = expense;
   const categoryName = names.getCategoryName(categoryId);
   const title = note || categoryName;
   const source =
     names.findVendorName(vendorId) ?? (note ? categoryName : undefined);
-  const subtitle = [source, paid && formatShortDate(expense.date, today)]
+  const subtitle = [source, isPaid && formatShortDate(expense.date, today)]
     .filter(Boolean)
     .join(' · ');
   const unpaidStatus = isRefund
@@ -61,13 +61,13 @@ export function ExpenseRow({
             >
               {formatMoney(getExpenseCents(expense), { decimals: 'always' })}
             </Text>
-            {paid ? (
+            {isPaid ? (
               <Badge tone="success" label={isRefund ? 'Refunded' : 'Paid'} />
             ) : null}
           </View>
         }
       />
-      {paid ? null : (
+      {isPaid ? null : (
         <StatusStrip
           {...unpaidStatus}
           action={{

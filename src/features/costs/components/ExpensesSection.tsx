@@ -1,6 +1,8 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 
+import { ExpenseList } from './ExpenseList';
+import { SpendSummary } from './SpendSummary';
 import { useRecords } from '../../../shared/hooks/useRecords';
 import { ChipGroup } from '../../../shared/ui/ChipGroup';
 import { EmptyState } from '../../../shared/ui/EmptyState';
@@ -15,8 +17,6 @@ import {
   type StatusFilter,
 } from '../domain/filterExpenses';
 import { useNameLookup } from '../hooks/useNameLookup';
-import { ExpenseList } from './ExpenseList';
-import { SpendSummary } from './SpendSummary';
 
 const STATUS_OPTIONS: Option<StatusFilter>[] = [
   { value: 'all', label: 'All' },

@@ -1,5 +1,7 @@
 import { memo, useState, type ReactElement } from 'react';
 
+import { LeadingFigure } from './LeadingFigure';
+import { SpendChart, type SpendBar } from './SpendChart';
 import { formatMoney } from '../../../shared/domain/money/formatMoney';
 import { useTotals } from '../../../shared/hooks/useTotals';
 import { Banner } from '../../../shared/ui/Banner';
@@ -8,8 +10,6 @@ import { useRootNavigation } from '../../../shared/ui/routes/useRootNavigation';
 import { SegmentedControl } from '../../../shared/ui/SegmentedControl';
 import { NO_VENDOR_NAME } from '../domain/vendors';
 import { useNameLookup } from '../hooks/useNameLookup';
-import { LeadingFigure } from './LeadingFigure';
-import { SpendChart, type SpendBar } from './SpendChart';
 
 const GROUPINGS = [
   { value: 'category', label: 'By category' },

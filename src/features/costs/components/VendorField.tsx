@@ -3,6 +3,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 
+import { VendorInputs } from './VendorInputs';
 import { useRecords } from '../../../shared/hooks/useRecords';
 import { useRecordWriter } from '../../../shared/hooks/useRecordWriter';
 import { Button } from '../../../shared/ui/Button';
@@ -15,7 +16,6 @@ import {
 import { Select } from '../../../shared/ui/Select';
 import { getVendorFormValues, VENDOR_SCHEMA } from '../domain/vendorForm';
 import { NO_VENDOR_NAME, sortVendors } from '../domain/vendors';
-import { VendorInputs } from './VendorInputs';
 
 interface VendorFieldProps<
   Values extends FieldValues,

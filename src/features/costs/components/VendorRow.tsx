@@ -4,6 +4,7 @@ import Receipt from 'lucide-react-native/icons/receipt';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { callVendor } from './callVendor';
 import type { Vendor } from '../../../shared/api/records';
 import { formatMoney } from '../../../shared/domain/money/formatMoney';
 import type { VendorTotal } from '../../../shared/domain/totals/calculateVendorTotals';
@@ -12,7 +13,6 @@ import { IconButton } from '../../../shared/ui/IconButton';
 import { IconTile } from '../../../shared/ui/IconTile';
 import { ListRow } from '../../../shared/ui/ListRow';
 import { NO_VENDOR_NAME } from '../domain/vendors';
-import { callVendor } from './callVendor';
 
 interface VendorRowProps {
   /** Undefined for the row of expenses that have no vendor. */

@@ -1,6 +1,8 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
+import { LeadingFigure } from './LeadingFigure';
+import { VendorRow } from './VendorRow';
 import { formatMoney } from '../../../shared/domain/money/formatMoney';
 import { useRecords } from '../../../shared/hooks/useRecords';
 import { useTotals } from '../../../shared/hooks/useTotals';
@@ -13,8 +15,6 @@ import { getRowPosition } from '../../../shared/ui/rowPosition';
 import { ScreenList } from '../../../shared/ui/ScreenList';
 import { ScreenScroll } from '../../../shared/ui/ScreenScroll';
 import { NO_VENDOR_NAME } from '../domain/vendors';
-import { LeadingFigure } from './LeadingFigure';
-import { VendorRow } from './VendorRow';
 
 export function VendorsSection({
   projectId,

@@ -1,6 +1,6 @@
+import { compareNewestFirst } from './groupExpenses';
 import type { WorkCategory } from '../../../shared/api/catalogue';
 import type { Expense } from '../../../shared/api/records';
-import { compareNewestFirst } from './groupExpenses';
 
 const SUGGESTION_COUNT = 5;
 

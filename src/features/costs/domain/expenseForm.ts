@@ -24,15 +24,14 @@ export type ExpenseFormValues = z.input<typeof EXPENSE_SCHEMA>;
 export type ExpenseFormOutput = z.output<typeof EXPENSE_SCHEMA>;
 
 export function getExpenseFormValues(expense: Expense): ExpenseFormValues {
-  const { amount, date, categoryId, vendorId, note, paid, isRefund } = expense;
   return {
-    amount: formatAmountInput(toCents(amount)),
-    date,
-    categoryId,
-    vendorId: vendorId ?? '',
-    note,
-    paid,
-    isRefund,
+    amount: formatAmountInput(toCents(expense.amount)),
+    date: expense.date,
+    categoryId: expense.categoryId,
+    vendorId: expense.vendorId ?? '',
+    note: expense.note,
+    paid: expense.paid,
+    isRefund: expense.isRefund,
   };
 }
 

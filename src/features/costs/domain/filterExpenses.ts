@@ -1,6 +1,6 @@
 import type { Expense } from '../../../shared/api/records';
-import { parseAmount } from '../../../shared/domain/money/parseAmount';
 import { toCents } from '../../../shared/domain/money/cents';
+import { parseAmount } from '../../../shared/domain/money/parseAmount';
 
 const STATUS_PREDICATES = {
   all: () => true,

@@ -1,3 +1,4 @@
+import { useChangeImpact } from './useChangeImpact';
 import type { ChangeOrder } from '../../../shared/api/records';
 import type { RecordEdit } from '../../../shared/application/store/applyEdit';
 import { formatMoney } from '../../../shared/domain/money/formatMoney';
@@ -6,7 +7,6 @@ import { useRecords } from '../../../shared/hooks/useRecords';
 import { useRecordWriter } from '../../../shared/hooks/useRecordWriter';
 import { useConfirm } from '../../../shared/ui/useConfirm';
 import { ChangeImpactTable } from '../components/ChangeImpactTable';
-import { useChangeImpact } from './useChangeImpact';
 
 /** The order's next status, or its deletion. */
 export type Decision = ChangeOrder['status'] | 'deleted';

@@ -16,9 +16,9 @@ export function SwitchField<Values extends FieldValues, Output>({
   name,
   ...rowProps
 }: SwitchFieldProps<Values, Output>): ReactElement {
-  const { value, onChange } = useField<boolean, Values, Output>({
+  const { value: isOn, onChange } = useField<boolean, Values, Output>({
     control,
     name,
   });
-  return <SwitchRow isOn={value} onChange={onChange} {...rowProps} />;
+  return <SwitchRow isOn={isOn} onChange={onChange} {...rowProps} />;
 }

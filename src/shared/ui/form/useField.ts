@@ -26,7 +26,18 @@ export function useField<Value, Values extends FieldValues, Output>({
 }: BoundFieldProps<Values, Output>): Field<Value> {
   const {
     field: { value, onChange, onBlur, ref },
-    fieldState: { error },
+    fieldState: { error, isDirty },
   } = useController({ control, name });
-  return { value, error: error?.message, onChange, onBlur, inputRef: ref };
+  return {
+    value,
+    error: error?.message,
+    onChange,
+    // Blur starts validation. A field that the user only passed through waits for the submit.
+    onBlur: () => {
+      if (isDirty) {
+        onBlur();
+      }
+    },
+    inputRef: ref,
+  };
 }

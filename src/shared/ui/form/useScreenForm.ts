@@ -8,6 +8,14 @@ import {
   type SaveFormOptions,
 } from './useSaveForm';
 
+interface ScreenFormOptions<
+  Values extends FieldValues,
+  Output extends FieldValues,
+> extends SaveFormOptions<Values, Output> {
+  /** Also asks before discarding content that is not a field, such as picked photos. */
+  hasUnsavedContent?: boolean;
+}
+
 export interface ScreenForm<
   Values extends FieldValues,
   Output extends FieldValues,
@@ -25,8 +33,9 @@ export function useScreenForm<
   Output extends FieldValues,
 >({
   onSaved,
+  hasUnsavedContent = false,
   ...options
-}: SaveFormOptions<Values, Output>): ScreenForm<Values, Output> {
+}: ScreenFormOptions<Values, Output>): ScreenForm<Values, Output> {
   // The screen still takes taps during its closing transition.
   const isSavedRef = useRef(false);
   const form = useSaveForm({
@@ -36,7 +45,7 @@ export function useScreenForm<
       leave(onSaved);
     },
   });
-  const leave = useDiscardGuard(form.isDirty);
+  const leave = useDiscardGuard(form.isDirty || hasUnsavedContent);
 
   function submit() {
     if (!isSavedRef.current) {
