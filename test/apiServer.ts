@@ -14,8 +14,8 @@ async function findFreePort(): Promise<number> {
   return port;
 }
 
-/** Starts the real API on a temporary database, which `stop` drops. */
-export async function startApiServer(): Promise<{
+/** Starts the real API on `databaseUrl`, or else on a temporary database that `stop` drops. */
+export async function startApiServer(databaseUrl?: string): Promise<{
   url: string;
   stop: () => Promise<void>;
 }> {
@@ -30,11 +30,17 @@ export async function startApiServer(): Promise<{
       'python',
       '-m',
       'dev',
-      '--temporary',
+      ...(databaseUrl ? [] : ['--temporary']),
       '--port',
       String(port),
     ],
-    { stdio: ['ignore', 'ignore', 'inherit'] },
+    {
+      stdio: ['ignore', 'ignore', 'inherit'],
+      env: {
+        ...process.env,
+        ...(databaseUrl && { DATABASE_URL: databaseUrl }),
+      },
+    },
   );
   const exit = once(child, 'exit');
   const stop = async () => {

@@ -1,7 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { CostsScreen } from '../features/costs';
 import { DashboardScreen } from '../features/dashboard';
+import { QuoteList } from '../features/quotes';
 import type { ProjectTabRoutes, RootScreenProps } from '../shared/ui/routes';
 import { ProjectTabBar } from './ProjectTabBar';
 
@@ -21,6 +23,15 @@ export function ProjectTabs({
     >
       <Tab.Screen name="Overview">
         {() => <DashboardScreen projectId={projectId} params={undefined} />}
+      </Tab.Screen>
+      <Tab.Screen name="Costs">
+        {({ route: { params } }) => (
+          <CostsScreen
+            projectId={projectId}
+            params={params}
+            QuoteList={QuoteList}
+          />
+        )}
       </Tab.Screen>
     </Tab.Navigator>
   );

@@ -10,7 +10,7 @@ import { estimateScreens } from '../features/estimate';
 import { photosScreens } from '../features/photos';
 import { projectsScreens } from '../features/projects';
 import { quotesScreens } from '../features/quotes';
-import { ProjectGate, syncScreens } from '../features/sync';
+import { ProjectGate, SyncNotices, syncScreens } from '../features/sync';
 import { tasksScreens } from '../features/tasks';
 import { ProjectTabs } from './ProjectTabs';
 
@@ -46,6 +46,7 @@ export function SignedInNavigator({ theme }: { theme: Theme }): ReactElement {
   return (
     <>
       <Navigation theme={theme} />
+      <SyncNotices />
     </>
   );
 }

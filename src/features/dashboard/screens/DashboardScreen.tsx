@@ -1,7 +1,7 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactElement } from 'react';
 
-import { formatArea } from '../../../shared/domain/estimate/floorArea';
+import { describeProperty } from '../../../shared/domain/estimate/catalogueLookup';
 import { TIER_NAMES } from '../../../shared/domain/estimate/tiers';
 import { useCatalogue } from '../../../shared/hooks/useCatalogue';
 import { useProject } from '../../../shared/hooks/useProject';
@@ -14,6 +14,7 @@ import { useRootNavigation } from '../../../shared/ui/routes/useRootNavigation';
 import { Screen } from '../../../shared/ui/Screen';
 import { ScreenScroll } from '../../../shared/ui/ScreenScroll';
 import { BudgetCard } from '../../costs';
+import { PaymentSummary } from '../../quotes';
 import { DelayBanner } from '../components/DelayBanner';
 import { HandoverCard } from '../components/HandoverCard';
 import { TaskCounts } from '../components/TaskCounts';
@@ -26,9 +27,7 @@ export function DashboardScreen({
   const project = useProject(projectId);
   const schedule = useSchedule(projectId);
   const today = useToday();
-  const propertyType = useCatalogue().propertyTypes.find(
-    ({ id }) => id === project.propertyTypeId,
-  );
+  const catalogue = useCatalogue();
 
   const openTask = (taskId: string) =>
     navigation.navigate('TaskDetail', { projectId, taskId });
@@ -42,13 +41,7 @@ export function DashboardScreen({
   return (
     <Screen
       title={project.name}
-      subtitle={[
-        propertyType?.name,
-        formatArea(project.floorAreaSqm),
-        TIER_NAMES[project.tier],
-      ]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={`${describeProperty(catalogue, project)} · ${TIER_NAMES[project.tier]}`}
       actions={
         <IconButton
           icon={Ellipsis}
@@ -67,6 +60,7 @@ export function DashboardScreen({
         />
         <DelayBanner schedule={schedule} today={today} onOpenTask={openTask} />
         <BudgetCard projectId={projectId} />
+        <PaymentSummary projectId={projectId} />
         <TaskCounts counts={schedule.taskCountByStatus} onSelect={openTasks} />
         <ThisWeek
           schedule={schedule}

@@ -28,24 +28,32 @@ export function listOverlappingQuotes(
   );
 }
 
+export type QuoteGroup = [Quote, ...Quote[]];
+
 /** Partitions the quotes that are not withdrawn into groups connected by overlap, keeping their order. */
 export function groupOverlappingQuotes(
   quotes: readonly Quote[],
   estimate: Estimate,
-): Quote[][] {
-  const groups: Quote[][] = [];
-  let remaining = quotes.filter(quote => quote.status !== 'withdrawn');
-  while (remaining[0]) {
-    const members = new Set([remaining[0]]);
-    // A Set's iterator also visits the members added during the loop.
-    for (const member of members) {
-      const candidates = remaining.filter(quote => !members.has(quote));
-      listOverlappingQuotes(member, candidates, estimate).forEach(quote =>
-        members.add(quote),
-      );
-    }
-    groups.push(remaining.filter(quote => members.has(quote)));
-    remaining = remaining.filter(quote => !members.has(quote));
+): QuoteGroup[] {
+  const [firstQuote, ...otherQuotes] = quotes.filter(
+    quote => quote.status !== 'withdrawn',
+  );
+  if (!firstQuote) {
+    return [];
   }
-  return groups;
+  const members = new Set([firstQuote]);
+  // A Set's iterator also visits the members added during the loop.
+  for (const member of members) {
+    const candidates = otherQuotes.filter(quote => !members.has(quote));
+    listOverlappingQuotes(member, candidates, estimate).forEach(quote =>
+      members.add(quote),
+    );
+  }
+  return [
+    [firstQuote, ...otherQuotes.filter(quote => members.has(quote))],
+    ...groupOverlappingQuotes(
+      otherQuotes.filter(quote => !members.has(quote)),
+      estimate,
+    ),
+  ];
 }

@@ -1,5 +1,6 @@
 /** The record edits that keep a quote's stages equal to its total. None changes a paid amount. */
 import type { Expense, Quote } from '../../../shared/api/records';
+import type { Clock } from '../../../shared/application/ports/Clock';
 import type { RecordEdit } from '../../../shared/application/store/applyEdit';
 import { diffFields } from '../../../shared/application/store/diffFields';
 import { allocateCents } from '../../../shared/domain/money/allocateCents';
@@ -16,12 +17,11 @@ import { MAIN_CONTRACT_CATEGORY_ID, type StageDraft } from './proposeStages';
 export interface StageContext {
   schedule: TaskLookup;
   today: string;
-  /** Milliseconds since the Unix epoch. */
-  now: number;
+  clock: Clock;
   createId: () => string;
 }
 
-function getStageCategoryId(quote: Quote): string {
+export function getStageCategoryId(quote: Quote): string {
   return quote.isMainContract
     ? MAIN_CONTRACT_CATEGORY_ID
     : (quote.items[0]?.categoryId ?? MAIN_CONTRACT_CATEGORY_ID);
@@ -43,12 +43,13 @@ export function calculateBalanceCents(
 }
 
 /** Replaces the unpaid ones among `stages` with `drafts`. */
-export function planSchedule(
+function planSchedule(
   quote: Quote,
   stages: readonly Expense[],
   drafts: readonly StageDraft[],
-  { schedule, today, now, createId }: StageContext,
+  { schedule, today, clock, createId }: StageContext,
 ): RecordEdit[] {
+  const now = clock.getTime();
   const unpaidStages = stages.filter(isPayable);
   const removals = unpaidStages
     .filter(stage => !drafts.some(draft => draft.expenseId === stage.id))
@@ -99,7 +100,7 @@ export function toStageDraft(stage: Expense): StageDraft {
 }
 
 /** Spreads the balance of a revised quote over its unpaid stages, in their current proportions. */
-export function planRevision(
+function planRevision(
   quote: Quote,
   stages: readonly Expense[],
   context: StageContext,
@@ -117,6 +118,52 @@ export function planRevision(
     .map((draft, index) => ({ ...draft, cents: shares[index] ?? 0 }))
     .filter(draft => draft.cents > 0);
   return planSchedule(quote, stages, revisedDrafts, context);
+}
+
+/** Saves `changes` to a quote. If it has a schedule, its unpaid stages follow the new price and vendor. */
+export function planQuoteUpdate(
+  quote: Quote,
+  changes: Partial<Quote>,
+  stages: readonly Expense[],
+  context: StageContext,
+): RecordEdit[] {
+  const hasSchedule = quote.status === 'accepted' && stages.length > 0;
+  return [
+    { action: 'update', entity: 'quote', id: quote.id, fields: changes },
+    ...(hasSchedule
+      ? planRevision({ ...quote, ...changes }, stages, context)
+      : []),
+  ];
+}
+
+/** Accepts a quote, if it is not accepted yet, and saves its schedule. */
+export function planAcceptance(
+  quote: Quote,
+  stages: readonly Expense[],
+  {
+    linkedPayments,
+    drafts,
+  }: { linkedPayments: readonly Expense[]; drafts: readonly StageDraft[] },
+  context: StageContext,
+): RecordEdit[] {
+  return [
+    {
+      action: 'update',
+      entity: 'quote',
+      id: quote.id,
+      fields: diffFields<Partial<Quote>>(quote, { status: 'accepted' }),
+    },
+    ...linkedPayments.map(({ id, vendorId }): RecordEdit => ({
+      action: 'update',
+      entity: 'expense',
+      id,
+      fields: {
+        quoteId: quote.id,
+        ...(vendorId === null && { vendorId: quote.vendorId }),
+      },
+    })),
+    ...planSchedule(quote, stages, drafts, context),
+  ];
 }
 
 export function planUnpaidStageRemoval(

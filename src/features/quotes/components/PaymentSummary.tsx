@@ -1,0 +1,147 @@
+import Clock from 'lucide-react-native/icons/clock';
+import { type ReactElement, useMemo } from 'react';
+import { View } from 'react-native';
+
+import { addCalendarDays } from '../../../shared/domain/calendar/calendarDate';
+import { formatDate } from '../../../shared/domain/calendar/formatDate';
+import { toCents } from '../../../shared/domain/money/cents';
+import { formatMoney } from '../../../shared/domain/money/formatMoney';
+import {
+  calculatePercentPaid,
+  findNextPayment,
+  listExcessiveDeposits,
+  type NextPayment,
+} from '../../../shared/domain/payments/summarisePayments';
+import { useRecords } from '../../../shared/hooks/useRecords';
+import { useSchedule } from '../../../shared/hooks/useSchedule';
+import { useToday } from '../../../shared/hooks/useToday';
+import { useTotals } from '../../../shared/hooks/useTotals';
+import { Banner } from '../../../shared/ui/Banner';
+import { Card } from '../../../shared/ui/Card';
+import { ProgressBar } from '../../../shared/ui/ProgressBar';
+import { useRootNavigation } from '../../../shared/ui/routes/useRootNavigation';
+import { Text } from '../../../shared/ui/Text';
+import { useQuoteNames } from '../hooks/useQuoteNames';
+import { DepositBanner } from './DepositBanner';
+
+const DUE_SOON_DAY_COUNT = 7;
+
+function NextPaymentBanner({
+  payment,
+}: {
+  payment: NextPayment;
+}): ReactElement {
+  const { expense, dueDate, unfinishedTask } = payment;
+  const { projectId, quoteId } = expense;
+  const navigation = useRootNavigation();
+  const today = useToday();
+  const { getVendorName, getCategoryName } = useQuoteNames(projectId);
+  const isDueSoon = dueDate <= addCalendarDays(today, DUE_SOON_DAY_COUNT);
+  const dueText =
+    dueDate === today
+      ? 'due today'
+      : `${dueDate < today ? 'due since' : 'due on'} ${formatDate(dueDate, today)}`;
+  const subject = [
+    expense.vendorId && getVendorName(expense),
+    expense.note || getCategoryName(expense.categoryId),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  const warning =
+    isDueSoon && unfinishedTask
+      ? `\nWait until ${unfinishedTask.name} is finished: it is ${unfinishedTask.percentDone}% done.`
+      : '';
+
+  return (
+    <Banner
+      tone={isDueSoon ? 'warning' : 'accent'}
+      icon={Clock}
+      title={`${formatMoney(toCents(expense.amount))} ${dueText}`}
+      message={subject + warning}
+      onPress={() =>
+        quoteId
+          ? navigation.navigate('QuoteDetail', { projectId, quoteId })
+          : navigation.navigate('ExpenseForm', {
+              projectId,
+              expenseId: expense.id,
+            })
+      }
+    />
+  );
+}
+
+function PercentGauge({
+  label,
+  percent,
+  color,
+}: {
+  label: string;
+  percent: number;
+  color: 'primaryText' | 'success';
+}): ReactElement {
+  return (
+    <View className="flex-1 gap-1.5">
+      <Text variant="footnote" color="mutedForeground">
+        <Text variant="heading" isTabular>
+          {percent}%
+        </Text>{' '}
+        {label}
+      </Text>
+      <ProgressBar fraction={percent / 100} color={color} size="thin" />
+    </View>
+  );
+}
+
+/** The Dashboard's next payment, its payment warnings, and percent paid beside percent done. */
+export function PaymentSummary({
+  projectId,
+}: {
+  projectId: string;
+}): ReactElement {
+  const navigation = useRootNavigation();
+  const today = useToday();
+  const schedule = useSchedule(projectId);
+  const expenses = useRecords('expense', projectId);
+  const quotes = useRecords('quote', projectId);
+  const { paidCents, forecast } = useTotals(projectId);
+  const { getVendorName } = useQuoteNames(projectId);
+  const nextPayment = useMemo(
+    () => findNextPayment(expenses, schedule, today),
+    [expenses, schedule, today],
+  );
+  // A deposit no longer matters once the work is complete.
+  const deposits =
+    schedule.status === 'completed'
+      ? []
+      : listExcessiveDeposits(quotes, expenses, schedule);
+
+  return (
+    <>
+      {nextPayment ? <NextPaymentBanner payment={nextPayment} /> : null}
+      {deposits.map(({ quote, percent }) => (
+        <DepositBanner
+          key={quote.id}
+          vendorName={getVendorName(quote)}
+          percent={percent}
+          onPress={() =>
+            navigation.navigate('QuoteDetail', { projectId, quoteId: quote.id })
+          }
+        />
+      ))}
+      {expenses.length > 0 ? (
+        <Card className="flex-row items-end gap-5">
+          <PercentGauge
+            label="paid"
+            percent={calculatePercentPaid(paidCents, forecast.totalCents)}
+            color="primaryText"
+          />
+          <PercentGauge
+            label="of work done"
+            percent={schedule.percentComplete}
+            color="success"
+          />
+        </Card>
+      ) : null}
+    </>
+  );
+}
