@@ -1,1 +1,2 @@
-export const exportsScreens = {};
+export { ShareButton } from './components/ShareButton';
+export { useShareAccountData } from './hooks/useShareAccountData';

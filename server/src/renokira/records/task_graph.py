@@ -55,6 +55,6 @@ async def load_task_graphs(
 ) -> defaultdict[UUID, TaskGraph]:
     graphs: defaultdict[UUID, TaskGraph] = defaultdict(TaskGraph)
     if project_ids:
-        for project_id, *links in await session.execute(SELECT_LINKS, {"ids": list(project_ids)}):
-            graphs[project_id].set_task(*links)
+        for row in await session.execute(SELECT_LINKS, {"ids": list(project_ids)}):
+            graphs[row.project_id].set_task(row.id, row.predecessor_ids, row.is_handover)
     return graphs

@@ -112,14 +112,3 @@ async def create_record(
     )
     result = await write_change(session, user_id, change, now)
     return result.get_content(schema, record_id)
-
-
-async def update_record(
-    session: AsyncSession, user_id: UUID, record: RecordT, fields: Mapping[str, Any], now: datetime
-) -> RecordT:
-    """Set camelCase fields, server fields included. Raises NotFoundError for a deleted record."""
-    schema = type(record)
-    entity = ENTITIES_BY_SCHEMA[schema]
-    change = Change(entity, record.id, record.project_id, fields=fields, can_set_server_fields=True)
-    result = await write_change(session, user_id, change, now)
-    return result.get_content(schema, record.id)
