@@ -1,1 +1,5 @@
-export const tasksScreens = {};
+import { TaskDetailScreen } from './screens/TaskDetailScreen';
+
+export { TasksScreen } from './screens/TasksScreen';
+
+export const tasksScreens = { TaskDetail: TaskDetailScreen };

@@ -1,1 +1,3 @@
+export { TimelineScreen } from './screens/TimelineScreen';
+
 export const timelineScreens = {};

@@ -2,7 +2,7 @@
  * A day number counts calendar days from 1970-01-01. The conversions use UTC,
  * so the device's time zone and daylight saving cannot affect them.
  */
-const MILLISECONDS_PER_DAY = 86_400_000;
+export const MILLISECONDS_PER_DAY = 86_400_000;
 const WEEKDAY_OF_DAY_ZERO = 3;
 
 export const DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;

@@ -1,0 +1,114 @@
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import type { ReactElement } from 'react';
+
+import type { Task } from '../../../shared/api/records';
+import { useSchedule } from '../../../shared/hooks/useSchedule';
+import { SaveButton } from '../../../shared/ui/form/SaveButton';
+import { SwitchField } from '../../../shared/ui/form/SwitchField';
+import { TextField } from '../../../shared/ui/form/TextField';
+import { IconButton } from '../../../shared/ui/IconButton';
+import { ListCard } from '../../../shared/ui/ListCard';
+import { Screen } from '../../../shared/ui/Screen';
+import { ScreenScroll } from '../../../shared/ui/ScreenScroll';
+import { useDeleteTask } from '../hooks/useDeleteTask';
+import { useTaskForm } from '../hooks/useTaskForm';
+import { DeletedTask } from './DeletedTask';
+import { EarliestStartField } from './EarliestStartField';
+import { HandoverEffect } from './HandoverEffect';
+import { PredecessorField } from './PredecessorField';
+import { ProgressFields } from './ProgressFields';
+import { TimingBanner } from './TimingBanner';
+import { WorkFields } from './WorkFields';
+
+interface TaskEditorProps {
+  /** The values that the form opens with. */
+  initialTask: Task;
+  isNew: boolean;
+  today: string;
+}
+
+export function TaskEditor({
+  initialTask,
+  isNew,
+  today,
+}: TaskEditorProps): ReactElement {
+  const { id, projectId, isHandover } = initialTask;
+  const schedule = useSchedule(projectId);
+  const savedTask = schedule.taskById.get(id);
+  const { form, preview } = useTaskForm(initialTask, isNew);
+  const { control } = form;
+  const { deleteTask, isDeleting } = useDeleteTask(
+    initialTask,
+    today,
+    form.leave,
+  );
+
+  if (!isNew && !savedTask && !isDeleting) {
+    return <DeletedTask onClose={() => form.leave()} />;
+  }
+
+  const bannerTask = preview && !preview.hasCycle ? preview.task : savedTask;
+  const progressFields = (
+    <ProgressFields form={form} hasPercent={!isHandover} />
+  );
+
+  return (
+    <Screen
+      title={isNew ? 'New task' : initialTask.name}
+      actions={
+        isNew || isHandover ? null : (
+          <IconButton
+            icon={Trash2}
+            label="Delete task"
+            onPress={() => void deleteTask()}
+          />
+        )
+      }
+      footer={
+        <>
+          {preview ? (
+            <HandoverEffect
+              preview={preview}
+              handoverDate={schedule.handoverDate}
+              today={today}
+            />
+          ) : null}
+          <SaveButton form={form} />
+        </>
+      }
+    >
+      <ScreenScroll spacing="form">
+        {bannerTask ? (
+          <TimingBanner task={bannerTask} savedTask={savedTask} today={today} />
+        ) : null}
+        {isNew ? null : progressFields}
+        <TextField control={control} name="name" label="Name" />
+        {isHandover ? null : (
+          <>
+            <WorkFields control={control} />
+            <PredecessorField
+              control={control}
+              taskId={id}
+              tasks={schedule.tasks}
+              today={today}
+            />
+          </>
+        )}
+        <EarliestStartField control={control} />
+        {isHandover ? null : (
+          <ListCard>
+            <SwitchField
+              control={control}
+              name="isMilestone"
+              title="Milestone"
+              subtitle={
+                initialTask.milestoneName ?? 'Shows a diamond on the timeline'
+              }
+            />
+          </ListCard>
+        )}
+        {isNew ? progressFields : null}
+      </ScreenScroll>
+    </Screen>
+  );
+}

@@ -1,0 +1,115 @@
+import { type ReactElement, useCallback } from 'react';
+import { View } from 'react-native';
+
+import {
+  TASK_STATUS_LABELS,
+  TASK_STATUSES,
+  type TaskStatus,
+} from '../../../shared/domain/schedule/taskProgress';
+import { useSchedule } from '../../../shared/hooks/useSchedule';
+import { useToday } from '../../../shared/hooks/useToday';
+import { ChipGroup } from '../../../shared/ui/ChipGroup';
+import { EmptyState } from '../../../shared/ui/EmptyState';
+import { FloatingButton } from '../../../shared/ui/FloatingButton';
+import { ListCardItem } from '../../../shared/ui/ListCardItem';
+import { useRootNavigation } from '../../../shared/ui/routes/useRootNavigation';
+import { getRowPosition } from '../../../shared/ui/rowPosition';
+import { ScreenList } from '../../../shared/ui/ScreenList';
+import { useToggleDone } from '../hooks/useToggleDone';
+import { TaskRow } from './TaskRow';
+import { TaskSummary } from './TaskSummary';
+
+export type TaskFilter = TaskStatus | 'all';
+
+const EMPTY_TITLES: Record<TaskFilter, string> = {
+  all: 'No tasks yet',
+  not_started: 'Every task has started',
+  in_progress: 'Nothing is in progress',
+  blocked: 'Nothing is blocked',
+  done: 'Nothing is done yet',
+};
+
+interface TaskListProps {
+  projectId: string;
+  filter: TaskFilter;
+  onFilterChange: (filter: TaskFilter) => void;
+}
+
+export function TaskList({
+  projectId,
+  filter,
+  onFilterChange,
+}: TaskListProps): ReactElement {
+  const navigation = useRootNavigation();
+  const schedule = useSchedule(projectId);
+  const today = useToday();
+  const toggleDone = useToggleDone();
+  const openTask = useCallback(
+    (taskId?: string) =>
+      navigation.navigate('TaskDetail', { projectId, taskId }),
+    [navigation, projectId],
+  );
+
+  const tasks =
+    filter === 'all'
+      ? schedule.tasks
+      : schedule.tasks.filter(task => task.status === filter);
+  const filterOptions = [
+    { value: 'all' as const, label: `All ${schedule.tasks.length}` },
+    ...TASK_STATUSES.map(status => ({
+      value: status,
+      label: `${TASK_STATUS_LABELS[status]} ${schedule.taskCountByStatus[status]}`,
+    })),
+  ];
+
+  return (
+    <>
+      <ScreenList
+        hasFloatingButton
+        isRefreshable
+        data={tasks}
+        keyExtractor={task => task.id}
+        renderItem={({ item, index }) => (
+          <ListCardItem position={getRowPosition(index, tasks.length)}>
+            <TaskRow
+              task={item}
+              today={today}
+              onPress={openTask}
+              onToggleDone={toggleDone}
+            />
+          </ListCardItem>
+        )}
+        ListHeaderComponent={
+          <View className="gap-3 pb-3">
+            <TaskSummary schedule={schedule} today={today} />
+            <ChipGroup
+              label="Filter by status"
+              overflow="wrap"
+              options={filterOptions}
+              value={filter}
+              onChange={onFilterChange}
+            />
+          </View>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            size="compact"
+            illustration="tasks"
+            title={EMPTY_TITLES[filter]}
+            action={
+              filter === 'all'
+                ? undefined
+                : {
+                    label: 'Show all tasks',
+                    variant: 'secondary',
+                    size: 'small',
+                    onPress: () => onFilterChange('all'),
+                  }
+            }
+          />
+        }
+      />
+      <FloatingButton label="Add task" onPress={() => openTask()} />
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import {
+  MAX_DURATION_DAYS,
+  MIN_DURATION_DAYS,
+} from '../../../shared/domain/schedule/taskChanges';
+import { useCatalogue } from '../../../shared/hooks/useCatalogue';
+import { SelectField } from '../../../shared/ui/form/SelectField';
+import { StepperField } from '../../../shared/ui/form/StepperField';
+import type { TaskFormState } from '../hooks/useTaskForm';
+
+/** The category and the duration, which Handover does not have. */
+export function WorkFields({
+  control,
+}: Pick<TaskFormState, 'control'>): ReactElement {
+  const { workCategories } = useCatalogue();
+  const categoryOptions = [
+    { value: '', label: 'No category' },
+    ...workCategories
+      .filter(category => !category.isExpenseOnly)
+      .map(({ id, name }) => ({ value: id, label: name })),
+  ];
+  return (
+    <View className="flex-row gap-3">
+      <SelectField
+        control={control}
+        name="categoryId"
+        label="Category"
+        options={categoryOptions}
+        className="flex-1"
+      />
+      <StepperField
+        control={control}
+        name="durationDays"
+        label="Working days"
+        min={MIN_DURATION_DAYS}
+        max={MAX_DURATION_DAYS}
+        className="w-[136px]"
+      />
+    </View>
+  );
+}
