@@ -1,8 +1,16 @@
+import { EditScopeScreen } from './screens/EditScopeScreen';
+import { RateSourcesScreen } from './screens/RateSourcesScreen';
+
+export { ChangePreview } from './components/ChangePreview';
 export { ScopeFields } from './components/ScopeFields';
 export { ScopeFooter } from './components/ScopeFooter';
-export { formatCategoryCount } from './domain/formatCategoryCount';
+export { formatCategoryCount } from './domain/formatCounts';
 export { toGeneratedLineEdits } from './domain/lineEdits';
 export { SCOPE_SCHEMA, type Scope } from './domain/scopeSchema';
 export { useScopeDraft } from './hooks/useScopeDraft';
+export { EstimateScreen } from './screens/EstimateScreen';
 
-export const estimateScreens = {};
+export const estimateScreens = {
+  EditScope: EditScopeScreen,
+  RateSources: RateSourcesScreen,
+};

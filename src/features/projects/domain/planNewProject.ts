@@ -30,23 +30,27 @@ export interface NewProjectPlan {
   edits: RecordEdit[];
 }
 
-export function scheduleDraft(
+export function generateProjectTasks(
   draft: ProjectDraft,
-  { catalogue, createId, today }: PlanningContext,
-): { tasks: Task[]; schedule: ProjectSchedule } {
-  const tasks = generateTasks({
+  { catalogue, createId }: Omit<PlanningContext, 'today'>,
+): Task[] {
+  return generateTasks({
     projectId: draft.id,
     categoryIds: draft.categoryIds,
     workCategories: catalogue.workCategories,
     sizeFactor: getSizeFactor(catalogue, draft.propertyTypeId),
     createId,
   });
+}
+
+export function scheduleDraft(draft: ProjectDraft, context: PlanningContext): { tasks: Task[]; schedule: ProjectSchedule } {
+  const tasks = generateProjectTasks(draft, context);
   const schedule = calculateProjectSchedule({
     project: draft,
     tasks,
     changeOrders: [],
-    publicHolidays: catalogue.publicHolidays,
-    today,
+    publicHolidays: context.catalogue.publicHolidays,
+    today: context.today,
   });
   return { tasks, schedule };
 }

@@ -8,11 +8,6 @@ const LINE_ID_NAMESPACE = '6f1c1d0e-8a54-4c53-9d0b-3b7a5e2f41c8';
 /** The fields of a benchmark that a saved line keeps a copy of. */
 export type BenchmarkCopy = Omit<Benchmark, 'id' | 'source'>;
 
-export type CustomLineFields = Pick<
-  EstimateLine,
-  'categoryId' | 'item' | 'unit' | 'order' | 'quantityOverride' | 'rateOverride'
->;
-
 const UNEDITED_FIELDS = {
   quantityOverride: null,
   rateOverride: null,
@@ -54,20 +49,20 @@ export function createBenchmarkLine(
   };
 }
 
-/** A custom line has no benchmark values: its overrides are its quantity and rate. */
+/** Returns a blank custom line. It has no benchmark values: its overrides become its quantity and rate. */
 export function createCustomLine(
-  ids: Pick<EstimateLine, 'id' | 'projectId'>,
-  fields: CustomLineFields,
+  fields: Pick<EstimateLine, 'id' | 'projectId' | 'categoryId' | 'order'>,
 ): EstimateLine {
   return {
-    ...ids,
+    ...fields,
     benchmarkId: null,
     propertyTypeId: null,
+    item: '',
+    unit: 'lot',
     qtyPerSqm: 0,
     rateBudget: 0,
     rateStandard: 0,
     ratePremium: 0,
     ...UNEDITED_FIELDS,
-    ...fields,
   };
 }

@@ -1,3 +1,0 @@
-export function formatCategoryCount(count: number): string {
-  return count === 1 ? '1 category' : `${count} categories`;
-}

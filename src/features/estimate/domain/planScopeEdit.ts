@@ -1,0 +1,50 @@
+import type { Catalogue } from '../../../shared/api/catalogue';
+import type { EstimateLine, Project, Task } from '../../../shared/api/records';
+import type { RecordEdit } from '../../../shared/application/store/applyEdit';
+import { toTaskEdits } from '../../../shared/application/store/toTaskEdits';
+import { getSizeFactor } from '../../../shared/domain/estimate/catalogueLookup';
+import { selectLines } from '../../../shared/domain/estimate/selectLines';
+import { planScopeChange, type ScopeChanges } from '../../../shared/domain/schedule/generateTasks';
+import { toGeneratedLineEdits } from './lineEdits';
+import type { Scope } from './scopeSchema';
+
+export interface ScopeEditContext {
+  project: Project;
+  lines: readonly EstimateLine[];
+  tasks: readonly Task[];
+  catalogue: Catalogue;
+  createId: () => string;
+}
+
+/** Returns the task changes of a project whose scope becomes `categoryIds`. */
+export function planScopeTasks(
+  { project, tasks, catalogue, createId }: ScopeEditContext,
+  categoryIds: readonly string[],
+  shouldDeleteStartedTasks = false,
+): ScopeChanges {
+  return planScopeChange({
+    projectId: project.id,
+    categoryIds,
+    previousCategoryIds: project.categoryIds,
+    tasks,
+    workCategories: catalogue.workCategories,
+    sizeFactor: getSizeFactor(catalogue, project.propertyTypeId),
+    createId,
+    shouldDeleteStartedTasks,
+  });
+}
+
+/** Returns the edits that apply `changes`. The lines of a removed category are kept, hidden. */
+export function planScopeEdit(
+  context: ScopeEditContext,
+  changes: Partial<Scope>,
+  shouldDeleteStartedTasks: boolean,
+): RecordEdit[] {
+  const { project, lines, catalogue } = context;
+  const nextProject = { ...project, ...changes };
+  return [
+    { action: 'update', entity: 'project', id: project.id, fields: changes },
+    ...toGeneratedLineEdits(selectLines(nextProject, lines, catalogue.benchmarks).unsavedLines),
+    ...toTaskEdits(planScopeTasks(context, nextProject.categoryIds, shouldDeleteStartedTasks)),
+  ];
+}

@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+
+import type { Task } from '../../../shared/api/records';
+import { calculateProjectSchedule } from '../../../shared/domain/schedule/calculateProjectSchedule';
+import { applyTaskChanges } from '../../../shared/domain/schedule/taskChanges';
+import { useCatalogue } from '../../../shared/hooks/useCatalogue';
+import { useProject } from '../../../shared/hooks/useProject';
+import { useRecords } from '../../../shared/hooks/useRecords';
+import { useRecordWriter } from '../../../shared/hooks/useRecordWriter';
+import { usePlanInput } from '../../../shared/hooks/useSchedule';
+import { useServices } from '../../../shared/hooks/useServices';
+import { useToday } from '../../../shared/hooks/useToday';
+import { Banner } from '../../../shared/ui/Banner';
+import { useScreenForm } from '../../../shared/ui/form/useScreenForm';
+import type { RootScreenProps } from '../../../shared/ui/routes';
+import { Screen } from '../../../shared/ui/Screen';
+import { ScreenScroll } from '../../../shared/ui/ScreenScroll';
+import { useConfirm, type ConfirmOptions } from '../../../shared/ui/useConfirm';
+import { ChangePreview } from '../components/ChangePreview';
+import { ScopeFields } from '../components/ScopeFields';
+import { ScopeFooter } from '../components/ScopeFooter';
+import { planScopeEdit, planScopeTasks } from '../domain/planScopeEdit';
+import { SCOPE_SCHEMA, type Scope } from '../domain/scopeSchema';
+import { useScopeDraft } from '../hooks/useScopeDraft';
+
+function createStartedTasksQuestion(startedTasks: Task[]): ConfirmOptions {
+  const names = startedTasks.map(task => task.name).join(', ');
+  return {
+    title: 'This work has already started',
+    message: `It leaves your estimate. Should it leave your timeline too, with its progress? This affects: ${names}.`,
+    confirmLabel: 'Remove from timeline',
+    cancelLabel: 'Keep on timeline',
+    isDestructive: true,
+  };
+}
+
+export function EditScopeScreen({ route }: RootScreenProps<'EditScope'>): ReactElement {
+  const { projectId } = route.params;
+  const project = useProject(projectId);
+  const lines = useRecords('estimateLine', projectId);
+  const planInput = usePlanInput(projectId);
+  const catalogue = useCatalogue();
+  const { createId } = useServices();
+  const today = useToday();
+  const writer = useRecordWriter();
+  const confirm = useConfirm();
+  const context = { project, lines, tasks: planInput.tasks, catalogue, createId };
+
+  async function saveScope(_: Scope, changes: Partial<Scope>) {
+    const { startedTasks } = planScopeTasks(context, changes.categoryIds ?? project.categoryIds);
+    const shouldDeleteStartedTasks = startedTasks.length > 0 && (await confirm(createStartedTasksQuestion(startedTasks)));
+    await writer.write(projectId, planScopeEdit(context, changes, shouldDeleteStartedTasks));
+  }
+
+  const form = useScreenForm<Scope, Scope>({
+    schema: SCOPE_SCHEMA,
+    defaultValues: { tier: project.tier, categoryIds: project.categoryIds },
+    onSave: saveScope,
+  });
+  const draft = useScopeDraft(form.control, project, lines);
+  const tasks = applyTaskChanges(planInput.tasks, planScopeTasks(context, draft.categoryIds));
+  const { handoverDate, weekCount } = calculateProjectSchedule({ ...planInput, tasks, today });
+
+  return (
+    <Screen
+      title="Edit scope"
+      subtitle={project.name}
+      footer={
+        <>
+          {form.saveError ? <Banner tone="destructive" message={form.saveError} /> : null}
+          {draft.categoryIds.length > 0 ? (
+            <ChangePreview projectId={projectId} nextTotalCents={draft.totalCents} nextHandoverDate={handoverDate} />
+          ) : null}
+          <ScopeFooter
+            draft={draft}
+            weekCount={weekCount}
+            action={{ label: 'Save', isLoading: form.isSaving, onPress: form.submit }}
+          />
+        </>
+      }
+    >
+      <ScreenScroll>
+        <ScopeFields draft={draft} propertyTypeId={project.propertyTypeId} />
+      </ScreenScroll>
+    </Screen>
+  );
+}

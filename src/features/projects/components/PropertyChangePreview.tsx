@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { calculatePlan } from '../../../shared/domain/schedule/calculatePlan';
+import { usePlanInput } from '../../../shared/hooks/useSchedule';
+import { ChangePreview } from '../../estimate';
+import { planPropertyEdit, type PropertyEditContext } from '../domain/planPropertyEdit';
+import { PROPERTY_SCHEMA } from '../domain/propertySchema';
+import type { PropertyFormProps } from './propertyForm';
+
+interface PropertyChangePreviewProps extends PropertyFormProps {
+  context: PropertyEditContext;
+}
+
+export function PropertyChangePreview({ form, context }: PropertyChangePreviewProps): ReactElement | null {
+  const planInput = usePlanInput(context.project.id);
+  const property = PROPERTY_SCHEMA.safeParse(useWatch({ control: form.control })).data;
+  if (property === undefined || !form.isDirty) {
+    return null;
+  }
+  const { project, estimate, tasks } = planPropertyEdit(context, property);
+  return (
+    <ChangePreview
+      projectId={project.id}
+      nextTotalCents={estimate.totalCents}
+      nextHandoverDate={calculatePlan({ ...planInput, project, tasks }).handoverDate}
+    />
+  );
+}
