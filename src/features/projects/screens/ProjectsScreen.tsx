@@ -16,6 +16,7 @@ import { useRootNavigation } from '../../../shared/ui/routes/useRootNavigation';
 import { Screen } from '../../../shared/ui/Screen';
 import { ScreenList } from '../../../shared/ui/ScreenList';
 import { ScreenScroll } from '../../../shared/ui/ScreenScroll';
+import { PasskeyOffer } from '../../auth';
 import { NoProjectsState } from '../components/NoProjectsState';
 import { ProjectCard } from '../components/ProjectCard';
 
@@ -48,6 +49,7 @@ export function ProjectsScreen(): ReactElement {
     >
       {projects.length === 0 ? (
         <ScreenScroll isRefreshable>
+          <PasskeyOffer />
           <NoProjectsState onCreate={startNewProject} />
         </ScreenScroll>
       ) : (
@@ -64,6 +66,7 @@ export function ProjectsScreen(): ReactElement {
                 />
               </View>
             )}
+            ListHeaderComponent={PasskeyOffer}
             isRefreshable
             hasFloatingButton
           />
