@@ -4,6 +4,7 @@ import { createFakeAppLifecycle } from './fakes/fakeAppLifecycle';
 import { createFakeConnectivity } from './fakes/fakeConnectivity';
 import { createFakeFileStore } from './fakes/fakeFiles';
 import { createFakeKeyValueStore } from './fakes/fakeKeyValueStore';
+import { createFakeShareSheet } from './fakes/fakeShareSheet';
 import { createFakeTokenStore } from './fakes/fakeTokenStore';
 import type { EntityName, EntityRecord } from '../src/shared/api/records';
 import {
@@ -20,14 +21,16 @@ export type Backend = Pick<SessionServices, 'apiBaseUrl' | 'clock' | 'fetch'>;
 
 export function createSessionServices(backend: Backend) {
   const values = new Map<string, string>();
+  const fileStore = createFakeFileStore();
   return {
     ...backend,
     appVersion: '1.0.0',
     appLifecycle: createFakeAppLifecycle(),
     connectivity: createFakeConnectivity(),
     createId: (): string => randomUUID(),
-    fileStore: createFakeFileStore(),
+    fileStore,
     keyValueStore: createFakeKeyValueStore(values),
+    shareSheet: createFakeShareSheet(fileStore),
     tokenStore: createFakeTokenStore(),
     values,
   };

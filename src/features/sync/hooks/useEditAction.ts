@@ -1,5 +1,4 @@
 import {
-  getFields,
   isDeleted,
   type StoredRecord,
 } from '../../../shared/application/store/StoredRecord';
@@ -13,21 +12,10 @@ export function useEditAction(record: StoredRecord): (() => void) | null {
     return null;
   }
 
-  const openLineForm = () => {
-    const { benchmarkId, categoryId } = getFields(record);
-    const params = { projectId, lineId: id };
-    if (benchmarkId) {
-      navigation.navigate('BenchmarkLineForm', params);
-    } else {
-      navigation.navigate('CustomLineForm', {
-        ...params,
-        categoryId: String(categoryId),
-      });
-    }
-  };
   const actions = {
     project: () => navigation.navigate('ProjectSettings', { projectId }),
-    estimateLine: openLineForm,
+    estimateLine: () =>
+      navigation.navigate('Project', { projectId, screen: 'Estimate' }),
     task: () => navigation.navigate('TaskDetail', { projectId, taskId: id }),
     vendor: () =>
       navigation.navigate('VendorForm', { projectId, vendorId: id }),

@@ -89,7 +89,7 @@ export class SessionManager {
   }
 
   private async deleteUserData(userId: string): Promise<void> {
-    const { fileStore, keyValueStore } = this.services;
+    const { fileStore, keyValueStore, shareSheet } = this.services;
     const prefix = getUserKey(userId, '');
     const keys = await keyValueStore.getAllKeys();
     await keyValueStore.removeMany([
@@ -97,6 +97,7 @@ export class SessionManager {
       ...keys.filter(key => key.startsWith(prefix)),
     ]);
     await fileStore.deletePath(getUserDirectory(userId));
+    await shareSheet.deleteSharedFiles();
   }
 
   private async readUser(): Promise<User | null> {

@@ -23,6 +23,7 @@ export type SessionServices = Pick<
   | 'fetch'
   | 'fileStore'
   | 'keyValueStore'
+  | 'shareSheet'
   | 'tokenStore'
 >;
 

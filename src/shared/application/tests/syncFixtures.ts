@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { signIn } from '../../../../test/backends';
+import { createInMemoryBackend, signIn } from '../../../../test/backends';
 import { buildExpense, buildProject } from '../../../../test/factories';
+import { createFakeClock } from '../../../../test/fakes/fakeClock';
+import { InMemoryApi } from '../../../../test/inMemoryApi/InMemoryApi';
 import { type Backend, TestDevice } from '../../../../test/TestDevice';
 
 export const DAY_MS = 86_400_000;
@@ -48,4 +50,16 @@ export function buildList<Item>(
   build: (index: number) => Item,
 ): Item[] {
   return Array.from({ length }, (_, index) => build(index));
+}
+
+/** A device with the default project in its queue, and an in-memory API on a fake clock. */
+export async function openInMemoryDevice() {
+  const clock = createFakeClock();
+  const api = new InMemoryApi(clock);
+  const credentials = api.createSession('mei@example.com');
+  const openDevice = () =>
+    TestDevice.open(createInMemoryBackend(api), credentials);
+  const device = await openDevice();
+  await device.create('project', buildProject());
+  return { api, clock, device, openDevice, userId: credentials.user.id };
 }

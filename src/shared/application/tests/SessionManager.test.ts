@@ -1,0 +1,201 @@
+import { createInMemoryBackend } from '../../../../test/backends';
+import { buildProject, PROJECT_ID } from '../../../../test/factories';
+import { createFakeClock } from '../../../../test/fakes/fakeClock';
+import { InMemoryApi } from '../../../../test/inMemoryApi/InMemoryApi';
+import {
+  createSessionServices,
+  toCreateEdit,
+} from '../../../../test/TestDevice';
+import { SessionManager } from '../session/SessionManager';
+
+const EMAIL = 'mei@example.com';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+function getUserSession(manager: SessionManager) {
+  const state = manager.getState();
+  if (state.status !== 'signedIn') {
+    throw new Error(`The session's status is ${state.status}.`);
+  }
+  return state.userSession;
+}
+
+function createManager() {
+  const api = new InMemoryApi(createFakeClock());
+  const services = createSessionServices(createInMemoryBackend(api));
+  return { api, services, manager: new SessionManager(services) };
+}
+
+/** A signed-in user with one project that is not synced yet. */
+async function signInWithQueue() {
+  const { api, services, manager } = createManager();
+  const credentials = api.createSession(EMAIL);
+  await manager.signIn(credentials);
+  await getUserSession(manager).writer.write(PROJECT_ID, [
+    toCreateEdit('project', buildProject()),
+  ]);
+  const expireSession = async () => {
+    api.usersByToken.clear();
+    await expect(
+      getUserSession(manager).syncEngine.syncNow(),
+    ).rejects.toThrow();
+    await jest.advanceTimersByTimeAsync(0);
+  };
+  return { api, services, manager, expireSession, userId: credentials.user.id };
+}
+
+describe('SessionManager', () => {
+  test('starts signed out on a new install, even if the keystore kept a token', async () => {
+    const { manager, services } = createManager();
+    await services.tokenStore.writeToken('token of an earlier install');
+
+    await manager.start();
+
+    expect(manager.getState()).toEqual({
+      status: 'signedOut',
+      expiredEmail: null,
+    });
+  });
+
+  test('starts offline with the stored user, projects and catalogue', async () => {
+    const { api, services } = await signInWithQueue();
+    api.isReachable = false;
+    const manager = new SessionManager(services);
+
+    await manager.start();
+
+    const { catalogueCache, store, user } = getUserSession(manager);
+    expect(user.email).toBe(EMAIL);
+    expect(store.listProjects()).toHaveLength(1);
+    expect(catalogueCache.getCatalogue().propertyTypes).toHaveLength(17);
+  });
+
+  test('keeps the token out of the key-value store', async () => {
+    const { manager, services } = await signInWithQueue();
+
+    expect([...services.values.values()].join()).not.toContain(
+      getUserSession(manager).token,
+    );
+  });
+
+  test('fails without a catalogue, and opens on retry', async () => {
+    const { api, manager } = createManager();
+    api.isReachable = false;
+    await manager.signIn(api.createSession(EMAIL));
+    expect(manager.getState().status).toBe('failed');
+
+    api.isReachable = true;
+    await manager.start();
+
+    expect(manager.getState().status).toBe('signedIn');
+  });
+
+  test('leads to sign-in when the keystore cannot be read', async () => {
+    const { manager, services } = await signInWithQueue();
+    jest
+      .spyOn(services.tokenStore, 'readToken')
+      .mockRejectedValue(new Error('Locked'));
+
+    await manager.start();
+
+    expect(manager.getState().status).toBe('signedOut');
+  });
+
+  test('leads to sign-in on a 401', async () => {
+    const { manager, expireSession } = await signInWithQueue();
+
+    await expireSession();
+
+    expect(manager.getState()).toEqual({
+      status: 'signedOut',
+      expiredEmail: EMAIL,
+    });
+  });
+
+  test('pushes the kept queue when the same user signs in after a 401', async () => {
+    const { api, manager, expireSession, userId } = await signInWithQueue();
+    await expireSession();
+
+    await manager.signIn(api.createSession(EMAIL));
+    await getUserSession(manager).syncEngine.syncNow();
+
+    expect(api.listRecords(userId, 'project')).toMatchObject([
+      { id: PROJECT_ID },
+    ]);
+  });
+
+  test("neither shows nor pushes the first user's records for a second user", async () => {
+    const { api, manager, expireSession } = await signInWithQueue();
+    await expireSession();
+
+    await manager.signIn(api.createSession('raj@example.com'));
+    await getUserSession(manager).syncEngine.syncNow();
+
+    expect(getUserSession(manager).store.listProjects()).toEqual([]);
+    expect(api.table.rows.size).toBe(0);
+  });
+
+  test('ignores a late 401 for an earlier token', async () => {
+    const { api, manager, expireSession } = await signInWithQueue();
+    const { reportUnauthorized } = getUserSession(manager);
+    await expireSession();
+    await manager.signIn(api.createSession(EMAIL));
+
+    reportUnauthorized();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(manager.getState().status).toBe('signedIn');
+  });
+
+  test('erases an account that another device deleted when its address signs in again', async () => {
+    const { api, manager, services, expireSession, userId } =
+      await signInWithQueue();
+    api.usersByEmail.clear();
+    await expireSession();
+
+    await manager.signIn(api.createSession(EMAIL));
+
+    expect([...services.values.keys()].join()).not.toContain(userId);
+  });
+
+  test('leaves only the catalogue on the device after sign-out', async () => {
+    const { manager, services, userId } = await signInWithQueue();
+    await services.fileStore.importFile(
+      'file:///camera.jpg',
+      `users/${userId}/photos/1.jpg`,
+    );
+    await services.shareSheet.shareFile({
+      path: 'estimate.pdf',
+      mimeType: 'application/pdf',
+    });
+
+    await manager.signOut();
+
+    expect([...services.values.keys()]).toEqual(['catalogue']);
+    expect(services.fileStore.files.size).toBe(0);
+    expect(services.shareSheet.sharedFiles).toEqual([]);
+    expect(await services.tokenStore.readToken()).toBeNull();
+  });
+
+  test('stores nothing from a response that arrives after sign-out', async () => {
+    const { api, manager, services } = await signInWithQueue();
+    api.addRoute('POST', '/sync', async () => {
+      await manager.signOut();
+      return {
+        cursor: 1,
+        hasMore: false,
+        epoch: api.epoch,
+        serverTime: 0,
+        records: [],
+        rejections: [],
+      };
+    });
+
+    await expect(getUserSession(manager).syncEngine.syncNow()).rejects.toThrow(
+      'The local store is closed.',
+    );
+
+    expect([...services.values.keys()]).toEqual(['catalogue']);
+  });
+});
