@@ -3,32 +3,44 @@ import type { ReactElement } from 'react';
 
 import { CostsScreen } from '../features/costs';
 import { DashboardScreen } from '../features/dashboard';
+import { EstimateScreen } from '../features/estimate';
 import { QuoteList } from '../features/quotes';
+import { TasksScreen } from '../features/tasks';
+import { TimelineScreen } from '../features/timeline';
 import type { ProjectTabRoutes, RootScreenProps } from '../shared/ui/routes';
 import { ProjectTabBar } from './ProjectTabBar';
 
 const Tab = createBottomTabNavigator<ProjectTabRoutes>();
 
-export function ProjectTabs({
-  route,
-}: RootScreenProps<'Project'>): ReactElement {
-  const { projectId } = route.params;
+export function ProjectTabs(props: RootScreenProps<'Project'>): ReactElement {
+  const { projectId } = props.route.params;
   return (
     // Visited tabs stay mounted, so another project needs another navigator.
     <Tab.Navigator
       key={projectId}
       backBehavior="none"
       screenOptions={{ headerShown: false }}
-      tabBar={props => <ProjectTabBar {...props} />}
+      tabBar={tabBarProps => <ProjectTabBar {...tabBarProps} />}
     >
       <Tab.Screen name="Overview">
         {() => <DashboardScreen projectId={projectId} params={undefined} />}
       </Tab.Screen>
+      <Tab.Screen name="Estimate">
+        {() => <EstimateScreen projectId={projectId} params={undefined} />}
+      </Tab.Screen>
+      <Tab.Screen name="Timeline">
+        {() => <TimelineScreen projectId={projectId} params={undefined} />}
+      </Tab.Screen>
+      <Tab.Screen name="Tasks">
+        {({ route }) => (
+          <TasksScreen projectId={projectId} params={route.params} />
+        )}
+      </Tab.Screen>
       <Tab.Screen name="Costs">
-        {({ route: { params } }) => (
+        {({ route }) => (
           <CostsScreen
             projectId={projectId}
-            params={params}
+            params={route.params}
             QuoteList={QuoteList}
           />
         )}

@@ -34,28 +34,26 @@ function listWorkTasks(
   return quotedTasks.length > 0 ? quotedTasks : workTasks;
 }
 
+/** Ties the middle stages to the plan's milestones, or to its first, middle and last task if it has too few. */
 function listMainContractStages(
   workTasks: ScheduledTask[],
   handover?: ScheduledTask,
 ): StageTemplate[] {
-  const milestones = workTasks.slice(1).filter(task => task.isMilestone);
-  const hasTwoMilestones = milestones.length >= 2;
-  const middleTask = hasTwoMilestones
-    ? milestones[0]
-    : workTasks[Math.floor(workTasks.length / 2)];
-  const lateTask = hasTwoMilestones ? milestones.at(-1) : workTasks.at(-1);
+  const milestones = workTasks.filter(task => task.isMilestone);
+  const hasEnoughMilestones = milestones.length >= 3;
+  const candidates = hasEnoughMilestones ? milestones : workTasks;
+  const middleTask = candidates[Math.floor(candidates.length / 2)];
+  const lastTask = candidates.at(-1);
+  const getName = (task?: ScheduledTask) =>
+    hasEnoughMilestones ? task?.milestoneName : null;
   return [
     { name: 'Deposit', percent: 10 },
-    { name: 'Start of works', percent: 15, task: workTasks[0] },
+    { name: 'Start of works', percent: 15, task: candidates[0] },
+    { name: getName(middleTask) ?? 'Halfway', percent: 30, task: middleTask },
     {
-      name: (hasTwoMilestones && middleTask?.milestoneName) || 'Halfway',
-      percent: 30,
-      task: middleTask,
-    },
-    {
-      name: (hasTwoMilestones && lateTask?.milestoneName) || 'Main works done',
+      name: getName(lastTask) ?? 'Main works done',
       percent: 35,
-      task: lateTask,
+      task: lastTask,
     },
     { name: 'Handover', percent: 10, task: handover },
   ];

@@ -1,0 +1,117 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  buildExpense,
+  buildProject,
+  buildQuote,
+  buildTask,
+  buildVendor,
+} from '../../../../test/factories';
+import { pressButton, renderProject } from '../../../../test/renderApp';
+
+const tiling = buildTask({
+  name: 'Tiling',
+  durationDays: 6,
+  isMilestone: true,
+  milestoneName: 'Wet works done',
+});
+const painting = buildTask({
+  name: 'Painting',
+  durationDays: 3,
+  predecessorIds: [tiling.id],
+});
+const handover = buildTask({
+  name: 'Handover',
+  durationDays: 1,
+  isHandover: true,
+  isMilestone: true,
+});
+
+function renderDashboard(records = {}) {
+  return renderProject('Overview', {
+    records: {
+      project: [buildProject()],
+      task: [tiling, painting, handover],
+      ...records,
+    },
+  });
+}
+
+test('shows the handover date', async () => {
+  await renderDashboard();
+
+  expect(await screen.findByText('Thu 11 Mar')).toBeOnTheScreen();
+});
+
+test('names the next milestone', async () => {
+  await renderDashboard();
+
+  expect(
+    await screen.findByText('Next milestone: Wet works done, Sat 6 Mar'),
+  ).toBeOnTheScreen();
+});
+
+test("lists this week's tasks and no later ones", async () => {
+  await renderDashboard();
+
+  expect(
+    await screen.findByRole('button', { name: /^Tiling/ }),
+  ).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Painting/ })).toBeNull();
+});
+
+test('a task count opens the list filtered by that status', async () => {
+  await renderDashboard({
+    task: [tiling, { ...painting, status: 'blocked' }, handover],
+  });
+
+  await pressButton('1 Blocked');
+
+  expect(
+    await screen.findByRole('radio', { name: /^Blocked/, checked: true }),
+  ).toBeOnTheScreen();
+});
+
+test('says how late the project runs and which task causes it', async () => {
+  await renderDashboard({
+    project: [buildProject({ startDate: '2027-02-22' })],
+  });
+
+  expect(await screen.findByText('Running 6 days late')).toBeOnTheScreen();
+  expect(
+    screen.getByText('Tiling is behind. Handover is heading for Thu 11 Mar.'),
+  ).toBeOnTheScreen();
+});
+
+test('warns that the next payment depends on unfinished work', async () => {
+  const quote = buildQuote({ status: 'accepted' });
+  await renderDashboard({
+    quote: [quote],
+    expense: [
+      buildExpense({ amount: 5_000, quoteId: quote.id, taskId: tiling.id }),
+    ],
+  });
+
+  expect(await screen.findByText('$5,000 due on Sat 6 Mar')).toBeOnTheScreen();
+  expect(
+    screen.getByText(/Wait until Tiling is finished: it is 0% done/),
+  ).toBeOnTheScreen();
+});
+
+test("warns when a main contract's deposit exceeds 20%", async () => {
+  const vendor = buildVendor();
+  const quote = buildQuote({
+    status: 'accepted',
+    isMainContract: true,
+    vendorId: vendor.id,
+  });
+  await renderDashboard({
+    vendor: [vendor],
+    quote: [quote],
+    expense: [buildExpense({ amount: 2_000, quoteId: quote.id })],
+  });
+
+  expect(
+    await screen.findByText('The deposit is 40% of the contract'),
+  ).toBeOnTheScreen();
+});
