@@ -9,9 +9,6 @@ import { Text } from './Text';
 import { useSession } from '../hooks/useSession';
 import { useSyncStatus } from '../hooks/useSyncStatus';
 
-/** Extends the one-line target over the title to 44 points. */
-const STATUS_HIT_SLOP = { top: 22, bottom: 8 };
-
 interface HeaderSubtitleProps {
   subtitle?: string;
   shouldShowSyncStatus: boolean;
@@ -37,9 +34,9 @@ function SyncStatusLine({ subtitle }: { subtitle?: string }): ReactElement {
     <Pressable
       role="button"
       aria-live="polite"
-      hitSlop={STATUS_HIT_SLOP}
       onPress={() => navigation.navigate('SyncIssues')}
-      className="flex-row items-center gap-0.5 active:opacity-60"
+      // The negative margins extend the target over the title without moving the text.
+      className="-mb-1 -mt-[22px] flex-row items-center gap-0.5 pb-1 pt-[22px] active:opacity-60"
     >
       <Text
         variant="footnote"

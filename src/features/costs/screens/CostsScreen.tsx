@@ -10,6 +10,7 @@ import type {
 import type { CostsSection } from '../../../shared/ui/routes/costsRoutes';
 import { Screen } from '../../../shared/ui/Screen';
 import { SegmentedControl } from '../../../shared/ui/SegmentedControl';
+import { ShareButton } from '../../exports';
 import { ChangesSection } from '../components/ChangesSection';
 import { ExpensesSection } from '../components/ExpensesSection';
 import { VendorsSection } from '../components/VendorsSection';
@@ -44,6 +45,7 @@ export function CostsScreen({
     <Screen
       title="Costs"
       subtitle={project.name}
+      actions={<ShareButton projectId={projectId} documents={['expenses']} />}
       toolbar={
         <SegmentedControl
           label="Section"
