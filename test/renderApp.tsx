@@ -67,6 +67,8 @@ export async function renderApp({
   isSignedIn = true,
   prepare,
 }: RenderOptions = {}) {
+  // The app syncs in the background, so its updates cannot all happen inside `act`.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   const clock = createFakeClock();
   const api = new InMemoryApi(clock);
   const services = createFakeServices(api, clock);
