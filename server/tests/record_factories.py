@@ -1,6 +1,9 @@
 """Builds sync changes, and sends them as a client would."""
 
+import io
 from uuid import uuid4
+
+from PIL import Image
 
 # The fake clock's initial time.
 NOW = 1_803_866_400_000
@@ -24,6 +27,9 @@ REQUIRED_FIELDS = {
     "expense": {"amount": 500, "date": "2027-03-02", "categoryId": "flooring"},
     "defect": {"room": "Kitchen", "description": "Cracked tile"},
 }
+
+
+CHILD_ENTITIES = [entity for entity in REQUIRED_FIELDS if entity != "project"]
 
 
 def build_edit(record, timestamp=NOW, **fields):
@@ -84,3 +90,9 @@ async def pull_fields(client, record):
 
 def list_rejections(response):
     return [(rejection["code"], rejection["field"]) for rejection in response["rejections"]]
+
+
+def create_jpeg():
+    content = io.BytesIO()
+    Image.new("RGB", (64, 48)).save(content, "JPEG")
+    return content.getvalue()

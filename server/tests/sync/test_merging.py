@@ -1,9 +1,9 @@
 import pytest
 
 from tests.record_factories import (
+    CHILD_ENTITIES,
     DAY,
     NOW,
-    REQUIRED_FIELDS,
     build_deletion,
     build_edit,
     build_project,
@@ -23,7 +23,7 @@ async def expense(client, project):
     return change
 
 
-@pytest.mark.parametrize("entity", sorted(REQUIRED_FIELDS.keys() - {"project"}))
+@pytest.mark.parametrize("entity", CHILD_ENTITIES)
 async def test_pushed_fields_are_pulled_unchanged(client, project, entity):
     record = build_record(entity, project)
     await save(client, record)
