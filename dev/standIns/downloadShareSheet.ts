@@ -1,5 +1,5 @@
-import type { ShareSheet } from '../../src/shared/application/ports/ShareSheet';
 import { browserFileStore } from './browserFiles';
+import type { ShareSheet } from '../../src/shared/application/ports/ShareSheet';
 
 /** Saves the file as a browser download. */
 export const downloadShareSheet: ShareSheet = {

@@ -1,5 +1,5 @@
-import type { ShareSheet } from '../../src/shared/application/ports/ShareSheet';
 import type { createFakeFileStore } from './fakeFiles';
+import type { ShareSheet } from '../../src/shared/application/ports/ShareSheet';
 
 interface ReceivedFile {
   name: string;

@@ -1,4 +1,27 @@
-export { PhotosProvider } from './components/PhotosProvider';
-export { usePendingPhotoCount } from './hooks/usePhotos';
+import { EditPhotoScreen } from './screens/EditPhotoScreen';
+import { NewPhotosScreen } from './screens/NewPhotosScreen';
+import { PhotoViewerScreen } from './screens/PhotoViewerScreen';
 
-export const photosScreens = {};
+export { AttachmentPhotos, ReceiptPhotos } from './components/AttachmentPhotos';
+export { LatestPhotos } from './components/LatestPhotos';
+export { PhotosProvider } from './components/PhotosProvider';
+export { PhotoThumbnail } from './components/PhotoThumbnail';
+export { ProjectCover } from './components/ProjectCover';
+export { TaskPhotos } from './components/TaskPhotos';
+export type { PhotoItem } from './domain/photoItem';
+export {
+  useHasDraftPhotos,
+  usePendingPhotoCount,
+  usePhotos,
+} from './hooks/usePhotos';
+export { PhotosScreen } from './screens/PhotosScreen';
+
+export const photosScreens = {
+  EditPhoto: EditPhotoScreen,
+  NewPhotos: NewPhotosScreen,
+  PhotoViewer: {
+    screen: PhotoViewerScreen,
+    // Swiping back would compete with swiping to the previous photo.
+    options: { animation: 'fade', gestureEnabled: false },
+  } as const,
+};

@@ -1,6 +1,5 @@
 import { FileSystem } from 'react-native-file-access';
 
-import type { FileTransfer } from '../application/ports/FileTransfer';
 import {
   createParentDirectory,
   documentFileStore,
@@ -8,11 +7,12 @@ import {
   resolvePath,
 } from './documentFileStore';
 import { sendMultipart } from './sendMultipart';
+import type { FileTransfer } from '../application/ports/FileTransfer';
 
 const DOWNLOAD_TIMEOUT_MS = 60_000;
 
 export const nativeFileTransfer: FileTransfer = {
-  async downloadFile({ url, token, path }) {
+  async downloadFile({ url, token, path, timeoutMs = DOWNLOAD_TIMEOUT_MS }) {
     // The library also saves error bodies and interrupted responses.
     const partialPath = `${path}.partial`;
     await createParentDirectory(path);
@@ -20,7 +20,7 @@ export const nativeFileTransfer: FileTransfer = {
       path: resolvePath(partialPath),
       headers: { Authorization: `Bearer ${token}` },
     });
-    const timer = setTimeout(() => void download.cancel(), DOWNLOAD_TIMEOUT_MS);
+    const timer = setTimeout(() => void download.cancel(), timeoutMs);
     try {
       const { ok, status } = await download.result;
       if (ok) {

@@ -1,8 +1,8 @@
 import { Dirs, FileSystem, Util } from 'react-native-file-access';
 import Share from 'react-native-share';
 
-import type { ShareSheet } from '../application/ports/ShareSheet';
 import { resolvePath } from './documentFileStore';
+import type { ShareSheet } from '../application/ports/ShareSheet';
 
 // On Android, react-native-share's FileProvider serves the cache directory but not documents.
 const SHARED_DIRECTORY = `${Dirs.CacheDir}/shared`;

@@ -1,3 +1,5 @@
+import { PendingPhotoStore } from './PendingPhotoStore';
+import { PhotoFiles, type PhotoIdentity } from './PhotoFiles';
 import type { Photo } from '../../../shared/api/records';
 import { Mutex } from '../../../shared/application/Mutex';
 import type { Services } from '../../../shared/application/ports/Services';
@@ -14,8 +16,6 @@ import {
   type PendingPhoto,
   type PhotoDetails,
 } from '../domain/photoItem';
-import { PendingPhotoStore } from './PendingPhotoStore';
-import { PhotoFiles, type PhotoIdentity } from './PhotoFiles';
 
 export type PhotoServices = Pick<
   Services,

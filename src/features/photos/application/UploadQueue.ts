@@ -1,9 +1,9 @@
+import type { PhotoLibrary, PhotoServices } from './PhotoLibrary';
 import type { EntityName, Photo } from '../../../shared/api/records';
 import { Emitter } from '../../../shared/application/Emitter';
 import type { UserSession } from '../../../shared/application/session/UserSession';
 import type { StoreEvent } from '../../../shared/application/store/LocalStore';
 import type { PendingPhoto, UploadFailure } from '../domain/photoItem';
-import type { PhotoLibrary, PhotoServices } from './PhotoLibrary';
 
 /** The delay before each of the three retries. */
 const RETRY_DELAYS_MS = [2_000, 4_000, 8_000];

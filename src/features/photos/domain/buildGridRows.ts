@@ -1,20 +1,16 @@
+import type { PhotoItem } from './photoItem';
+import { getTakenDate } from './takenAt';
 import {
   addCalendarDays,
   getWeek,
-  toCalendarDate,
 } from '../../../shared/domain/calendar/calendarDate';
 import { formatShortDateRange } from '../../../shared/domain/calendar/formatDate';
-import type { PhotoItem } from './photoItem';
 
 export const COLUMN_COUNT = 3;
 
 export type GridRow =
   | { type: 'heading'; key: string; title: string }
   | { type: 'photos'; key: string; photos: PhotoItem[] };
-
-export function getTakenDate({ takenAt }: Pick<PhotoItem, 'takenAt'>): string {
-  return toCalendarDate(Date.parse(takenAt));
-}
 
 function formatWeek(startDate: string, today: string): string {
   const thisWeek = getWeek(today).startDate;

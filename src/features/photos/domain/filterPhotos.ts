@@ -1,5 +1,8 @@
-import type { PhotoFilter } from '../../../shared/ui/routes/photosRoutes';
 import { isAttachment, type PhotoItem } from './photoItem';
+import type { PhotoFilter } from '../../../shared/ui/routes/photosRoutes';
+
+/** Matches every inspiration and progress photo. */
+export const GALLERY_FILTER: PhotoFilter = {};
 
 /** Returns the photos that equal `filter` in every field that it sets. No `kind` means the gallery. */
 export function filterPhotos(

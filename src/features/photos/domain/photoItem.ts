@@ -27,7 +27,8 @@ export interface PendingPhoto {
 }
 
 /** What a screen shows of a photo, uploaded or not. The URLs are null until it is uploaded. */
-export interface PhotoItem extends PhotoDetails {
+export interface PhotoItem
+  extends PhotoDetails, Partial<Pick<Photo, 'width' | 'height'>> {
   id: string;
   projectId: string;
   blobUrl: string | null;

@@ -1,5 +1,5 @@
-import { describeLimit } from '../../../shared/application/store/recordLimits';
 import type { PhotoItem, UploadFailure } from './photoItem';
+import { describeLimit } from '../../../shared/application/store/recordLimits';
 
 export const KIND_LABELS: Record<PhotoItem['kind'], string> = {
   inspiration: 'Inspiration',
@@ -7,6 +7,15 @@ export const KIND_LABELS: Record<PhotoItem['kind'], string> = {
   receipt: 'Receipt',
   defect: 'Defect',
 };
+
+export const KIND_OPTIONS = (['inspiration', 'progress'] as const).map(
+  value => ({ value, label: KIND_LABELS[value] }),
+);
+
+export const SOURCE_OPTIONS = [
+  { value: 'own', label: 'Mine' },
+  { value: 'contractor', label: 'Contractor' },
+] as const;
 
 export const FAILURE_MESSAGES: Record<UploadFailure, string> = {
   transfer: 'It is safe on this phone. Check your connection and retry.',

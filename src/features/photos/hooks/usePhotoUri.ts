@@ -4,8 +4,8 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import type { PhotoIdentity, PhotoVariant } from '../application/PhotoFiles';
 import { usePhotoSession } from './usePhotoSession';
+import type { PhotoIdentity, PhotoVariant } from '../application/PhotoFiles';
 
 const QUERY_KEY = 'photoUri';
 

@@ -1,12 +1,13 @@
 import { useMemo, useSyncExternalStore } from 'react';
 
+import { usePhotoSession } from './usePhotoSession';
 import { useRecords } from '../../../shared/hooks/useRecords';
 import {
+  getParentId,
   mergePhotos,
   type PendingPhoto,
   type PhotoItem,
 } from '../domain/photoItem';
-import { usePhotoSession } from './usePhotoSession';
 
 function usePendingPhotos(): readonly PendingPhoto[] {
   const { pending } = usePhotoSession().library;
@@ -30,4 +31,15 @@ export function usePhotos(projectId: string): PhotoItem[] {
 /** The number of photos, in all projects, that signing out would lose. */
 export function usePendingPhotoCount(): number {
   return usePendingPhotos().filter(photo => !photo.isDiscarded).length;
+}
+
+/** True while the form of an unsaved expense or defect has photos, which closing it would lose. */
+export function useHasDraftPhotos(parentId: string): boolean {
+  const { library } = usePhotoSession();
+  return usePendingPhotos().some(
+    photo =>
+      !photo.isDiscarded &&
+      getParentId(photo.details) === parentId &&
+      !library.hasSavedParent(photo),
+  );
 }

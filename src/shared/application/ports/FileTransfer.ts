@@ -1,11 +1,16 @@
-export interface DownloadRequest {
+interface TransferRequest {
   url: string;
   token: string;
   /** The file's path in the `FileStore`. */
   path: string;
 }
 
-export interface UploadRequest extends DownloadRequest {
+export interface DownloadRequest extends TransferRequest {
+  /** For the whole download. The default is 60 seconds. */
+  timeoutMs?: number;
+}
+
+export interface UploadRequest extends TransferRequest {
   /** The multipart text fields that accompany the `file` part. */
   fields: Record<string, string>;
   /** Receives the fraction sent, from 0 to 1. */

@@ -1,0 +1,81 @@
+from datetime import UTC, datetime
+from uuid import uuid4
+
+import pytest
+
+from renokira.jobs import run_job
+from renokira.photos.cleanup import delete_orphaned_files
+from renokira.photos.media_store import PhotoKey
+from tests.record_factories import build_deletion, build_project, save
+
+
+@pytest.fixture
+async def photo(upload):
+    return (await upload()).json() | {"entity": "photo"}
+
+
+@pytest.mark.parametrize("url_field", ["blobUrl", "thumbnailUrl"])
+class TestAccess:
+    async def test_a_file_needs_a_token(self, anonymous_client, photo, url_field):
+        assert (await anonymous_client.get(photo[url_field])).status_code == 401
+
+    async def test_another_user_is_refused(self, other_client, photo, url_field):
+        assert (await other_client.get(photo[url_field])).status_code == 403
+
+    async def test_another_users_own_project_gives_no_access(self, other_client, photo, url_field):
+        other_project = build_project()
+        await save(other_client, other_project)
+        path = photo[url_field].replace(photo["projectId"], other_project["id"])
+
+        assert (await other_client.get(path)).status_code == 403
+
+    async def test_a_file_is_not_cached(self, client, photo, url_field):
+        assert (await client.get(photo[url_field])).headers["cache-control"] == "no-store"
+
+
+async def test_a_record_without_its_file_answers_404(client, photo, services, owner_id):
+    await services.media_store.delete_user(owner_id)
+
+    assert (await client.get(photo["blobUrl"])).status_code == 404
+
+
+async def test_the_delete_route_removes_a_photos_files(client, photo, photos_path, count_files):
+    await client.delete(f"{photos_path}/{photo['id']}")
+
+    assert count_files() == 0
+
+
+async def test_sync_removes_only_the_deleted_photos_files(client, photo, upload, count_files):
+    await upload()
+
+    await save(client, build_deletion(photo))
+
+    assert count_files() == 2
+
+
+async def test_the_delete_route_removes_a_projects_files(client, photo, count_files):
+    await client.delete(f"/projects/{photo['projectId']}")
+
+    assert count_files() == 0
+
+
+@pytest.mark.usefixtures("photo")
+async def test_sync_removes_a_deleted_projects_files(client, project, count_files):
+    await save(client, build_deletion(project))
+
+    assert count_files() == 0
+
+
+@pytest.mark.usefixtures("photo")
+@pytest.mark.parametrize(("age_minutes", "expected_file_count"), [(59, 4), (61, 2)])
+async def test_the_job_deletes_only_orphans_older_than_an_hour(
+    services, session_factory, clock, count_files, age_minutes, expected_file_count
+):
+    orphan_key = PhotoKey(uuid4(), uuid4(), uuid4())
+    await services.media_store.write_photo(orphan_key, image=b"a", thumbnail=b"b")
+    clock.now = datetime.now(UTC)
+    clock.advance(minutes=age_minutes)
+
+    await run_job(delete_orphaned_files, session_factory, services)
+
+    assert count_files() == expected_file_count

@@ -1,0 +1,92 @@
+import Check from 'lucide-react-native/icons/check';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import Wrench from 'lucide-react-native/icons/wrench';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { Defect } from '../../../shared/api/records';
+import { useRecordWriter } from '../../../shared/hooks/useRecordWriter';
+import { Badge } from '../../../shared/ui/Badge';
+import { IconButton } from '../../../shared/ui/IconButton';
+import { IconTile } from '../../../shared/ui/IconTile';
+import { ListRow } from '../../../shared/ui/ListRow';
+import { showNotice } from '../../../shared/ui/notices';
+import { useRootNavigation } from '../../../shared/ui/routes/useRootNavigation';
+import { Text } from '../../../shared/ui/Text';
+import { useWriteAction } from '../../../shared/ui/useWriteAction';
+import { type PhotoItem, PhotoThumbnail } from '../../photos';
+import {
+  type DefectStatus,
+  getNextStatus,
+  STATUS_LABELS,
+} from '../domain/defectStatus';
+
+const STATUS_TONES = {
+  open: 'warning',
+  fixed: 'accent',
+  checked: 'success',
+} as const;
+
+interface DefectRowProps {
+  defect: Defect;
+  vendorName: string | undefined;
+  photo: PhotoItem | undefined;
+}
+
+export function DefectRow({
+  defect,
+  vendorName,
+  photo,
+}: DefectRowProps): ReactElement {
+  const { id, projectId, description, status } = defect;
+  const navigation = useRootNavigation();
+  const writer = useRecordWriter();
+  const runWrite = useWriteAction();
+  const nextStatus = getNextStatus(status);
+
+  async function saveStatus(newStatus: DefectStatus) {
+    await writer.update('defect', projectId, id, { status: newStatus });
+    showNotice(`Marked as ${newStatus}`);
+  }
+
+  return (
+    <ListRow
+      title={description}
+      accessibilityLabel={[description, STATUS_LABELS[status], vendorName]
+        .filter(Boolean)
+        .join(', ')}
+      leading={
+        photo ? (
+          <PhotoThumbnail photo={photo} className="h-14 w-14 rounded-card" />
+        ) : (
+          <IconTile icon={Wrench} tone="neutral" size="large" />
+        )
+      }
+      accessory={
+        nextStatus ? (
+          <IconButton
+            icon={nextStatus === 'fixed' ? Check : CheckCheck}
+            variant="tonal"
+            label={`Mark as ${nextStatus}: ${description}`}
+            onPress={() => runWrite(() => saveStatus(nextStatus))}
+          />
+        ) : undefined
+      }
+      onPress={() =>
+        navigation.navigate('DefectForm', { projectId, defectId: id })
+      }
+    >
+      <View className="mt-1 flex-row items-center gap-2">
+        <Badge label={STATUS_LABELS[status]} tone={STATUS_TONES[status]} />
+        <Text
+          variant="footnote"
+          color="mutedForeground"
+          numberOfLines={1}
+          className="flex-1"
+        >
+          {vendorName}
+        </Text>
+      </View>
+    </ListRow>
+  );
+}

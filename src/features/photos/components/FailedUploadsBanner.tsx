@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+
+import { Banner } from '../../../shared/ui/Banner';
+import type { PhotoItem } from '../domain/photoItem';
+import { formatPhotoCount } from '../domain/photoText';
+import { useRetryUploads } from '../hooks/useUpload';
+
+/** Shown for several failures, or for one whose tile is outside `visiblePhotos`, such as a receipt. */
+export function FailedUploadsBanner({
+  photos,
+  visiblePhotos,
+}: {
+  photos: PhotoItem[];
+  visiblePhotos: PhotoItem[];
+}): ReactElement | null {
+  const retryUploads = useRetryUploads();
+  const failedPhotos = photos.filter(({ failure }) => failure);
+  if (
+    failedPhotos.length <= 1 &&
+    failedPhotos.every(photo => visiblePhotos.includes(photo))
+  ) {
+    return null;
+  }
+  return (
+    <Banner
+      tone="warning"
+      title={`${formatPhotoCount(failedPhotos.length)} only on this phone`}
+      action={{
+        label: 'Retry all',
+        onPress: () => retryUploads(failedPhotos),
+      }}
+    />
+  );
+}
