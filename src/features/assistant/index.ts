@@ -1,1 +1,9 @@
-export const assistantScreens = {};
+import { GuideArticleScreen } from './screens/GuideArticleScreen';
+import { GuideScreen } from './screens/GuideScreen';
+
+export { AskScreen } from './screens/AskScreen';
+
+export const assistantScreens = {
+  Guide: GuideScreen,
+  GuideArticle: GuideArticleScreen,
+};

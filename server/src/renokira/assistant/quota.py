@@ -1,6 +1,6 @@
 """The daily question limit, which resets at midnight in Singapore."""
 
-from datetime import date, datetime, time, timedelta, timezone
+from datetime import date, datetime, timedelta, timezone
 from uuid import UUID
 
 from sqlalchemy import case, select, update
@@ -52,7 +52,4 @@ async def read_quota(session: AsyncSession, user_id: UUID, day: date) -> Questio
     used_count = await session.scalar(
         select(QuestionCountRow.question_count).filter_by(user_id=user_id, day=day)
     )
-    return QuestionQuota(
-        remaining_count=DAILY_QUESTION_LIMIT - (used_count or 0),
-        resets_at=datetime.combine(day + timedelta(days=1), time.min, SINGAPORE_TIME),
-    )
+    return QuestionQuota(remaining_count=DAILY_QUESTION_LIMIT - (used_count or 0))

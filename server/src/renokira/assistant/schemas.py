@@ -1,4 +1,3 @@
-from datetime import datetime
 from typing import Annotated, ClassVar, Literal
 from uuid import UUID
 
@@ -30,7 +29,6 @@ class Guide(Schema):
 
 class QuestionQuota(Schema):
     remaining_count: int
-    resets_at: datetime
 
 
 class Question(Schema):

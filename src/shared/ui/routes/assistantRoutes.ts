@@ -1,3 +1,4 @@
 export type AssistantRoutes = {
+  Guide: undefined;
   GuideArticle: { articleId: string };
 };
