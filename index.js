@@ -21,6 +21,7 @@ import { SystemDatePicker } from './src/shared/infrastructure/SystemDatePicker';
 import { systemPermissions } from './src/shared/infrastructure/systemPermissions';
 import { systemPhotoPicker } from './src/shared/infrastructure/systemPhotoPicker';
 import { systemShareSheet } from './src/shared/infrastructure/systemShareSheet';
+import { xhrEventStream } from './src/shared/infrastructure/xhrEventStream';
 
 const apiBaseUrl = API_BASE_URL.replace(/\/$/, '');
 
@@ -36,6 +37,7 @@ const services = {
   connectivity: createNetInfoConnectivity(apiBaseUrl, appStateLifecycle),
   createId: () => createUuid(),
   DatePicker: SystemDatePicker,
+  eventStream: xhrEventStream,
   fetch: request => fetch(request),
   fileStore: documentFileStore,
   fileTransfer: nativeFileTransfer,

@@ -4,6 +4,7 @@ import { v4 as createUuid } from 'uuid';
 import { version } from '../package.json';
 import type { Services } from '../src/shared/application/ports/Services';
 import { appStateLifecycle } from '../src/shared/infrastructure/appStateLifecycle';
+import { xhrEventStream } from '../src/shared/infrastructure/xhrEventStream';
 import { browserConnectivity } from './standIns/browserConnectivity';
 import { BrowserDatePicker } from './standIns/BrowserDatePicker';
 import { browserFileStore, browserFileTransfer } from './standIns/browserFiles';
@@ -21,6 +22,7 @@ export const browserServices: Services = {
   connectivity: browserConnectivity,
   createId: () => createUuid(),
   DatePicker: BrowserDatePicker,
+  eventStream: xhrEventStream,
   fetch: request => fetch(request),
   fileStore: browserFileStore,
   fileTransfer: browserFileTransfer,

@@ -8,6 +8,7 @@ import { createFakeAppLifecycle } from './fakes/fakeAppLifecycle';
 import { createFakeClock } from './fakes/fakeClock';
 import { createFakeConnectivity } from './fakes/fakeConnectivity';
 import { FakeDatePicker } from './fakes/FakeDatePicker';
+import { createFakeEventStream } from './fakes/fakeEventStream';
 import { createFakeFileStore, createFakeFileTransfer } from './fakes/fakeFiles';
 import { createFakeKeyValueStore } from './fakes/fakeKeyValueStore';
 import { createFakePasskeys } from './fakes/fakePasskeys';
@@ -35,6 +36,7 @@ function createFakeServices(
     connectivity: createFakeConnectivity(),
     createId: randomUUID,
     DatePicker: FakeDatePicker,
+    eventStream: createFakeEventStream(),
     fetch: api.fetch,
     fileStore,
     fileTransfer: createFakeFileTransfer(fileStore, api.fetch),

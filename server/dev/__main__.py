@@ -1,6 +1,7 @@
 """Development entry point: prepares the database, then serves the API with stand-ins."""
 
 import argparse
+import asyncio
 import signal
 import sys
 from pathlib import Path
@@ -12,6 +13,7 @@ from fastapi.middleware.cors import CORSMiddleware
 
 from dev.check_database import check_database
 from dev.databases import create_database_if_missing, create_temporary_database, get_database_url
+from dev.demo_account import seed_demo_account
 from dev.stand_ins import create_dev_services, create_dev_settings
 from renokira.app import create_app
 from renokira.catalogue.loader import load_catalogue
@@ -38,8 +40,11 @@ def serve(arguments: argparse.Namespace, database_url: str, media_directory: Pat
     settings = create_dev_settings(
         database_url, media_directory=media_directory, preview_port=arguments.preview_port
     )
+    services = create_dev_services(settings)
+    if arguments.seed:
+        asyncio.run(seed_demo_account(create_app(settings, services)))
     app = CORSMiddleware(
-        create_app(settings, create_dev_services(settings)),
+        create_app(settings, services),
         allow_origin_regex=r"http://(localhost|127\.0\.0\.1):\d+",
         allow_methods=["*"],
         allow_headers=["*"],

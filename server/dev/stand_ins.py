@@ -5,6 +5,8 @@ from pathlib import Path
 
 from pydantic import SecretStr
 
+from dev.canned_language_model import CannedLanguageModel
+from renokira.assistant.chat_completions_model import create_language_model
 from renokira.photos.disk_media_store import DiskMediaStore
 from renokira.services import Services
 from renokira.settings import Settings
@@ -41,5 +43,6 @@ def create_dev_services(settings: Settings) -> Services:
     return Services(
         mailer=ConsoleMailer(),
         generate_code=lambda: SIGN_IN_CODE,
+        language_model=create_language_model(settings) or CannedLanguageModel(),
         media_store=DiskMediaStore(settings.media_directory),
     )

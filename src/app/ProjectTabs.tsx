@@ -1,9 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { AskScreen } from '../features/assistant';
 import { CostsScreen } from '../features/costs';
 import { DashboardScreen } from '../features/dashboard';
 import { EstimateScreen } from '../features/estimate';
+import { PhotosScreen } from '../features/photos';
 import { QuoteList } from '../features/quotes';
 import { TasksScreen } from '../features/tasks';
 import { TimelineScreen } from '../features/timeline';
@@ -44,6 +46,12 @@ export function ProjectTabs(props: RootScreenProps<'Project'>): ReactElement {
             QuoteList={QuoteList}
           />
         )}
+      </Tab.Screen>
+      <Tab.Screen name="Photos">
+        {() => <PhotosScreen projectId={projectId} params={undefined} />}
+      </Tab.Screen>
+      <Tab.Screen name="Ask">
+        {() => <AskScreen projectId={projectId} params={undefined} />}
       </Tab.Screen>
     </Tab.Navigator>
   );

@@ -1,6 +1,7 @@
 """Production entry point: `uvicorn renokira.main:app`."""
 
 from renokira.app import create_app
+from renokira.assistant.chat_completions_model import create_language_model
 from renokira.auth.codes import generate_random_code
 from renokira.auth.smtp_mailer import SmtpMailer
 from renokira.logs import configure_logging
@@ -16,6 +17,7 @@ app = create_app(
     Services(
         mailer=SmtpMailer(settings),
         generate_code=generate_random_code,
+        language_model=create_language_model(settings),
         media_store=DiskMediaStore(settings.media_directory),
     ),
 )

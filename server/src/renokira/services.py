@@ -5,6 +5,7 @@ from typing import Annotated
 
 from fastapi import Depends, Request
 
+from renokira.assistant.language_model import LanguageModel
 from renokira.auth.mailer import Mailer
 from renokira.photos.media_store import MediaStore
 
@@ -20,6 +21,8 @@ class Services:
     mailer: Mailer
     generate_code: Callable[[], str]
     media_store: MediaStore
+    # None makes the assistant unavailable.
+    language_model: LanguageModel | None = None
     get_time: Callable[[], datetime] = get_system_time
 
 

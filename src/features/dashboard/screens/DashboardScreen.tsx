@@ -14,8 +14,10 @@ import { useRootNavigation } from '../../../shared/ui/routes/useRootNavigation';
 import { Screen } from '../../../shared/ui/Screen';
 import { ScreenScroll } from '../../../shared/ui/ScreenScroll';
 import { BudgetCard } from '../../costs';
+import { LatestPhotos } from '../../photos';
 import { PaymentSummary } from '../../quotes';
 import { DelayBanner } from '../components/DelayBanner';
+import { EstimateCard } from '../components/EstimateCard';
 import { HandoverCard } from '../components/HandoverCard';
 import { TaskCounts } from '../components/TaskCounts';
 import { ThisWeek } from '../components/ThisWeek';
@@ -59,6 +61,9 @@ export function DashboardScreen({
           }
         />
         <DelayBanner schedule={schedule} today={today} onOpenTask={openTask} />
+        {schedule.status === 'planning' ? (
+          <EstimateCard projectId={projectId} />
+        ) : null}
         <BudgetCard projectId={projectId} />
         <PaymentSummary projectId={projectId} />
         <TaskCounts counts={schedule.taskCountByStatus} onSelect={openTasks} />
@@ -68,6 +73,7 @@ export function DashboardScreen({
           onOpenTask={openTask}
           onOpenAll={() => openTasks()}
         />
+        <LatestPhotos projectId={projectId} />
       </ScreenScroll>
     </Screen>
   );

@@ -1,5 +1,6 @@
 import type { Expense, Quote } from '../../../shared/api/records';
 import { allocateCents } from '../../../shared/domain/money/allocateCents';
+import { CENTS_PER_DOLLAR } from '../../../shared/domain/money/cents';
 import type { ScheduledTask } from '../../../shared/domain/schedule/calculateProjectSchedule';
 import { calculateQuoteTotal } from '../../../shared/domain/totals/calculateQuoteTotal';
 import { sumExpenseCents } from '../../../shared/domain/totals/expenseCents';
@@ -82,9 +83,15 @@ export function proposeStages(
     recordedPayments.length > 0 ? allTemplates.slice(1) : allTemplates;
   const balanceCents =
     calculateQuoteTotal(quote).totalCents - sumExpenseCents(recordedPayments);
+  // Stages are whole dollars, and the last one takes the odd cents.
+  const oddCents = balanceCents % CENTS_PER_DOLLAR;
   const shares = allocateCents(
-    balanceCents,
+    (balanceCents - oddCents) / CENTS_PER_DOLLAR,
     templates.map(template => template.percent),
+  ).map(
+    (dollars, index) =>
+      dollars * CENTS_PER_DOLLAR +
+      (index === templates.length - 1 ? oddCents : 0),
   );
   return templates
     .map(({ name, task }, index) => ({

@@ -16,6 +16,7 @@ import {
   type ScreenForm,
   useScreenForm,
 } from '../../../shared/ui/form/useScreenForm';
+import { useRootNavigation } from '../../../shared/ui/routes/useRootNavigation';
 import {
   listLinkablePayments,
   proposeStages,
@@ -48,6 +49,7 @@ interface ScheduleForm {
 
 export function useScheduleForm(quote: Quote): ScheduleForm {
   const { projectId } = quote;
+  const navigation = useRootNavigation();
   const writer = useRecordWriter();
   const { tasks, startDate } = useSchedule(projectId);
   const context = useStageContext(projectId);
@@ -84,6 +86,8 @@ export function useScheduleForm(quote: Quote): ScheduleForm {
     },
     onSave: schedule =>
       writer.write(projectId, planAcceptance(quote, stages, schedule, context)),
+    onSaved: () =>
+      navigation.popTo('QuoteDetail', { projectId, quoteId: quote.id }),
   });
   const stageArray = useFieldArray({ control: form.control, name: 'stages' });
   const { drafts, linkedPayments } = resolveSchedule(

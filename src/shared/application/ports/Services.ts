@@ -2,6 +2,7 @@ import type { AppLifecycle } from './AppLifecycle';
 import type { Clock } from './Clock';
 import type { Connectivity } from './Connectivity';
 import type { DatePicker } from './DatePicker';
+import type { EventStream } from './EventStream';
 import type { FileStore } from './FileStore';
 import type { FileTransfer } from './FileTransfer';
 import type { KeyValueStore } from './KeyValueStore';
@@ -22,6 +23,7 @@ export interface Services {
   /** Returns a random UUID. */
   createId: () => string;
   DatePicker: DatePicker;
+  eventStream: EventStream;
   fetch: (request: Request) => Promise<Response>;
   fileStore: FileStore;
   fileTransfer: FileTransfer;

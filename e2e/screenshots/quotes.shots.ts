@@ -1,0 +1,124 @@
+import {
+  buildDefect,
+  buildExpense,
+  buildQuote,
+  buildVendor,
+} from '../../test/factories';
+import { capture } from '../support/capture';
+import {
+  buildUniqueProject,
+  expect,
+  getRelativeDate,
+  openProject,
+  pressButton,
+  signIn,
+  test,
+} from '../support/fixtures';
+
+const categoryIds = [
+  'hacking',
+  'electrical',
+  'tiling',
+  'carpentry',
+  'plumbing',
+  'painting',
+];
+
+function buildCompetingQuotes() {
+  const plan = buildUniqueProject({ categoryIds });
+  const projectId = plan.project[0].id;
+  const oakline = buildVendor({ projectId, name: 'Oakline' });
+  const northpoint = buildVendor({ projectId, name: 'Northpoint' });
+  const buildContract = (
+    vendorId: string,
+    amounts: (number | null)[],
+    createdAt: string,
+  ) =>
+    buildQuote({
+      projectId,
+      vendorId,
+      createdAt,
+      isMainContract: true,
+      date: getRelativeDate(-3),
+      items: categoryIds
+        .map((categoryId, index) => ({ categoryId, amount: amounts[index] }))
+        .filter(item => item.amount !== 0),
+    });
+  return {
+    ...plan,
+    vendor: [oakline, northpoint],
+    quote: [
+      buildContract(
+        oakline.id,
+        [4_900, 3_100, 5_400, 11_800, 3_600, null],
+        '2027-01-01T00:00:00Z',
+      ),
+      buildContract(
+        northpoint.id,
+        [4_400, 0, 7_300, 10_400, 3_300, 2_100],
+        '2027-01-02T00:00:00Z',
+      ),
+    ],
+    expense: [
+      buildExpense({
+        projectId,
+        vendorId: oakline.id,
+        amount: 8_000,
+        paid: true,
+        note: 'Booking deposit',
+        date: getRelativeDate(-2),
+      }),
+    ],
+    defect: [buildDefect({ projectId })],
+  };
+}
+
+test('no quotes, and the quote form', async ({ page, account }) => {
+  await account.saveRecords(buildUniqueProject({ categoryIds }));
+  await signIn(page, account.email);
+  await openProject(page, 'Tampines flat', 'Costs');
+  await page.getByRole('radio', { name: 'Quotes' }).click();
+  await capture(page, 'quotes-empty');
+
+  await pressButton(page, 'Add quote');
+  await page.getByRole('checkbox', { name: 'Hacking', exact: true }).click();
+  await page.getByLabel('Hacking amount').fill('4900');
+  await page.getByRole('checkbox', { name: 'Electrical', exact: true }).click();
+  await page.getByRole('checkbox', { name: 'Electrical included' }).click();
+  await pressButton(page, 'Save');
+  await expect(page.getByText('Choose who gave this quote')).toBeVisible();
+  await capture(page, 'quote-form-error');
+
+  await pressButton(page, /^Estimate lines covered/);
+  await capture(page, 'quote-covered-lines');
+});
+
+test('comparing, accepting and paying', async ({ page, account }) => {
+  await account.saveRecords(buildCompetingQuotes());
+  await signIn(page, account.email);
+  await openProject(page, 'Tampines flat', 'Costs');
+  await page.getByRole('radio', { name: 'Quotes' }).click();
+  await capture(page, 'quotes-list');
+
+  await pressButton(page, 'Compare 2 quotes like for like');
+  await capture(page, 'quotes-compare');
+
+  await pressButton(page, 'Accept a quote');
+  await pressButton(page, /^Oakline, /);
+  await expect(page.getByText(/^The deposit is/)).toBeVisible();
+  await capture(page, 'quote-accept');
+
+  await page.getByLabel('Stage 4 name').scrollIntoViewIfNeeded();
+  await capture(page, 'quote-accept-stages');
+
+  await pressButton(page, 'Accept quote');
+  await expect(page.getByText('Edit stages')).toBeVisible();
+  await capture(page, 'quote-detail');
+
+  await pressButton(page, /^Wet works done/);
+  await capture(page, 'quote-pay-stage');
+
+  await pressButton(page, 'Record payment');
+  await expect(page.getByText('Pay ahead of the work?')).toBeVisible();
+  await capture(page, 'quote-pay-early');
+});
