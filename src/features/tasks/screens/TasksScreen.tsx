@@ -7,6 +7,7 @@ import type {
   ProjectTabRoutes,
 } from '../../../shared/ui/routes';
 import { Screen } from '../../../shared/ui/Screen';
+import { ShareButton } from '../../exports';
 import { TaskList } from '../components/TaskList';
 
 export function TasksScreen({
@@ -16,7 +17,16 @@ export function TasksScreen({
   const project = useProject(projectId);
   const navigation = useNavigation<NavigationProp<ProjectTabRoutes, 'Tasks'>>();
   return (
-    <Screen title="Tasks" subtitle={project.name}>
+    <Screen
+      title="Tasks"
+      subtitle={project.name}
+      actions={
+        <ShareButton
+          projectId={projectId}
+          documents={['defects', 'calendar']}
+        />
+      }
+    >
       <TaskList
         projectId={projectId}
         filter={params?.status ?? 'all'}

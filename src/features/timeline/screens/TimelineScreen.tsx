@@ -13,6 +13,7 @@ import { useRootNavigation } from '../../../shared/ui/routes/useRootNavigation';
 import { Screen } from '../../../shared/ui/Screen';
 import { ScreenScroll } from '../../../shared/ui/ScreenScroll';
 import { Text } from '../../../shared/ui/Text';
+import { ShareButton } from '../../exports';
 import { ChartLegend } from '../components/ChartLegend';
 import { GanttChart } from '../components/GanttChart';
 import { HolidayOffer } from '../components/HolidayOffer';
@@ -58,7 +59,16 @@ export function TimelineScreen({
     holidays.length > 0;
 
   return (
-    <Screen title="Timeline" subtitle={project.name}>
+    <Screen
+      title="Timeline"
+      subtitle={project.name}
+      actions={
+        <ShareButton
+          projectId={projectId}
+          documents={['estimate', 'scope', 'calendar']}
+        />
+      }
+    >
       <GanttChart
         model={model}
         today={today}
