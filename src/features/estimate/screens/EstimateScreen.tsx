@@ -19,6 +19,7 @@ import { useRootNavigation } from '../../../shared/ui/routes/useRootNavigation';
 import { Screen } from '../../../shared/ui/Screen';
 import { ScreenList } from '../../../shared/ui/ScreenList';
 import { SectionHeader } from '../../../shared/ui/SectionHeader';
+import { ShareButton } from '../../exports';
 import { CategoryRow } from '../components/CategoryRow';
 import { CustomLineSheet } from '../components/CustomLineSheet';
 import { EstimateFooter } from '../components/EstimateFooter';
@@ -89,7 +90,7 @@ export function EstimateScreen({ projectId }: ProjectTabProps<'Estimate'>): Reac
     <Screen
       title="Estimate"
       subtitle={project.name}
-      actions={<IconButton icon={Plus} label="Add item" onPress={() => addCustomLine()} />}
+      actions={<><IconButton icon={Plus} label="Add item" onPress={() => addCustomLine()} /><ShareButton projectId={projectId} documents={['estimate', 'scope']} /></>}
     >
       <ScreenList
         data={rows}

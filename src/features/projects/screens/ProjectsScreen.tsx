@@ -66,7 +66,13 @@ export function ProjectsScreen(): ReactElement {
                 />
               </View>
             )}
-            ListHeaderComponent={PasskeyOffer}
+            ListHeaderComponent={
+              // The empty view makes the gap appear only under a visible offer.
+              <View className="gap-3">
+                <PasskeyOffer />
+                <View />
+              </View>
+            }
             isRefreshable
             hasFloatingButton
           />
