@@ -18,6 +18,7 @@ import { useRootNavigation } from '../../../shared/ui/routes/useRootNavigation';
 import { Skeleton } from '../../../shared/ui/Skeleton';
 import { StatusStrip } from '../../../shared/ui/StatusStrip';
 import { Text } from '../../../shared/ui/Text';
+import { ProjectCover } from '../../photos';
 import { describeKeyDate, STATUS_BADGES } from '../domain/projectStatus';
 import { GROUP_ICONS } from './propertyGroups';
 
@@ -67,6 +68,7 @@ export const ProjectCard = memo(function ProjectCard({
       variant="flush"
       onPress={() => navigation.navigate('Project', { projectId: project.id })}
     >
+      <ProjectCover projectId={project.id} />
       <View className="gap-3 p-4">
         <View className="flex-row items-center gap-3">
           <IconTile icon={GROUP_ICONS[group]} />
