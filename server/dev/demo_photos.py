@@ -1,6 +1,8 @@
-"""Room pictures for the demo account, drawn in code."""
+"""Room pictures for the demo account, drawn in code. Run as a module, it prints them as JSON."""
 
-from dataclasses import dataclass
+import json
+from base64 import b64encode
+from dataclasses import asdict, dataclass
 from typing import Literal
 
 from dev import room_fittings as fittings
@@ -171,3 +173,8 @@ def draw_demo_photos() -> list[DemoPhoto]:
             for room, text, source in progress
         ),
     ]
+
+
+if __name__ == "__main__":
+    photos = [asdict(photo) for photo in draw_demo_photos()]
+    print(json.dumps(photos, default=lambda content: b64encode(content).decode()))

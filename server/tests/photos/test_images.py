@@ -16,7 +16,7 @@ RED, GREEN, BLUE, WHITE = (255, 0, 0), (0, 255, 0), (0, 0, 255), (255, 255, 255)
 UPRIGHT_CORNERS = [RED, GREEN, BLUE, WHITE]
 
 # The stored size and corners (top left, top right, bottom left, bottom right) that display as
-# UPRIGHT_CORNERS at 80 × 40, from the definition of each EXIF orientation.
+# UPRIGHT_CORNERS at 80 x 40, from the definition of each EXIF orientation.
 STORED_LAYOUTS = {
     1: ((80, 40), [RED, GREEN, BLUE, WHITE]),
     2: ((80, 40), [GREEN, RED, WHITE, BLUE]),

@@ -1,1 +1,3 @@
+export { DefectList } from './components/DefectList';
+
 export const defectsScreens = {};

@@ -22,8 +22,8 @@ export const nativeFileTransfer: FileTransfer = {
     });
     const timer = setTimeout(() => void download.cancel(), timeoutMs);
     try {
-      const { ok, status } = await download.result;
-      if (ok) {
+      const { ok: isSuccessful, status } = await download.result;
+      if (isSuccessful) {
         await FileSystem.mv(resolvePath(partialPath), resolvePath(path));
       }
       return { status };

@@ -89,7 +89,7 @@ export function DefectList({ projectId }: { projectId: string }): ReactElement {
         <DefectRow
           defect={defect}
           vendorName={vendors.find(({ id }) => id === defect.vendorId)?.name}
-          photo={photos.findLast(({ defectId }) => defectId === defect.id)}
+          photo={photos.find(({ defectId }) => defectId === defect.id)}
         />
       </ListCardItem>
     );

@@ -75,6 +75,7 @@ export class PhotoLibrary {
       await this.pending.putPhoto({
         ...identity,
         details,
+        edits: {},
         failureCount: 0,
         failure: null,
         isDiscarded: false,
@@ -92,6 +93,7 @@ export class PhotoLibrary {
         ? this.pending.putPhoto({
             ...photo,
             details: { ...photo.details, ...changes },
+            edits: { ...photo.edits, ...changes },
           })
         : this.session.writer.update('photo', projectId, id, changes);
     });
@@ -195,7 +197,7 @@ export class PhotoLibrary {
     const { writer } = this.session;
     const record = this.getRecords(projectId).getRecord('photo', id);
     if (record) {
-      const changes = diffFields(record, photo.details);
+      const changes = diffFields(record, photo.edits);
       await (photo.isDiscarded
         ? writer.delete('photo', projectId, id)
         : writer.update('photo', projectId, id, changes));

@@ -19,6 +19,8 @@ export interface PendingPhoto {
   id: string;
   projectId: string;
   details: PhotoDetails;
+  /** The part of `details` that the user changed after adding the photo. */
+  edits: Partial<PhotoDetails>;
   failureCount: number;
   /** Set once the queue has stopped retrying. */
   failure: UploadFailure | null;

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { type CameraStatus, useCameraAccess } from './useCameraAccess';
 import { usePhotos } from './usePhotos';
@@ -32,7 +32,7 @@ export function usePhotoSource(
   projectId: string,
   onPick: (uris: string[]) => void,
 ): PhotoSource {
-  const { photoPicker } = useServices();
+  const { appLifecycle, photoPicker } = useServices();
   const camera = useCameraAccess();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   // The gallery has no permission to check; only the picker's result shows a refusal.
@@ -73,6 +73,12 @@ export function usePhotoSource(
       showNotice('Couldn’t get that photo. Please try again.', 'error');
     }
   }
+
+  // The user may have changed the setting while away.
+  useEffect(
+    () => appLifecycle.subscribe(() => setLastDenied(null)),
+    [appLifecycle],
+  );
 
   const isCameraDenied =
     camera.status === 'blocked' || camera.status === 'refused';
