@@ -4,6 +4,7 @@ from collections.abc import Collection
 from typing import Any, TypeVar
 from uuid import UUID
 
+from pydantic_core import from_json
 from sqlalchemy import (
     ARRAY,
     Executable,
@@ -46,7 +47,8 @@ SELECT_RECORDS = select(
     RecordRow.id,
     RecordRow.owner_id,
     RecordRow.project_id,
-    RecordRow.timestamps,
+    # from_json parses the text several times faster than the driver's json.loads.
+    RecordRow.timestamps.cast(Text),
     RecordRow.revision,
     CONTENT.label("content"),
 )
@@ -71,7 +73,9 @@ async def fetch_records(
         entity = ENTITIES[name]
         content = entity.schema.model_validate_json(text) if text else None
         records.append(
-            StoredRecord(entity, record_id, owner_id, project_id, content, timestamps, revision)
+            StoredRecord(
+                entity, record_id, owner_id, project_id, content, from_json(timestamps), revision
+            )
         )
     return records
 

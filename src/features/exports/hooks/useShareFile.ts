@@ -7,6 +7,9 @@ import { useServices } from '../../../shared/hooks/useServices';
 import { useUserSession } from '../../../shared/hooks/useSession';
 import type { ExportFile } from '../domain/documents';
 
+// The account archive holds every photo.
+const DOWNLOAD_TIMEOUT_MS = 600_000;
+
 interface ShareRequest {
   file: ExportFile;
   /** The projects whose edits and derived fields the server needs first. */
@@ -35,6 +38,7 @@ export function useShareFile() {
         url: `${apiBaseUrl}${file.apiPath}`,
         token,
         path,
+        timeoutMs: DOWNLOAD_TIMEOUT_MS,
       });
       if (status === 401) {
         reportUnauthorized();
