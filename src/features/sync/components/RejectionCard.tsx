@@ -2,16 +2,15 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { getWriteErrorMessage } from '../../../shared/application/store/recordLimits';
 import type { RejectedRecord } from '../../../shared/application/sync/rejections';
 import { useProjects } from '../../../shared/hooks/useProjects';
 import { useRecordWriter } from '../../../shared/hooks/useRecordWriter';
 import { Banner } from '../../../shared/ui/Banner';
 import { Button } from '../../../shared/ui/Button';
 import { Card } from '../../../shared/ui/Card';
-import { showNotice } from '../../../shared/ui/notices';
 import { Text } from '../../../shared/ui/Text';
 import { useConfirm } from '../../../shared/ui/useConfirm';
+import { useWriteAction } from '../../../shared/ui/useWriteAction';
 import { describeRejection } from '../domain/describeRejection';
 import { useEditAction } from '../hooks/useEditAction';
 
@@ -21,6 +20,7 @@ export function RejectionCard({
   record: RejectedRecord;
 }): ReactElement {
   const confirm = useConfirm();
+  const runWrite = useWriteAction();
   const writer = useRecordWriter();
   const openForm = useEditAction(record);
   const project = useProjects().find(({ id }) => id === record.projectId);
@@ -34,9 +34,7 @@ export function RejectionCard({
       isDestructive: true,
     });
     if (isConfirmed) {
-      await writer
-        .discardEdits(record)
-        .catch(error => showNotice(getWriteErrorMessage(error), 'error'));
+      await writer.discardEdits(record);
     }
   }
 
@@ -60,7 +58,7 @@ export function RejectionCard({
           variant="secondary"
           size="small"
           className="flex-1"
-          onPress={() => void discardChange()}
+          onPress={() => runWrite(discardChange)}
         />
         {openForm ? (
           <Button

@@ -1,0 +1,90 @@
+/** Runs its own server, because a restore and `reset-sync` affect every user of a database. */
+import { execFile } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { promisify } from 'node:util';
+
+import { startApiServer } from '../../../../test/apiServer';
+import { createRealBackend } from '../../../../test/backends';
+import { buildTask, buildVendor } from '../../../../test/factories';
+import { openDevicePair, syncInOrder } from './syncFixtures';
+
+const runCommand = promisify(execFile);
+
+const START_TIMEOUT_MS = 180_000;
+const databaseName = `renokira_temporary_${randomUUID().replaceAll('-', '')}`;
+const databaseUrl = getDatabaseUrl(databaseName);
+let server: Awaited<ReturnType<typeof startApiServer>>;
+
+function getDatabaseUrl(name: string): string {
+  const url = new URL(process.env.DATABASE_URL || 'postgresql:///');
+  url.pathname = `/${name}`;
+  return url.href;
+}
+
+async function runSql(url: string, sql: string): Promise<void> {
+  const options = ['--quiet', '--no-psqlrc', '--set=ON_ERROR_STOP=1'];
+  const execution = runCommand('psql', [...options, url]);
+  execution.child.stdin?.end(sql);
+  await execution;
+}
+
+async function dumpDatabase(): Promise<string> {
+  const { stdout } = await runCommand('pg_dump', ['--clean', databaseUrl], {
+    maxBuffer: Infinity,
+  });
+  return stdout;
+}
+
+async function restoreDatabase(backup: string): Promise<void> {
+  await runSql(databaseUrl, backup);
+  await runCommand(
+    'poetry',
+    ['-C', 'server', 'run', 'renokira', 'reset-sync'],
+    {
+      env: { ...process.env, DATABASE_URL: databaseUrl },
+    },
+  );
+}
+
+beforeAll(async () => {
+  server = await startApiServer(databaseUrl);
+}, START_TIMEOUT_MS);
+
+afterAll(async () => {
+  await server.stop();
+  await runSql(
+    getDatabaseUrl('postgres'),
+    `DROP DATABASE ${databaseName} (FORCE)`,
+  );
+});
+
+test('devices bring back the creations, edits and deletions that a restored backup lacks', async () => {
+  const { first, second, openDevice, projectId, expenseId } =
+    await openDevicePair(createRealBackend(server.url));
+  const vendor = buildVendor({ projectId });
+  await first.create('vendor', vendor);
+  await syncInOrder(first, second);
+  const backup = await dumpDatabase();
+  await first.writer.update('expense', projectId, expenseId, {
+    amount: 110,
+    note: 'Deposit',
+  });
+  await first.writer.delete('vendor', projectId, vendor.id);
+  await first.sync();
+  await second.writer.update('expense', projectId, expenseId, { amount: 120 });
+  await second.create('task', buildTask({ projectId, name: 'Tiling' }));
+  await second.sync();
+
+  await restoreDatabase(backup);
+  const newDevice = await openDevice();
+  await syncInOrder(first, second, first, newDevice);
+
+  for (const device of [first, second, newDevice]) {
+    expect(await device.list('expense')).toMatchObject([
+      { amount: 120, note: 'Deposit' },
+    ]);
+    expect(await device.list('task')).toMatchObject([{ name: 'Tiling' }]);
+    expect(await device.list('vendor')).toEqual([]);
+    expect(await device.listRejected()).toEqual([]);
+  }
+});
