@@ -14,3 +14,10 @@ jest.mock(
 jest.mock('react-native/Libraries/Modal/Modal', () =>
   jest.requireActual('./fakes/FakeModal'),
 );
+
+// A notice that animates in starts its hide timer afterwards, which can be after the test's unmount.
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-reanimated'),
+  useReducedMotion: () => true,
+}));
