@@ -140,7 +140,7 @@ test('an empty schedule', async ({ page, account }) => {
 
 test('long names, offline', async ({ page, account }) => {
   const { project } = buildUniqueProject({
-    name: 'Blk 123A Tampines Street 86, the corner unit with a long name',
+    name: 'Blk 123A Tampines Street 86, corner unit with a long name',
   });
   const projectId = project[0].id;
   const first = buildTask({

@@ -10,6 +10,7 @@ import { IconButton } from '../../../shared/ui/IconButton';
 import { ListCard } from '../../../shared/ui/ListCard';
 import { Screen } from '../../../shared/ui/Screen';
 import { ScreenScroll } from '../../../shared/ui/ScreenScroll';
+import { TaskPhotos } from '../../photos';
 import { useDeleteTask } from '../hooks/useDeleteTask';
 import { useTaskForm } from '../hooks/useTaskForm';
 import { DeletedTask } from './DeletedTask';
@@ -107,7 +108,11 @@ export function TaskEditor({
             />
           </ListCard>
         )}
-        {isNew ? progressFields : null}
+        {isNew ? (
+          progressFields
+        ) : (
+          <TaskPhotos projectId={projectId} taskId={id} />
+        )}
       </ScreenScroll>
     </Screen>
   );

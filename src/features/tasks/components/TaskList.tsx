@@ -8,13 +8,14 @@ import {
 } from '../../../shared/domain/schedule/taskProgress';
 import { useSchedule } from '../../../shared/hooks/useSchedule';
 import { useToday } from '../../../shared/hooks/useToday';
-import { ChipGroup } from '../../../shared/ui/ChipGroup';
+
 import { EmptyState } from '../../../shared/ui/EmptyState';
 import { FloatingButton } from '../../../shared/ui/FloatingButton';
 import { ListCardItem } from '../../../shared/ui/ListCardItem';
 import { useRootNavigation } from '../../../shared/ui/routes/useRootNavigation';
 import { getRowPosition } from '../../../shared/ui/rowPosition';
 import { ScreenList } from '../../../shared/ui/ScreenList';
+import { SegmentedControl } from '../../../shared/ui/SegmentedControl';
 import { useToggleDone } from '../hooks/useToggleDone';
 import { TaskRow } from './TaskRow';
 import { TaskSummary } from './TaskSummary';
@@ -55,10 +56,15 @@ export function TaskList({
       ? schedule.tasks
       : schedule.tasks.filter(task => task.status === filter);
   const filterOptions = [
-    { value: 'all' as const, label: `All ${schedule.tasks.length}` },
+    {
+      value: 'all' as const,
+      label: 'All',
+      detail: String(schedule.tasks.length),
+    },
     ...TASK_STATUSES.map(status => ({
       value: status,
-      label: `${TASK_STATUS_LABELS[status]} ${schedule.taskCountByStatus[status]}`,
+      label: TASK_STATUS_LABELS[status],
+      detail: String(schedule.taskCountByStatus[status]),
     })),
   ];
 
@@ -82,9 +88,8 @@ export function TaskList({
         ListHeaderComponent={
           <View className="gap-3 pb-3">
             <TaskSummary schedule={schedule} today={today} />
-            <ChipGroup
+            <SegmentedControl
               label="Filter by status"
-              overflow="wrap"
               options={filterOptions}
               value={filter}
               onChange={onFilterChange}

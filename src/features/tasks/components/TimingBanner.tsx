@@ -36,7 +36,7 @@ export function TimingBanner({
         tone="warning"
         icon={ClockAlert}
         title={`Overdue · ${dates}`}
-        message={`From the progress so far, it ends ${formatDate(savedTask.projectedFinish, today)}.`}
+        message={`At the progress entered, it ends ${formatDate(savedTask.projectedFinish, today)}.`}
       />
     );
   }

@@ -7,8 +7,15 @@ import type {
   ProjectTabRoutes,
 } from '../../../shared/ui/routes';
 import { Screen } from '../../../shared/ui/Screen';
+import { SegmentedControl } from '../../../shared/ui/SegmentedControl';
+import { DefectList } from '../../defects';
 import { ShareButton } from '../../exports';
 import { TaskList } from '../components/TaskList';
+
+const SECTIONS = [
+  { value: 'tasks', label: 'Tasks' },
+  { value: 'defects', label: 'Defects' },
+] as const;
 
 export function TasksScreen({
   projectId,
@@ -16,6 +23,7 @@ export function TasksScreen({
 }: ProjectTabProps<'Tasks'>): ReactElement {
   const project = useProject(projectId);
   const navigation = useNavigation<NavigationProp<ProjectTabRoutes, 'Tasks'>>();
+  const section = params?.section ?? 'tasks';
   return (
     <Screen
       title="Tasks"
@@ -26,16 +34,30 @@ export function TasksScreen({
           documents={['defects', 'calendar']}
         />
       }
+      toolbar={
+        <SegmentedControl
+          label="Section"
+          options={SECTIONS}
+          value={section}
+          onChange={nextSection =>
+            navigation.setParams({ section: nextSection })
+          }
+        />
+      }
     >
-      <TaskList
-        projectId={projectId}
-        filter={params?.status ?? 'all'}
-        onFilterChange={filter =>
-          navigation.setParams({
-            status: filter === 'all' ? undefined : filter,
-          })
-        }
-      />
+      {section === 'defects' ? (
+        <DefectList projectId={projectId} />
+      ) : (
+        <TaskList
+          projectId={projectId}
+          filter={params?.status ?? 'all'}
+          onFilterChange={filter =>
+            navigation.setParams({
+              status: filter === 'all' ? undefined : filter,
+            })
+          }
+        />
+      )}
     </Screen>
   );
 }

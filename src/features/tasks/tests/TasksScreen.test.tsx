@@ -47,14 +47,14 @@ test('tasks are listed in schedule order', async () => {
 test('a status filter shows its count and only its tasks', async () => {
   await renderTasks([STARTED_HACKING, TILING, HANDOVER]);
 
-  fireEvent.press(await screen.findByRole('radio', { name: 'Not started 2' }));
+  fireEvent.press(await screen.findByRole('radio', { name: 'Not started, 2' }));
 
   expect(await listTaskNames()).toEqual(['Tiling', 'Handover']);
 });
 
 test('an empty filter offers all tasks', async () => {
   await renderTasks();
-  fireEvent.press(await screen.findByRole('radio', { name: 'Blocked 0' }));
+  fireEvent.press(await screen.findByRole('radio', { name: 'Blocked, 0' }));
 
   await pressButton('Show all tasks');
 

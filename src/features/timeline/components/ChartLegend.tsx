@@ -8,12 +8,12 @@ export function ChartLegend({ model }: { model: ChartModel }): ReactElement {
   const { rows, nonWorkingSpans } = model;
   const entries = [
     {
-      label: 'Critical: a delay moves handover',
+      label: 'Critical path',
       swatch: 'h-2.5 w-2.5 rounded-[3px] bg-destructive',
       isShown: rows.some(row => row.task.critical),
     },
     {
-      label: 'Has spare days',
+      label: 'Spare days',
       swatch: 'h-2.5 w-2.5 rounded-[3px] bg-primary-text',
       isShown: rows.some(row => !row.task.critical),
     },

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useCallback, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { ROWS_PER_BAND } from '../domain/bands';
@@ -37,6 +37,16 @@ export function ChartRows({
     () => createChartLayout(model, drawn.dayWidth, rowHeight),
     [model, drawn.dayWidth, rowHeight],
   );
+  const { motionCount } = live;
+  const handleLanePress = useCallback(
+    (taskId: string) => {
+      // The release that ends a drag is not a tap.
+      if (motionCount.get() === 0) {
+        onTaskPress(taskId);
+      }
+    },
+    [motionCount, onTaskPress],
+  );
   const lanes = bandIndexes.flatMap(bandIndex => {
     const firstIndex = bandIndex * ROWS_PER_BAND;
     return model.rows
@@ -49,7 +59,7 @@ export function ChartRows({
   });
 
   return (
-    // A touch that ends a drag or stops a fling must not open a task.
+    // A touch that stops a fling must not open a task.
     <View
       style={{
         height: model.rows.length * rowHeight,
@@ -62,7 +72,7 @@ export function ChartRows({
           {...lane}
           nameWidth={nameWidth}
           today={today}
-          onPress={onTaskPress}
+          onPress={handleLanePress}
         />
       ))}
       <PlotLayer live={live} drawnDayWidth={drawn.dayWidth} left={nameWidth}>

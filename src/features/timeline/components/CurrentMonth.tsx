@@ -28,7 +28,7 @@ export function CurrentMonth({
       return getMonthNumber(originDayNumber + day);
     },
     (current, previous) => {
-      if (current !== previous) {
+      if (previous !== null && current !== previous) {
         scheduleOnRN(setMonthNumber, current);
       }
     },

@@ -57,7 +57,7 @@ export function HolidayOffer(props: HolidayOfferProps): ReactElement {
   return (
     <>
       <ChartNotice
-        tone="accent"
+        tone="neutral"
         icon={CalendarOff}
         title={
           holidays.length === 1

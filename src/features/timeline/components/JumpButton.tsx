@@ -1,7 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, View, type ViewStyle } from 'react-native';
 
 import { Icon } from '../../../shared/ui/Icon';
 import type { ChartRow } from '../domain/chartModel';
@@ -24,13 +24,16 @@ export const JumpButton = memo(function JumpButton({
   plotLeft,
   onPress,
 }: JumpButtonProps): ReactElement {
-  const edge = side === 'left' ? { left: plotLeft } : { right: 0 };
+  const edge: ViewStyle =
+    side === 'left'
+      ? { left: plotLeft, alignItems: 'flex-start' }
+      : { right: 0, alignItems: 'flex-end' };
   return (
     <Pressable
       role="button"
       aria-label={`Scroll to ${row.task.name}`}
       onPress={() => onPress(row.startDay)}
-      className="absolute w-11 items-center justify-center active:opacity-60"
+      className="absolute w-11 justify-center px-1.5 active:opacity-60"
       style={{ top, height, ...edge }}
     >
       <View className="h-6 w-6 items-center justify-center rounded-full border border-border bg-card">

@@ -8,7 +8,7 @@ import {
   type RowShape,
 } from '../domain/chartLayout';
 import { clipX, getDiamondPath } from '../domain/svgPaths';
-import type { Extent } from '../domain/viewport';
+import { clamp, type Extent } from '../domain/viewport';
 
 const CORNER_RADIUS = 5;
 const TAIL_HEIGHT = 6;
@@ -43,6 +43,11 @@ function Span({
       {...rectProps}
     />
   );
+}
+
+/** A diamond on a bar is smaller, so that a short bar stays visible. */
+function getDiamondRadius(bar: Extent | null): number {
+  return bar ? clamp((bar.right - bar.left) / 2, 5.5, 7.5) : DIAMOND_RADIUS;
 }
 
 interface TaskBarProps {
@@ -120,7 +125,7 @@ export function TaskBar({
       {diamondX !== null && clipX(diamondX, extent) === diamondX ? (
         <Path
           testID={`diamond-${id}`}
-          d={getDiamondPath(diamondX, middleY, bar ? 7.5 : DIAMOND_RADIUS)}
+          d={getDiamondPath(diamondX, middleY, getDiamondRadius(bar))}
           fill={colors.foreground}
           stroke={colors.card}
           strokeLinejoin="round"

@@ -146,6 +146,8 @@ export function buildAxis(
     model.originDayNumber,
   );
   const today = locateToday(model, dayWidth, extent);
+  // Shaded Sundays already divide the weeks.
+  const hasGrid = dayWidth >= DAY_TICK_WIDTH || ticks.sundays.length === 0;
 
   const toLabel = ({ day, text }: Tick, isCentred: boolean): AxisLabel => {
     const width = text.length * CHARACTER_WIDTH;
@@ -164,7 +166,7 @@ export function buildAxis(
     lowerLabels: ticks.lower
       .map(tick => toLabel(tick, dayWidth >= DAY_TICK_WIDTH))
       .filter(label => isInside(label) && isClearOfToday(label)),
-    gridXs: ticks.lower.map(tick => tick.day * dayWidth),
+    gridXs: hasGrid ? ticks.lower.map(tick => tick.day * dayWidth) : [],
     sundayXs: ticks.sundays.map(day => day * dayWidth),
     today,
   };

@@ -86,7 +86,7 @@ export function useChartViewport(plot: Plot): ChartViewport {
         requested.set(viewport);
         scheduleOnRN(setDrawn, viewport);
       }
-      if (current.isMoving !== previous?.isMoving) {
+      if (current.isMoving !== (previous?.isMoving ?? false)) {
         scheduleOnRN(setIsMoving, current.isMoving);
       }
     },

@@ -49,7 +49,7 @@ test('the summary gives the working days and the dates', async () => {
   await renderTimeline();
 
   expect(screen.getByText('13 working days')).toBeOnTheScreen();
-  expect(screen.getByText('1 Mar – 15 Mar')).toBeOnTheScreen();
+  expect(screen.getByText('1–15 Mar')).toBeOnTheScreen();
 });
 
 test('each bar has a spoken equivalent', async () => {

@@ -4,6 +4,9 @@
  */
 export const MILLISECONDS_PER_DAY = 86_400_000;
 const WEEKDAY_OF_DAY_ZERO = 3;
+const TWO_DIGITS = Array.from({ length: 32 }, (_, value) =>
+  String(value).padStart(2, '0'),
+);
 
 export const DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 export const DAYS_PER_WEEK = 7;
@@ -19,7 +22,9 @@ export function toDayNumber(date: string): number {
 }
 
 export function fromDayNumber(dayNumber: number): string {
-  return new Date(dayNumber * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
+  // toISOString also formats a time, and takes several times as long.
+  const date = new Date(dayNumber * MILLISECONDS_PER_DAY);
+  return `${date.getUTCFullYear()}-${TWO_DIGITS[date.getUTCMonth() + 1]}-${TWO_DIGITS[date.getUTCDate()]}`;
 }
 
 /** Returns 0 for Monday to 6 for Sunday. */

@@ -28,7 +28,7 @@ export function formatDateRange(
     : `${formatDate(startDate, today)} – ${formatDate(endDate, today)}`;
 }
 
-/** "1 Mar – 8 May". A year that both dates share appears at most once. */
+/** "1 Mar – 8 May" or "1–6 Mar": a shared month or year appears at most once. */
 export function formatShortDateRange(
   startDate: string,
   endDate: string,
@@ -37,6 +37,9 @@ export function formatShortDateRange(
   const endText = formatShortDate(endDate, today);
   if (startDate === endDate) {
     return endText;
+  }
+  if (startDate.slice(0, 7) === endDate.slice(0, 7)) {
+    return `${format(toLocalDate(startDate), 'd')}–${endText}`;
   }
   const referenceDate = isSameYear(startDate, endDate) ? endDate : today;
   return `${formatShortDate(startDate, referenceDate)} – ${endText}`;

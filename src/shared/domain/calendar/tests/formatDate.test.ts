@@ -22,6 +22,7 @@ test('a range of one day is one date', () => {
 
 test.each([
   ['2027-03-01', '2027-05-08', '1 Mar – 8 May'],
+  ['2027-03-01', '2027-03-06', '1–6 Mar'],
   ['2028-03-01', '2028-05-08', '1 Mar – 8 May 2028'],
   ['2026-12-01', '2027-02-08', '1 Dec 2026 – 8 Feb'],
 ])('the short range from %s to %s is "%s"', (startDate, endDate, expected) => {
