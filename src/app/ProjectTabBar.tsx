@@ -14,6 +14,7 @@ import { type ReactElement, useContext } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '../shared/ui/Icon';
+import { joinClasses } from '../shared/ui/joinClasses';
 import type { ProjectTabRoutes } from '../shared/ui/routes';
 import { Text } from '../shared/ui/Text';
 
@@ -42,7 +43,7 @@ export function ProjectTabBar({
   return (
     <View
       role="tablist"
-      className="flex-row border-t border-border bg-card px-1"
+      className="flex-row border-t border-border bg-card"
       style={{ paddingBottom: insets.bottom }}
       onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
     >
@@ -56,7 +57,10 @@ export function ProjectTabBar({
             aria-label={route.name}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(route.name, route.params)}
-            className="min-h-14 min-w-10 flex-auto items-center gap-0.5 pb-1.5 pt-2 active:opacity-60"
+            className={joinClasses(
+              'min-h-14 items-center gap-0.5 pb-1.5 pt-2 active:opacity-60',
+              hasRoomForLabels ? 'flex-1' : 'min-w-10 flex-auto',
+            )}
           >
             <Icon
               icon={TAB_ICONS[route.name as keyof ProjectTabRoutes]}
@@ -82,4 +86,4 @@ export function ProjectTabBar({
   );
 }
 
-const styles = StyleSheet.create({ label: { fontSize: 10.5 } });
+const styles = StyleSheet.create({ label: { fontSize: 10 } });
