@@ -12,6 +12,7 @@ from renokira.auth.codes import delete_old_codes
 from renokira.auth.passkeys.challenges import delete_expired_challenges
 from renokira.auth.sessions import delete_expired_sessions
 from renokira.database import SessionFactory
+from renokira.photos.cleanup import delete_orphaned_files
 from renokira.services import Services
 
 CleanupJob = Callable[[AsyncSession, Services], Awaitable[None]]
@@ -26,7 +27,7 @@ async def delete_expired_credentials(session: AsyncSession, services: Services) 
     await delete_expired_sessions(session, now)
 
 
-CLEANUP_JOBS: list[CleanupJob] = [delete_expired_credentials]
+CLEANUP_JOBS: list[CleanupJob] = [delete_expired_credentials, delete_orphaned_files]
 
 
 async def run_job(job: CleanupJob, session_factory: SessionFactory, services: Services) -> None:

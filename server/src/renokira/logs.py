@@ -3,6 +3,7 @@
 import logging
 import sys
 import traceback
+from typing import TextIO
 
 import structlog
 from structlog.typing import EventDict, Processor, WrappedLogger
@@ -31,7 +32,7 @@ def redact_exception(_logger: WrappedLogger, _method_name: str, event: EventDict
     return event
 
 
-def configure_logging() -> None:
+def configure_logging(output: TextIO = sys.stdout) -> None:
     processors: list[Processor] = [
         structlog.contextvars.merge_contextvars,
         structlog.processors.add_log_level,
@@ -40,10 +41,10 @@ def configure_logging() -> None:
     ]
     renderer = structlog.processors.JSONRenderer()
     structlog.configure(
-        processors=[*processors, renderer], logger_factory=structlog.WriteLoggerFactory()
+        processors=[*processors, renderer], logger_factory=structlog.WriteLoggerFactory(output)
     )
 
-    handler = logging.StreamHandler(sys.stdout)
+    handler = logging.StreamHandler(output)
     handler.setFormatter(
         structlog.stdlib.ProcessorFormatter(processor=renderer, foreign_pre_chain=processors)
     )

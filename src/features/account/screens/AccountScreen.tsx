@@ -12,6 +12,7 @@ import { ScreenScroll } from '../../../shared/ui/ScreenScroll';
 import { SectionHeader } from '../../../shared/ui/SectionHeader';
 import { Text } from '../../../shared/ui/Text';
 import { PasskeySection, PrivacySheet } from '../../auth';
+import { ExportRow } from '../components/ExportRow';
 import { ProfileRow } from '../components/ProfileRow';
 import { SignOutRow } from '../components/SignOutRow';
 import { SyncStateRow } from '../components/SyncStateRow';
@@ -31,6 +32,7 @@ export function AccountScreen(): ReactElement {
         <PasskeySection />
         <SectionHeader title="Your data" variant="overline" />
         <ListCard>
+          <ExportRow />
           <ListRow
             leading={<IconTile icon={ShieldCheck} />}
             title="Privacy notice"

@@ -1,0 +1,23 @@
+import Download from 'lucide-react-native/icons/download';
+import type { ReactElement } from 'react';
+
+import { IconTile } from '../../../shared/ui/IconTile';
+import { ListRow } from '../../../shared/ui/ListRow';
+import { useShareAccountData } from '../../exports';
+
+export function ExportRow(): ReactElement {
+  const { shareAccountData, isPreparing } = useShareAccountData();
+  return (
+    <ListRow
+      leading={<IconTile icon={Download} />}
+      title="Export my data"
+      subtitle={
+        isPreparing
+          ? 'Preparing your file…'
+          : 'Every project and photo, as a ZIP file'
+      }
+      isDisabled={isPreparing}
+      onPress={shareAccountData}
+    />
+  );
+}
