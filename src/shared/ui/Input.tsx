@@ -52,7 +52,7 @@ export function Input({
           placeholderTextColor={colors.mutedForeground}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           className={joinClasses(
-            'w-0 flex-1 self-stretch py-3 text-foreground outline-none',
+            'w-0 flex-1 self-stretch py-3 text-foreground',
             isLarge ? 'text-[28px] font-bold' : 'text-input',
             prefix ? 'pl-1' : 'pl-3.5',
             suffix || accessory ? 'pr-1' : 'pr-3.5',

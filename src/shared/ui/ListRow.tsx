@@ -51,18 +51,25 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      <View className="flex-1">
-        <Text weight={titleWeight} color={titleColor} numberOfLines={2}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="footnote" color="mutedForeground" numberOfLines={3}>
-            {subtitle}
+      {/* A wide `trailing` moves under the text instead of squeezing it. */}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+        <View className="shrink grow basis-[88px]">
+          <Text weight={titleWeight} color={titleColor} numberOfLines={2}>
+            {title}
           </Text>
+          {subtitle ? (
+            <Text variant="footnote" color="mutedForeground" numberOfLines={3}>
+              {subtitle}
+            </Text>
+          ) : null}
+          {children}
+        </View>
+        {trailing ? (
+          <View className="ml-auto max-w-full flex-row items-center gap-3 self-stretch">
+            {trailing}
+          </View>
         ) : null}
-        {children}
       </View>
-      {trailing}
       {hasChevron ? (
         <Icon icon={ChevronRight} color="mutedForeground" size={18} />
       ) : null}

@@ -13,6 +13,7 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { joinClasses } from './joinClasses';
 import { ThemeProvider } from './theme/ThemeProvider';
@@ -60,28 +61,31 @@ export function Overlay({
       onRequestClose={onClose}
       onDismiss={isIos ? onClosed : undefined}
     >
-      <ThemeProvider>
-        <KeyboardAvoidingView
-          behavior="padding"
-          style={styles.container}
-          pointerEvents={isOpen ? undefined : 'none'}
-        >
-          <View
-            className={joinClasses(
-              'flex-1',
-              placement === 'bottom' ? 'justify-end' : 'justify-center',
-            )}
+      {/* A modal is a separate view tree, so it needs its own gesture root and colour variables. */}
+      <GestureHandlerRootView style={styles.container}>
+        <ThemeProvider>
+          <KeyboardAvoidingView
+            behavior="padding"
+            style={styles.container}
+            pointerEvents={isOpen ? undefined : 'none'}
           >
-            <Pressable
-              aria-hidden
-              tabIndex={-1}
-              onPress={onClose}
-              className="absolute -bottom-full left-0 right-0 top-0 bg-overlay/60"
-            />
-            {children}
-          </View>
-        </KeyboardAvoidingView>
-      </ThemeProvider>
+            <View
+              className={joinClasses(
+                'flex-1',
+                placement === 'bottom' ? 'justify-end' : 'justify-center',
+              )}
+            >
+              <Pressable
+                aria-hidden
+                tabIndex={-1}
+                onPress={onClose}
+                className="absolute -bottom-full left-0 right-0 top-0 bg-overlay/60"
+              />
+              {children}
+            </View>
+          </KeyboardAvoidingView>
+        </ThemeProvider>
+      </GestureHandlerRootView>
     </Modal>
   );
 }

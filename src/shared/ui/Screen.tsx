@@ -34,6 +34,8 @@ export function Screen({
       {/* Edge-to-edge Android does not resize the window, so both platforms need padding. */}
       <KeyboardAvoidingView
         behavior="padding"
+        // The keyboard covers the home indicator, so it may cover the footer's inset too.
+        keyboardVerticalOffset={footer ? -bottomInset : 0}
         style={[styles.fill, { paddingTop: top }]}
       >
         {title === undefined ? null : (

@@ -32,7 +32,7 @@ export function SearchField({
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
-        className="min-h-11 w-0 flex-1 py-2 text-input text-foreground outline-none"
+        className="min-h-11 w-0 flex-1 py-2 text-input text-foreground"
       />
       {value ? (
         <IconButton

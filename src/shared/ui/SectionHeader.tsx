@@ -24,7 +24,7 @@ export function SectionHeader({
         role="heading"
         variant={variant}
         color={variant === 'heading' ? 'foreground' : 'mutedForeground'}
-        className="flex-auto"
+        className="shrink grow"
       >
         {title}
       </Text>

@@ -43,7 +43,7 @@ export function SegmentedControl<Value extends string>({
             }
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            className="min-h-11 flex-auto py-[3px] active:opacity-70"
+            className="min-h-11 shrink grow py-[3px] active:opacity-70"
           >
             <View
               className={joinClasses(

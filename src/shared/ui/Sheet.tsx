@@ -28,30 +28,34 @@ export function Sheet({
 }: SheetProps): ReactElement {
   return (
     <Overlay label={title} placement="bottom" {...overlayProps}>
-      <SheetSurface>
-        <View className="flex-row items-center gap-2 pb-1 pl-4 pr-2 pt-3">
-          <View className="flex-1">
-            <Text
-              role="heading"
-              variant="heading"
-              weight="bold"
-              numberOfLines={2}
-            >
-              {title}
-            </Text>
-            {subtitle ? (
-              <Text variant="footnote" color="mutedForeground">
-                {subtitle}
+      <SheetSurface
+        onDragDown={overlayProps.onClose}
+        header={
+          <View className="flex-row items-center gap-2 pb-1 pl-4 pr-2">
+            <View className="flex-1">
+              <Text
+                role="heading"
+                variant="heading"
+                weight="bold"
+                numberOfLines={2}
+              >
+                {title}
               </Text>
-            ) : null}
+              {subtitle ? (
+                <Text variant="footnote" color="mutedForeground">
+                  {subtitle}
+                </Text>
+              ) : null}
+            </View>
+            <IconButton
+              icon={X}
+              label="Close"
+              variant="muted"
+              onPress={overlayProps.onClose}
+            />
           </View>
-          <IconButton
-            icon={X}
-            label="Close"
-            variant="muted"
-            onPress={overlayProps.onClose}
-          />
-        </View>
+        }
+      >
         <ScrollView
           tabIndex={0}
           keyboardShouldPersistTaps="handled"

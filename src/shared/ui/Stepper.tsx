@@ -44,7 +44,7 @@ export function Stepper({
           onBlur={onBlur}
           keyboardType="number-pad"
           selectTextOnFocus
-          className="w-0 flex-1 self-stretch p-0 text-center text-input font-semibold text-foreground outline-none"
+          className="w-0 flex-1 self-stretch p-0 text-center text-input font-semibold text-foreground"
         />
         <IconButton
           icon={Plus}

@@ -47,8 +47,8 @@ function Notice({ message }: MessageComponentProps): ReactElement {
     NOTICE_KINDS.info;
   return (
     <View
-      className="min-h-11 flex-row items-center gap-2.5 rounded-[22px] border border-border bg-card px-4 py-2.5"
-      style={{ ...SHADOWS.raised, marginTop: top + 6 }}
+      className="min-h-13 flex-row items-center gap-2.5 rounded-card border border-border bg-card px-4 py-2.5"
+      style={{ ...SHADOWS.raised, marginTop: top + 4 }}
     >
       <Icon icon={icon} color={color} />
       <Text variant="label" className="shrink">
@@ -59,7 +59,7 @@ function Notice({ message }: MessageComponentProps): ReactElement {
 }
 
 /** Leaves the header's back button and actions uncovered. */
-const NOTICE_AREA = { left: 56, right: 56 };
+const NOTICE_AREA = { left: 48, right: 48 };
 
 export function NoticeHost(): ReactElement {
   const isMotionReduced = useReducedMotion();

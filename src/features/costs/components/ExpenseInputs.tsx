@@ -25,7 +25,7 @@ export function ExpenseInputs({
   control,
   mode,
 }: ExpenseInputsProps): ReactElement {
-  const isRefund = useWatch({ control, name: 'isRefund' });
+  const [isRefund, isPaid] = useWatch({ control, name: ['isRefund', 'paid'] });
   const isStage = mode === 'scheduledStage';
   return (
     <>
@@ -61,9 +61,9 @@ export function ExpenseInputs({
           name="paid"
           title={isRefund ? 'Received' : 'Paid'}
           subtitle={
-            isRefund
-              ? 'Turn off if it is still to come'
-              : 'Turn off for a bill still to pay'
+            isPaid
+              ? undefined
+              : `Listed as still to ${isRefund ? 'come' : 'pay'}`
           }
         />
         {isStage ? null : (

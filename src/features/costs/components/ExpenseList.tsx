@@ -1,4 +1,5 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useMemo, type ReactElement, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 
 import { ExpenseRow } from './ExpenseRow';
@@ -48,6 +49,7 @@ interface ExpenseListProps {
   expenses: readonly Expense[];
   header: ReactNode;
   emptyState: ReactElement;
+  ref?: Ref<FlashListRef<ExpenseListItem>>;
 }
 
 /** A virtualised list of `expenses` by month, with room for a floating button. */
@@ -56,6 +58,7 @@ export function ExpenseList({
   expenses,
   header,
   emptyState,
+  ref,
 }: ExpenseListProps): ReactElement {
   const navigation = useRootNavigation();
   const names = useNameLookup(projectId);
@@ -90,6 +93,7 @@ export function ExpenseList({
 
   return (
     <ScreenList
+      ref={ref}
       isRefreshable
       hasFloatingButton
       data={items}

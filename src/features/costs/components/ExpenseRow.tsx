@@ -1,7 +1,7 @@
 import Clock from 'lucide-react-native/icons/clock';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { Expense } from '../../../shared/api/records';
 import { formatShortDate } from '../../../shared/domain/calendar/formatDate';
@@ -14,6 +14,9 @@ import { StatusStrip } from '../../../shared/ui/StatusStrip';
 import { Text } from '../../../shared/ui/Text';
 import { describeDueDate } from '../domain/describeDueDate';
 import type { NameLookup } from '../domain/filterExpenses';
+
+/** Below this width, in points at normal text size, the text needs the icon's space. */
+const MIN_WIDTH_WITH_ICON = 340;
 
 interface ExpenseRowProps {
   expense: Expense;
@@ -33,6 +36,11 @@ export function ExpenseRow({
   onMarkPaid,
 }: ExpenseRowProps): ReactElement {
   const { note, categoryId, vendorId, paid: isPaid, isRefund } = expense;
+  const { width, fontScale } = useWindowDimensions();
+  const amountText = formatMoney(getExpenseCents(expense), {
+    decimals: 'always',
+  });
+  const paidLabel = isRefund ? 'Refunded' : 'Paid';
   const categoryName = names.getCategoryName(categoryId);
   const title = note || categoryName;
   const source =
@@ -50,7 +58,19 @@ export function ExpenseRow({
       <ListRow
         title={title}
         subtitle={subtitle}
-        leading={<CategoryIcon categoryId={categoryId} />}
+        accessibilityLabel={[
+          title,
+          amountText,
+          isPaid ? paidLabel : unpaidStatus.label,
+          subtitle,
+        ]
+          .filter(Boolean)
+          .join(', ')}
+        leading={
+          width / fontScale < MIN_WIDTH_WITH_ICON ? null : (
+            <CategoryIcon categoryId={categoryId} />
+          )
+        }
         onPress={onPress}
         trailing={
           <View className="items-end gap-1">
@@ -59,23 +79,23 @@ export function ExpenseRow({
               color={isRefund ? 'success' : 'foreground'}
               isTabular
             >
-              {formatMoney(getExpenseCents(expense), { decimals: 'always' })}
+              {amountText}
             </Text>
-            {isPaid ? (
-              <Badge tone="success" label={isRefund ? 'Refunded' : 'Paid'} />
-            ) : null}
+            {isPaid ? <Badge tone="success" label={paidLabel} /> : null}
           </View>
         }
       />
       {isPaid ? null : (
-        <StatusStrip
-          {...unpaidStatus}
-          action={{
-            label: actionLabel,
-            accessibilityLabel: `${actionLabel}: ${title}`,
-            onPress: onMarkPaid,
-          }}
-        />
+        <View className="mx-3 -mt-1 mb-3 overflow-hidden rounded-control">
+          <StatusStrip
+            {...unpaidStatus}
+            action={{
+              label: actionLabel,
+              accessibilityLabel: `${actionLabel}: ${title}`,
+              onPress: onMarkPaid,
+            }}
+          />
+        </View>
       )}
     </>
   );

@@ -1,5 +1,12 @@
+import type { FlashListRef } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import {
+  useDeferredValue,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 
 import { ExpenseList } from './ExpenseList';
 import { SpendSummary } from './SpendSummary';
@@ -16,6 +23,7 @@ import {
   NO_FILTER,
   type StatusFilter,
 } from '../domain/filterExpenses';
+import type { ExpenseListItem } from '../domain/groupExpenses';
 import { useNameLookup } from '../hooks/useNameLookup';
 
 const STATUS_OPTIONS: Option<StatusFilter>[] = [
@@ -33,6 +41,7 @@ export function ExpensesSection({
   const navigation = useRootNavigation();
   const expenses = useRecords('expense', projectId);
   const names = useNameLookup(projectId);
+  const listRef = useRef<FlashListRef<ExpenseListItem>>(null);
   const [filter, setFilter] = useState(NO_FILTER);
   const deferredFilter = useDeferredValue(filter);
   const matchingExpenses = useMemo(
@@ -40,6 +49,11 @@ export function ExpensesSection({
     [expenses, deferredFilter, names],
   );
   const addExpense = () => navigation.navigate('ExpenseForm', { projectId });
+
+  function searchExpenses(query: string) {
+    setFilter({ ...filter, query });
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
 
   if (expenses.length === 0) {
     return (
@@ -56,6 +70,7 @@ export function ExpensesSection({
   return (
     <>
       <ExpenseList
+        ref={listRef}
         projectId={projectId}
         expenses={matchingExpenses}
         header={
@@ -65,7 +80,7 @@ export function ExpensesSection({
             <SearchField
               label="Search expenses"
               value={filter.query}
-              onChange={query => setFilter({ ...filter, query })}
+              onChange={searchExpenses}
             />
             <ChipGroup
               label="Show"

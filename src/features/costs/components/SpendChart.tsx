@@ -1,13 +1,16 @@
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { formatMoney } from '../../../shared/domain/money/formatMoney';
 import { Button } from '../../../shared/ui/Button';
+import { Icon } from '../../../shared/ui/Icon';
 import { ProgressBar } from '../../../shared/ui/ProgressBar';
 import { Text } from '../../../shared/ui/Text';
 import { getChartColor } from '../../../shared/ui/theme/colors';
 
 const COLLAPSED_ROW_COUNT = 3;
+const TICK_CLASS_NAME = 'h-3 w-0.5 rounded-full bg-foreground';
 
 export interface SpendBar {
   key: string;
@@ -32,13 +35,14 @@ function SpendRow({
   const { name, cents, estimateCents, onPress } = bar;
   const isAboveEstimate = estimateCents !== null && cents > estimateCents;
   const estimateText =
-    estimateCents === null
-      ? ''
-      : ` ${isAboveEstimate ? 'above' : 'of'} ${formatDollars(estimateCents)}`;
+    estimateCents === null ? null : formatDollars(estimateCents);
+  const comparison = estimateText
+    ? ` ${isAboveEstimate ? 'against' : 'of'} ${estimateText} estimated`
+    : '';
   return (
     <Pressable
       role="button"
-      aria-label={`${name}, ${formatDollars(cents)}${estimateText && `${estimateText} estimated`}`}
+      aria-label={`${name}, ${formatDollars(cents)}${comparison}`}
       onPress={onPress}
       className="min-h-11 justify-center gap-1.5 py-1 active:opacity-60"
     >
@@ -46,17 +50,23 @@ function SpendRow({
         <Text variant="label" numberOfLines={1} className="max-w-full">
           {name}
         </Text>
-        <Text variant="footnote" weight="medium" isTabular>
-          {formatDollars(cents)}
+        <View className="flex-row items-center gap-1">
+          {isAboveEstimate ? (
+            <Icon icon={ArrowUp} color="warning" size={13} strokeWidth={2.5} />
+          ) : null}
+          <Text
+            variant="label"
+            color={isAboveEstimate ? 'warning' : 'foreground'}
+            isTabular
+          >
+            {formatDollars(cents)}
+          </Text>
           {estimateText ? (
-            <Text
-              variant="footnote"
-              color={isAboveEstimate ? 'warning' : 'mutedForeground'}
-            >
-              {estimateText}
+            <Text variant="footnote" color="mutedForeground" isTabular>
+              / {estimateText}
             </Text>
           ) : null}
-        </Text>
+        </View>
       </View>
       <View className="justify-center">
         <ProgressBar
@@ -66,7 +76,7 @@ function SpendRow({
         />
         {estimateCents ? (
           <View
-            className="absolute -ml-0.5 h-3 w-0.5 rounded-full bg-foreground"
+            className={`absolute -ml-px ${TICK_CLASS_NAME}`}
             style={{ left: `${(estimateCents / scaleCents) * 100}%` }}
           />
         ) : null}
@@ -93,15 +103,27 @@ export function SpendChart({ bars }: { bars: SpendBar[] }): ReactElement {
           scaleCents={scaleCents}
         />
       ))}
-      {bars.length > COLLAPSED_ROW_COUNT ? (
-        <Button
-          label={isExpanded ? 'Show fewer' : `Show all ${bars.length}`}
-          variant="plain"
-          size="small"
-          className="-mb-1"
-          onPress={() => setIsExpanded(!isExpanded)}
-        />
-      ) : null}
+      <View className="flex-row items-center justify-between">
+        <View className="flex-row items-center gap-1.5">
+          {visibleBars.some(bar => bar.estimateCents) ? (
+            <>
+              <View className={TICK_CLASS_NAME} />
+              <Text variant="caption" color="mutedForeground" className="py-2">
+                Estimate
+              </Text>
+            </>
+          ) : null}
+        </View>
+        {bars.length > COLLAPSED_ROW_COUNT ? (
+          <Button
+            label={isExpanded ? 'Show fewer' : `Show all ${bars.length}`}
+            variant="plain"
+            size="small"
+            className="-mb-1 -mr-3"
+            onPress={() => setIsExpanded(!isExpanded)}
+          />
+        ) : null}
+      </View>
     </View>
   );
 }

@@ -12,7 +12,30 @@ import { Badge } from '../../../shared/ui/Badge';
 import { IconButton } from '../../../shared/ui/IconButton';
 import { IconTile } from '../../../shared/ui/IconTile';
 import { ListRow } from '../../../shared/ui/ListRow';
+import type { Tone } from '../../../shared/ui/theme/tones';
 import { NO_VENDOR_NAME } from '../domain/vendors';
+
+function listBalances({
+  paidCents,
+  owedCents,
+}: VendorTotal): { label: string; tone: Tone }[] {
+  const balances: { label: string; tone: Tone }[] = [];
+  if (paidCents !== 0) {
+    balances.push({ label: `${formatMoney(paidCents)} paid`, tone: 'success' });
+  }
+  if (owedCents > 0) {
+    balances.push({ label: `${formatMoney(owedCents)} owed`, tone: 'warning' });
+  }
+  if (owedCents < 0) {
+    balances.push({
+      label: `${formatMoney(-owedCents)} owed to you`,
+      tone: 'accent',
+    });
+  }
+  return balances.length > 0
+    ? balances
+    : [{ label: 'Nothing paid or owed', tone: 'neutral' }];
+}
 
 interface VendorRowProps {
   /** Undefined for the row of expenses that have no vendor. */
@@ -23,12 +46,21 @@ interface VendorRowProps {
 
 export function VendorRow({
   vendor,
-  total: { paidCents, owedCents },
+  total,
   onPress,
 }: VendorRowProps): ReactElement {
+  const name = vendor?.name ?? NO_VENDOR_NAME;
+  const balances = listBalances(total);
   return (
     <ListRow
-      title={vendor?.name ?? NO_VENDOR_NAME}
+      title={name}
+      accessibilityLabel={[
+        name,
+        vendor?.trade,
+        ...balances.map(({ label }) => label),
+      ]
+        .filter(Boolean)
+        .join(', ')}
       subtitle={vendor?.trade}
       leading={
         vendor ? (
@@ -52,21 +84,9 @@ export function VendorRow({
       onPress={onPress}
     >
       <View className="mt-1.5 flex-row flex-wrap gap-1.5">
-        {paidCents === 0 && owedCents === 0 ? (
-          <Badge label="Nothing paid or owed" />
-        ) : null}
-        {paidCents === 0 ? null : (
-          <Badge tone="success" label={`${formatMoney(paidCents)} paid`} />
-        )}
-        {owedCents > 0 ? (
-          <Badge tone="warning" label={`${formatMoney(owedCents)} owed`} />
-        ) : null}
-        {owedCents < 0 ? (
-          <Badge
-            tone="accent"
-            label={`${formatMoney(-owedCents)} owed to you`}
-          />
-        ) : null}
+        {balances.map(balance => (
+          <Badge key={balance.label} {...balance} />
+        ))}
       </View>
     </ListRow>
   );

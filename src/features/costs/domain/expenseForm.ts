@@ -70,12 +70,12 @@ export function getNewExpenseFormValues({
   };
 }
 
-/** The fields to write when `expense` is paid. A stage's date was only a plan, so it becomes today. */
+/** The fields to write when `expense` is paid. A future date, or a stage's, was only a plan and becomes today. */
 export function getPaymentFields(
   expense: Expense,
   today: string,
 ): Partial<Pick<Expense, 'paid' | 'date'>> {
-  return expense.quoteId === null
+  return expense.quoteId === null && expense.date <= today
     ? { paid: true }
     : { paid: true, date: today };
 }

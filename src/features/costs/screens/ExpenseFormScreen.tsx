@@ -14,6 +14,7 @@ import { ScreenScroll } from '../../../shared/ui/ScreenScroll';
 import { useConfirm } from '../../../shared/ui/useConfirm';
 import { useConfirmPayment } from '../../../shared/ui/useConfirmPayment';
 import { useWriteAction } from '../../../shared/ui/useWriteAction';
+import { ReceiptPhotos, useHasDraftPhotos } from '../../photos';
 import { ExpenseInputs } from '../components/ExpenseInputs';
 import { ExpenseOrigin } from '../components/ExpenseOrigin';
 import {
@@ -35,11 +36,12 @@ export function ExpenseFormScreen({
   const confirm = useConfirm();
   const confirmPayment = useConfirmPayment(projectId);
   const runWrite = useWriteAction();
-  const { record: expense, save } = useRecordEditor(
-    'expense',
-    projectId,
-    expenseId,
-  );
+  const {
+    record: expense,
+    id: savedId,
+    save,
+  } = useRecordEditor('expense', projectId, expenseId);
+  const hasDraftReceipts = useHasDraftPhotos(savedId);
   const changeOrderId = expense
     ? expense.changeOrderId
     : (route.params.changeOrderId ?? null);
@@ -73,6 +75,7 @@ export function ExpenseFormScreen({
       ? getExpenseFormValues(expense)
       : getNewExpenseFormValues({ today, categoryId, vendorId, changeOrder }),
     onSave: saveExpense,
+    hasUnsavedContent: hasDraftReceipts,
   });
 
   async function deleteExpense({ id }: Expense) {
@@ -110,6 +113,7 @@ export function ExpenseFormScreen({
           control={form.control}
           mode={expense ? existingMode : 'new'}
         />
+        <ReceiptPhotos projectId={projectId} expenseId={savedId} />
       </ScreenScroll>
     </Screen>
   );
