@@ -1,12 +1,12 @@
-import { calculateEstimate } from '../src/shared/domain/estimate/calculateEstimate';
-import type { Tier } from '../src/shared/domain/estimate/tiers';
-import { toSgd } from '../src/shared/domain/money/cents';
-import { calculateSchedule } from '../src/shared/domain/schedule/calculateSchedule';
 import {
   buildPlannedProject,
   getPresetCategoryIds,
 } from './buildPlannedProject';
 import { catalogue } from './factories';
+import { calculateEstimate } from '../src/shared/domain/estimate/calculateEstimate';
+import type { Tier } from '../src/shared/domain/estimate/tiers';
+import { toSgd } from '../src/shared/domain/money/cents';
+import { calculateSchedule } from '../src/shared/domain/schedule/calculateSchedule';
 
 const AGE_YEARS = { new_home: 1, resale_full: 25 };
 const WORKING_DAYS_PER_WEEK = 6;

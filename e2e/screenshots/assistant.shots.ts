@@ -45,7 +45,7 @@ test('Ask', async ({ page, context }) => {
 
   await pressButton(page, 'Report this reply');
   await captureWhenShown(page, 'Report this reply?', 'ask-report');
-  await pressButton(page, 'Report');
+  await pressButton(page, 'Send report');
 
   await page.route('**/chat', () => {}, { times: 1 });
   await sendQuestion(page, 'My contractor wants the next payment. Do I pay?');

@@ -23,7 +23,7 @@ def get_messages(ask, language_model):
 def get_summary(get_messages):
     async def parse_summary():
         system_message, *_ = await get_messages()
-        return json.loads(system_message["content"].split("\n# PROJECT\n", 1)[1], parse_int=str)
+        return json.loads(system_message["content"].split("\n# PROJECT\n", 1)[1])
 
     return parse_summary
 
@@ -31,8 +31,8 @@ def get_summary(get_messages):
 async def test_summary_describes_the_home(get_summary):
     summary = await get_summary()
 
-    assert (summary["property_type"], summary["age_years"]) == ("HDB 4-room", "5")
-    assert (summary["floor_area_sqm"], summary["tier"]) == ("90", "standard")
+    assert (summary["property_type"], summary["age_years"]) == ("HDB 4-room", 5)
+    assert (summary["floor_area_sqm"], summary["tier"]) == (90, "standard")
 
 
 async def test_today_is_the_date_in_singapore(get_summary, clock):
@@ -51,8 +51,8 @@ async def test_estimate_has_only_the_lines_in_scope(client, project, get_summary
 
     summary = await get_summary()
 
-    assert summary["estimate_by_category"] == {"Flooring": "4500.00", "Painting": "0"}
-    assert summary["estimate_total"] == "4500.00"
+    assert summary["estimate_by_category"] == {"Flooring": 4500.00, "Painting": 0}
+    assert summary["estimate_total"] == 4500.00
 
 
 async def test_spend_is_net_of_refunds(client, project, get_summary):
@@ -65,7 +65,7 @@ async def test_spend_is_net_of_refunds(client, project, get_summary):
 
     summary = await get_summary()
 
-    assert (summary["committed_spend"], summary["paid_spend"]) == ("1100.10", "800.10")
+    assert (summary["committed_spend"], summary["paid_spend"]) == (1100.10, 800.10)
 
 
 async def test_forecast_and_progress_are_the_apps_derived_fields(client, project, get_summary):
@@ -78,7 +78,7 @@ async def test_forecast_and_progress_are_the_apps_derived_fields(client, project
 
     summary = await get_summary()
 
-    assert (summary["forecast"], summary["percent_complete"]) == ("61250.50", "42")
+    assert (summary["forecast"], summary["percent_complete"]) == (61250.50, 42)
     assert summary["projected_handover_date"] == "2027-05-08"
 
 

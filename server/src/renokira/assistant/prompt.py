@@ -2,13 +2,13 @@
 
 from dataclasses import dataclass
 from datetime import date
-from decimal import Decimal
 from itertools import dropwhile, groupby
 
 from pydantic import BaseModel
 
 from renokira.assistant.schemas import GuideArticle
 from renokira.records.schemas import ChatMessage, TaskStatus
+from renokira.schemas import JsonDecimal
 
 INSTRUCTIONS = """\
 You are the assistant in RenoKira, an app for Singapore homeowners who are renovating.
@@ -34,7 +34,7 @@ class TaskSummary(BaseModel):
 
 class PaymentSummary(BaseModel):
     note: str
-    amount: Decimal
+    amount: JsonDecimal
     # A payment stage is due when its task ends; any other expense is due on its date.
     due_after_task: str | None
     planned_date: date | None
@@ -45,15 +45,15 @@ class ProjectSummary(BaseModel):
     name: str
     property_type: str
     age_years: int
-    floor_area_sqm: Decimal
+    floor_area_sqm: JsonDecimal
     tier: str
     start_date: date
-    estimate_by_category: dict[str, Decimal]
-    estimate_total: Decimal
-    budget: Decimal | None
-    forecast: Decimal | None
-    committed_spend: Decimal
-    paid_spend: Decimal
+    estimate_by_category: dict[str, JsonDecimal]
+    estimate_total: JsonDecimal
+    budget: JsonDecimal | None
+    forecast: JsonDecimal | None
+    committed_spend: JsonDecimal
+    paid_spend: JsonDecimal
     percent_complete: int | None
     projected_handover_date: date | None
     next_tasks: list[TaskSummary]

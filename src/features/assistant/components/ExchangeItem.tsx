@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { ReplyBubble } from './ReplyBubble';
 import { Banner } from '../../../shared/ui/Banner';
 import { Text } from '../../../shared/ui/Text';
 import type { Exchange } from '../domain/listExchanges';
-import { ReplyBubble } from './ReplyBubble';
 
 interface ExchangeItemProps {
   exchange: Exchange;

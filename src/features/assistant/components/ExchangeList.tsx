@@ -1,9 +1,9 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef } from 'react';
 
+import { ExchangeItem } from './ExchangeItem';
 import { ScreenList } from '../../../shared/ui/ScreenList';
 import type { Exchange } from '../domain/listExchanges';
-import { ExchangeItem } from './ExchangeItem';
 
 /** The list follows a growing reply unless the user has scrolled up. */
 const ANCHORED_TO_END = {

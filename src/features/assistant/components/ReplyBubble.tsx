@@ -2,13 +2,13 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
+import { Markdown } from './Markdown';
+import { ReplySources } from './ReplySources';
+import { ReportButton } from './ReportButton';
 import { IconTile } from '../../../shared/ui/IconTile';
 import { Text } from '../../../shared/ui/Text';
 import { useThemeColors } from '../../../shared/ui/theme/useThemeColors';
 import type { Exchange } from '../domain/listExchanges';
-import { Markdown } from './Markdown';
-import { ReplySources } from './ReplySources';
-import { ReportButton } from './ReportButton';
 
 function WaitingIndicator(): ReactElement {
   const colors = useThemeColors();

@@ -19,7 +19,7 @@ export function ReportButton({ reply }: { reply: ChatMessage }): ReactElement {
       title: 'Report this reply?',
       message:
         'Tell us if it is wrong, unsafe or offensive. We may read the reply and your question.',
-      confirmLabel: 'Report',
+      confirmLabel: 'Send report',
     });
     if (!isConfirmed) {
       return;

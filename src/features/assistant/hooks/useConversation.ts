@@ -1,5 +1,6 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 
+import { useQuestionQuota } from './useQuestionQuota';
 import { useRecords } from '../../../shared/hooks/useRecords';
 import { useServices } from '../../../shared/hooks/useServices';
 import { useUserSession } from '../../../shared/hooks/useSession';
@@ -14,7 +15,6 @@ import {
   listExchanges,
   mergeAttempt,
 } from '../domain/listExchanges';
-import { useQuestionQuota } from './useQuestionQuota';
 
 export interface Conversation {
   exchanges: Exchange[];

@@ -1,10 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { unwrapResponse } from '../../../shared/application/api/ApiError';
+import { useIsOnline } from '../../../shared/hooks/useIsOnline';
 import { useServices } from '../../../shared/hooks/useServices';
 import { useApiClient } from '../../../shared/hooks/useSession';
 import type { GuideArticle } from '../domain/guide';
-import { useIsOnline } from '../../../shared/hooks/useIsOnline';
 
 const GUIDE_KEY = 'guide';
 

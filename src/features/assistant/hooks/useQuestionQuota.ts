@@ -1,9 +1,9 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { unwrapResponse } from '../../../shared/application/api/ApiError';
+import { useIsOnline } from '../../../shared/hooks/useIsOnline';
 import { useApiClient } from '../../../shared/hooks/useSession';
 import { useToday } from '../../../shared/hooks/useToday';
-import { useIsOnline } from '../../../shared/hooks/useIsOnline';
 
 /** Midnight in Singapore need not be the device's, so an exhausted quota is polled. */
 const EXHAUSTED_POLL_INTERVAL_MS = 60_000;

@@ -4,6 +4,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
+import { useIsOnline } from '../../../shared/hooks/useIsOnline';
 import { useServices } from '../../../shared/hooks/useServices';
 import { Banner } from '../../../shared/ui/Banner';
 import { Chip } from '../../../shared/ui/Chip';
@@ -17,7 +18,6 @@ import { ExchangeList } from '../components/ExchangeList';
 import { Welcome } from '../components/Welcome';
 import { useConversation } from '../hooks/useConversation';
 import { useGuide } from '../hooks/useGuide';
-import { useIsOnline } from '../../../shared/hooks/useIsOnline';
 import { useSuggestions } from '../hooks/useSuggestions';
 
 function describeQuota(remainingCount: number | undefined): string {

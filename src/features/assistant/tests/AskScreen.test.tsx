@@ -1,13 +1,13 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'react-native';
 
-import { fillField, pressButton } from '../../../../test/renderApp';
 import {
   buildExchange,
   finishReply,
   parseQuestion,
   renderAsk,
 } from './renderAsk';
+import { fillField, pressButton } from '../../../../test/renderApp';
 
 const UNAVAILABLE = 'The assistant is unavailable';
 
@@ -183,7 +183,7 @@ describe('stored replies', () => {
     const { api, userId } = await renderAsk(messages);
 
     await pressButton('Report this reply');
-    await pressButton('Report');
+    await pressButton('Send report');
 
     await waitFor(() =>
       expect(api.listRecords(userId, 'chatMessage')).toContainEqual(

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { buildExchange, finishReply, renderAsk } from './renderAsk';
 import { buildProject } from '../../../../test/factories';
 import { fillField, openTab, pressButton } from '../../../../test/renderApp';
-import { buildExchange, finishReply, renderAsk } from './renderAsk';
 
 const GST_SOURCE = 'Read the guide: GST on renovation';
 
