@@ -5,7 +5,7 @@ import re
 
 import pytest
 import schemathesis
-from hypothesis import settings
+from hypothesis import HealthCheck, settings
 from schemathesis.checks import not_a_server_error
 from schemathesis.specs.openapi.checks import (
     content_type_conformance,
@@ -73,7 +73,14 @@ def use_stored_ids(case, record_ids):
 
 
 @schema.parametrize()
-@settings(max_examples=EXAMPLE_COUNT, derandomize=True, deadline=None, database=None)
+@settings(
+    max_examples=EXAMPLE_COUNT,
+    derandomize=True,
+    deadline=None,
+    database=None,
+    # An operation's examples share one user, and generation is slow on a busy machine.
+    suppress_health_check=list(HealthCheck),
+)
 def test_responses_conform_to_openapi(case, live_server, live_client, record_ids):
     use_stored_ids(case, record_ids)
 
