@@ -1,7 +1,5 @@
 /** Browser preview entry point: the phone app with browser stand-ins for its native adapters. */
-import '@fontsource-variable/inter';
-import '../global.css';
-import './preview.css';
+import './previewStyles';
 
 import { createRoot } from 'react-dom/client';
 

@@ -22,3 +22,8 @@ input:focus,
 textarea:focus {
   outline: none;
 }
+
+/* A multiline TextInput grows with its text on the phone. */
+textarea {
+  field-sizing: content;
+}

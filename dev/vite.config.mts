@@ -67,6 +67,9 @@ export default defineConfig(({ mode }) => ({
     outDir: resolvePath('../build/preview'),
     emptyOutDir: true,
     chunkSizeWarningLimit: 4_000,
-    rolldownOptions: { moduleTypes },
+    rolldownOptions: {
+      moduleTypes,
+      input: [resolvePath('index.html'), resolvePath('baseline.html')],
+    },
   },
 }));

@@ -4,7 +4,9 @@ import { getCoveredLines } from '../../../shared/domain/totals/quoteCoverage';
 
 /** Returns the ids of the covered lines, and of the quoted categories that have no line. */
 function collectWorkIds(quote: Quote, estimate: Estimate): Set<string> {
-  const lines = getCoveredLines(quote, estimate);
+  const lines = getCoveredLines(quote, estimate).filter(
+    line => !line.record.isExcluded,
+  );
   const categoryIds = quote.items
     .map(item => item.categoryId)
     .filter(

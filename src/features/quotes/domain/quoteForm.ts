@@ -127,10 +127,12 @@ export function listSelectableLines(
   { rows }: Pick<QuoteFormValues, 'rows'>,
   estimate: Estimate,
 ): Estimate['lines'] {
-  return estimate.lines.filter(line =>
-    rows.some(
-      row => row.isCovered && row.categoryId === line.record.categoryId,
-    ),
+  return estimate.lines.filter(
+    line =>
+      !line.record.isExcluded &&
+      rows.some(
+        row => row.isCovered && row.categoryId === line.record.categoryId,
+      ),
   );
 }
 

@@ -1,0 +1,3 @@
+import '@fontsource-variable/inter';
+import '../global.css';
+import './preview.css';
