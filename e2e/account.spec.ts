@@ -4,10 +4,12 @@ import { API_URL, SIGN_IN_CODE } from './support/environment';
 import {
   buildUniqueProject,
   expect,
+  openProject,
   pressButton,
   signIn,
   test,
 } from './support/fixtures';
+import { TestAccount } from './support/TestAccount';
 
 async function deleteAccount(page: Page) {
   await pressButton(page, 'Account');
@@ -20,10 +22,7 @@ async function deleteAccount(page: Page) {
 async function expectSignInScreen(page: Page) {
   await expect(
     page.getByRole('button', { name: 'E-mail me a code' }),
-  ).toBeVisible({
-    // A device that is not in use learns of a deletion at its next periodic sync.
-    timeout: 45_000,
-  });
+  ).toBeVisible();
 }
 
 test.beforeEach(async ({ page, account }) => {
@@ -43,6 +42,25 @@ test('check 12: deleting signs the user out, and signing in again shows the empt
   await signIn(page, account.email);
 
   await expect(page.getByText('Start your first renovation')).toBeVisible();
+});
+
+test('a second device with an offline edit is signed out and restores nothing', async ({
+  page,
+  secondDevice,
+  account,
+}) => {
+  await signIn(secondDevice, account.email);
+  await openProject(secondDevice, 'Bishan flat', 'Estimate');
+  await secondDevice.context().setOffline(true);
+  await pressButton(secondDevice, 'Set as budget');
+  await expect(secondDevice.getByText('Budget set to')).toBeVisible();
+  await deleteAccount(page);
+  const newAccount = await TestAccount.signIn(account.email);
+
+  await secondDevice.context().setOffline(false);
+
+  await expectSignInScreen(secondDevice);
+  expect(await newAccount.listRecords('project')).toEqual([]);
 });
 
 test('the web page deletes the account by e-mailed code', async ({

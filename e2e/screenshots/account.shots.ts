@@ -3,6 +3,7 @@ import { API_URL, SIGN_IN_CODE } from '../support/environment';
 import {
   buildUniqueProject,
   expect,
+  openProject,
   pressButton,
   signIn,
   test,
@@ -38,6 +39,25 @@ test('signing in', async ({ page, context }) => {
   await capture(page, 'sign-in-code-wrong');
 });
 
+test('sign-in refusals', async ({ page, account }) => {
+  await signIn(page, account.email);
+  await page.route('**/sync', route =>
+    route.fulfill({ status: 401, json: { code: 'unauthorized' } }),
+  );
+  await page.reload();
+  await expect(page.getByText('Please sign in again')).toBeVisible();
+  await capture(page, 'sign-in-session-ended');
+
+  await page.route('**/auth/code', route =>
+    route.fulfill({ status: 429, json: { code: 'rate_limited' } }),
+  );
+  await page.reload();
+  await page.getByLabel('E-mail', { exact: true }).fill(account.email);
+  await pressButton(page, 'E-mail me a code');
+  await expect(page.getByText('too many codes')).toBeVisible();
+  await capture(page, 'sign-in-rate-limited');
+});
+
 test('account', async ({ page, context }) => {
   const account = await TestAccount.signIn(
     'tan.mei.ling.and.ravi.kumar.renovation@example.com',
@@ -63,7 +83,17 @@ test('account', async ({ page, context }) => {
   await expect(page.getByText('Connect to delete your data')).toBeVisible();
   await capture(page, 'account-delete-offline');
   await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
+
+  await openProject(page, 'Bishan flat', 'Estimate');
+  await pressButton(page, 'Set as budget');
+  await expect(page.getByText('Budget set to')).toBeVisible();
+  await expect(page.getByText('Budget set to')).toBeHidden();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Account');
   await capture(page, 'account-offline');
+  await pressButton(page, 'Sign out');
+  await capture(page, 'account-sign-out-warning');
 });
 
 test('the deletion web page', async ({ page, account }) => {
