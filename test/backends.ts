@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { unwrapResponse } from '../src/shared/application/api/ApiError';
-import { createApiClient } from '../src/shared/application/api/createApiClient';
-import type { SignInResult } from '../src/shared/application/session/UserSession';
 import { SIGN_IN_CODE } from './inMemoryApi/accountRoutes';
 import { API_BASE_URL, InMemoryApi } from './inMemoryApi/InMemoryApi';
 import type { Backend } from './TestDevice';
+import { unwrapResponse } from '../src/shared/application/api/ApiError';
+import { createApiClient } from '../src/shared/application/api/createApiClient';
+import type { SignInResult } from '../src/shared/application/session/UserSession';
 
 const systemClock = { getTime: () => Date.now() };
 

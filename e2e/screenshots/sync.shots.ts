@@ -21,6 +21,7 @@ test('sync states', async ({ account, context, page }) => {
   await expect(
     page.getByText('Needs attention', { exact: true }),
   ).toBeVisible();
+  await expect(page.getByText("A change couldn't be synced")).toBeVisible();
   await expect(page.getByText("A change couldn't be synced")).toBeHidden();
   await capture(page, 'sync-rejected');
 

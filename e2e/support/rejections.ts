@@ -1,7 +1,5 @@
 import type { Page } from '@playwright/test';
 
-import type { Task } from '../../src/shared/api/records';
-import { buildTask } from '../../test/factories';
 import {
   buildUniqueProject,
   expect,
@@ -10,6 +8,8 @@ import {
   signIn,
 } from './fixtures';
 import type { TestAccount } from './TestAccount';
+import type { Task } from '../../src/shared/api/records';
+import { buildTask } from '../../test/factories';
 
 /** Opens the Tasks tab of a project with two unlinked tasks. */
 export async function openUnlinkedTasks(

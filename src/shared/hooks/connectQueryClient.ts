@@ -27,7 +27,7 @@ export function connectQueryClient(
       }
     }
     replaceData(queryKeys.projectSummaries, () => store.getSummaries());
-    void queryClient.invalidateQueries({ queryKey: queryKeys.rejectedRecords });
+    void queryClient.invalidateQueries({ queryKey: queryKeys.unsyncedRecords });
   };
 
   const unsubscribers = [

@@ -12,5 +12,5 @@ export const queryKeys = {
     entity,
   ],
   syncStatus: ['syncStatus'],
-  rejectedRecords: ['rejectedRecords'],
+  unsyncedRecords: ['unsyncedRecords'],
 } as const;

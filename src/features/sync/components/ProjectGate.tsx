@@ -17,7 +17,7 @@ function DeletedProjectState(): ReactElement {
   const navigation = useRootNavigation();
   return (
     <EmptyState
-      illustration="homes"
+      illustration="search"
       title="This project was deleted"
       message="It has been removed from all your devices."
       action={{

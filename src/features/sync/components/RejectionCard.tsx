@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { RejectedRecord } from '../../../shared/application/sync/rejections';
-import { useProjects } from '../../../shared/hooks/useProjects';
 import { useRecordWriter } from '../../../shared/hooks/useRecordWriter';
 import { Banner } from '../../../shared/ui/Banner';
 import { Button } from '../../../shared/ui/Button';
@@ -13,6 +12,7 @@ import { useConfirm } from '../../../shared/ui/useConfirm';
 import { useWriteAction } from '../../../shared/ui/useWriteAction';
 import { describeRejection } from '../domain/describeRejection';
 import { useEditAction } from '../hooks/useEditAction';
+import { useRecordText } from '../hooks/useRecordText';
 
 export function RejectionCard({
   record,
@@ -23,8 +23,8 @@ export function RejectionCard({
   const runWrite = useWriteAction();
   const writer = useRecordWriter();
   const openForm = useEditAction(record);
-  const project = useProjects().find(({ id }) => id === record.projectId);
-  const { title, kind, reason, discardEffect } = describeRejection(record);
+  const { title, subtitle } = useRecordText(record);
+  const { reason, discardEffect } = describeRejection(record);
 
   async function discardChange() {
     const isConfirmed = await confirm({
@@ -39,15 +39,13 @@ export function RejectionCard({
   }
 
   return (
-    <Card className="mt-3 gap-3">
+    <Card className="mb-3 gap-3">
       <View className="gap-0.5">
         <Text variant="heading" numberOfLines={2}>
           {title}
         </Text>
         <Text variant="footnote" color="mutedForeground" numberOfLines={1}>
-          {project && record.entity !== 'project'
-            ? `${kind} · ${project.name}`
-            : kind}
+          {subtitle}
         </Text>
       </View>
       <Banner tone="warning" message={reason} />

@@ -1,35 +1,9 @@
-import type { EntityName } from '../../../shared/api/records';
+import { ENTITY_LABELS } from './describeRecord';
 import {
   describeLimit,
   isLimitedEntity,
 } from '../../../shared/application/store/recordLimits';
-import { getFields } from '../../../shared/application/store/StoredRecord';
 import type { RejectedRecord } from '../../../shared/application/sync/rejections';
-import { toCents } from '../../../shared/domain/money/cents';
-import { formatMoney } from '../../../shared/domain/money/formatMoney';
-
-const ENTITY_LABELS: Record<EntityName, string> = {
-  project: 'Project',
-  estimateLine: 'Estimate item',
-  task: 'Task',
-  vendor: 'Vendor',
-  changeOrder: 'Change order',
-  quote: 'Quote',
-  expense: 'Expense',
-  defect: 'Defect',
-  photo: 'Photo',
-  chatMessage: 'Message',
-};
-
-/** Each record has at most one of these. */
-const TITLE_FIELDS = [
-  'name',
-  'title',
-  'item',
-  'description',
-  'caption',
-  'note',
-];
 
 const FIELD_LABELS: Record<string, string> = {
   ageYears: 'property age',
@@ -72,9 +46,6 @@ const FIELD_LABELS: Record<string, string> = {
 };
 
 export interface RejectionText {
-  title: string;
-  /** The kind of record, with an expense's amount. */
-  kind: string;
   reason: string;
   /** What Discard does to this record. */
   discardEffect: string;
@@ -113,17 +84,7 @@ function describeDiscardEffect(record: RejectedRecord): string {
 }
 
 export function describeRejection(record: RejectedRecord): RejectionText {
-  const fields = getFields(record);
-  const label = ENTITY_LABELS[record.entity];
-  const title = TITLE_FIELDS.map(name => fields[name]).find(Boolean) as
-    string | undefined;
-  const kind =
-    record.entity === 'expense' && typeof fields.amount === 'number'
-      ? `${formatMoney(toCents(fields.amount))} expense`
-      : label;
   return {
-    title: title ?? label,
-    kind,
     reason: describeReason(record),
     discardEffect: describeDiscardEffect(record),
   };

@@ -35,8 +35,7 @@ export function describeSyncState(status: SyncStatus): SyncStateText {
     return { state: 'syncing', title: 'Syncing', message };
   }
   if (rejectedCount > 0) {
-    const message =
-      'Anything listed below is only on this phone until you edit or discard it.';
+    const message = 'Edit or discard what needs attention to finish.';
     return { state: 'rejected', title: 'Almost everything is synced', message };
   }
   const message = 'Your projects are saved on this phone and in your account.';

@@ -2,16 +2,28 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import type { StoredRecord } from '../../../shared/application/store/StoredRecord';
+import type { RejectedRecord } from '../../../shared/application/sync/rejections';
 import { usePullToRefresh } from '../../../shared/hooks/usePullToRefresh';
 import { useSyncStatus } from '../../../shared/hooks/useSyncStatus';
 import { Button } from '../../../shared/ui/Button';
+import { EmptyState } from '../../../shared/ui/EmptyState';
 import { ErrorState } from '../../../shared/ui/ErrorState';
+import {
+  getRowPosition,
+  type RowPosition,
+} from '../../../shared/ui/rowPosition';
 import { Screen } from '../../../shared/ui/Screen';
 import { ScreenList } from '../../../shared/ui/ScreenList';
 import { SectionHeader } from '../../../shared/ui/SectionHeader';
+import { SkeletonState } from '../../../shared/ui/Skeleton';
 import { RejectionCard } from '../components/RejectionCard';
 import { SyncStateCard } from '../components/SyncStateCard';
-import { useRejectedRecords } from '../hooks/useRejectedRecords';
+import { WaitingRow } from '../components/WaitingRow';
+import {
+  type UnsyncedRecords,
+  useUnsyncedRecords,
+} from '../hooks/useUnsyncedRecords';
 
 function SyncNowButton(): ReactElement {
   const { isOnline } = useSyncStatus();
@@ -27,8 +39,67 @@ function SyncNowButton(): ReactElement {
   );
 }
 
+type Row =
+  | { type: 'heading'; key: string }
+  | { type: 'rejected'; key: string; record: RejectedRecord }
+  | {
+      type: 'waiting';
+      key: string;
+      record: StoredRecord;
+      position: RowPosition;
+    };
+
+function buildSection(heading: string, rows: Row[]): Row[] {
+  return rows.length > 0 ? [{ type: 'heading', key: heading }, ...rows] : [];
+}
+
+function buildRows({ rejected, waiting }: UnsyncedRecords): Row[] {
+  return [
+    ...buildSection(
+      'Needs attention',
+      rejected.map(record => ({ type: 'rejected', key: record.id, record })),
+    ),
+    ...buildSection(
+      'Waiting to sync',
+      waiting.map((record, index) => ({
+        type: 'waiting',
+        key: record.id,
+        record,
+        position: getRowPosition(index, waiting.length),
+      })),
+    ),
+  ];
+}
+
+function renderRow({ item: row }: { item: Row }): ReactElement {
+  switch (row.type) {
+    case 'heading':
+      return (
+        <View className="pb-3">
+          <SectionHeader title={row.key} />
+        </View>
+      );
+    case 'rejected':
+      return <RejectionCard record={row.record} />;
+    case 'waiting':
+      return <WaitingRow record={row.record} position={row.position} />;
+  }
+}
+
 export function SyncScreen(): ReactElement {
-  const { data: records = [], isError, refetch } = useRejectedRecords();
+  const { data, status, refetch } = useUnsyncedRecords();
+  const emptyStates = {
+    pending: <SkeletonState rowCount={2} />,
+    error: <ErrorState onRetry={() => void refetch()} />,
+    success: (
+      <EmptyState
+        size="compact"
+        illustration="homes"
+        title="No changes waiting"
+        message="Anything you change without a signal is listed here until it syncs."
+      />
+    ),
+  };
   return (
     <Screen
       title="Sync"
@@ -37,20 +108,16 @@ export function SyncScreen(): ReactElement {
     >
       <ScreenList
         isRefreshable
-        data={records}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <RejectionCard record={item} />}
+        data={data ? buildRows(data) : []}
+        keyExtractor={({ key }) => key}
+        getItemType={({ type }) => type}
+        renderItem={renderRow}
         ListHeaderComponent={
-          <View className="gap-4">
+          <View className="pb-4">
             <SyncStateCard />
-            {records.length > 0 ? (
-              <SectionHeader title="Needs attention" />
-            ) : null}
           </View>
         }
-        ListEmptyComponent={
-          isError ? <ErrorState onRetry={() => void refetch()} /> : null
-        }
+        ListEmptyComponent={emptyStates[status]}
       />
     </Screen>
   );

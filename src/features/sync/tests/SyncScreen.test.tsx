@@ -59,6 +59,17 @@ describe('Sync screen', () => {
     expect(screen.getByRole('button', { name: 'Sync now' })).toBeDisabled();
   });
 
+  test('lists the changes that are waiting', async () => {
+    await renderWithQueuedAmount(650);
+
+    await pressButton(/^Offline/);
+
+    expect(
+      await screen.findByText('$650 expense · Tampines flat'),
+    ).toBeOnTheScreen();
+    expect(screen.getByText('Edited')).toBeOnTheScreen();
+  });
+
   test('syncs on request once the server is reachable again', async () => {
     const { api, services, userId } = await renderWithQueuedAmount(650);
     act(() => services.connectivity.setOnline(true));

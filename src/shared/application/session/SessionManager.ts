@@ -8,7 +8,9 @@ import {
   type User,
   type UserSession,
 } from './UserSession';
+import { splitKeys } from '../store/splitKeys';
 import {
+  getManifestKey,
   getUserDirectory,
   getUserKey,
   SESSION_KEY,
@@ -91,11 +93,14 @@ export class SessionManager {
   private async deleteUserData(userId: string): Promise<void> {
     const { fileStore, keyValueStore, shareSheet } = this.services;
     const prefix = getUserKey(userId, '');
-    const keys = await keyValueStore.getAllKeys();
-    await keyValueStore.removeMany([
-      SESSION_KEY,
-      ...keys.filter(key => key.startsWith(prefix)),
-    ]);
+    const keys = (await keyValueStore.getAllKeys()).filter(key =>
+      key.startsWith(prefix),
+    );
+    // The manifest goes first, so an interrupted deletion leaves an empty store, not a partial one.
+    await keyValueStore.removeMany([SESSION_KEY, getManifestKey(userId)]);
+    for (const batch of splitKeys(keys)) {
+      await keyValueStore.removeMany(batch);
+    }
     await fileStore.deletePath(getUserDirectory(userId));
     await shareSheet.deleteSharedFiles();
   }

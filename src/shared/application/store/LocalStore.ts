@@ -11,6 +11,7 @@ import {
 } from './manifest';
 import { planProjectWrite, type ProjectWrite } from './planProjectWrite';
 import { ProjectRecords } from './ProjectRecords';
+import { readRecords } from './readRecords';
 import { getManifestKey, getRecordKey } from './storageKeys';
 import type { QueueState, StoredRecord } from './StoredRecord';
 import type { KeyValueStore } from '../ports/KeyValueStore';
@@ -57,7 +58,12 @@ export class LocalStore {
   ): Promise<LocalStore> {
     const json = await keyValueStore.getItem(getManifestKey(userId));
     const store = new LocalStore(keyValueStore, userId, parseManifest(json));
-    await store.readSlots(store.listProjectIds(), () => [0]);
+    const keys = store
+      .listProjectIds()
+      .map(id => [store.getKey(id, 0), 0] as const);
+    for (const entry of await readRecords(keyValueStore, new Map(keys))) {
+      store.getOrCreateProject(entry.record.projectId).putRecords([entry]);
+    }
     return store;
   }
 
@@ -173,27 +179,13 @@ export class LocalStore {
   private async readChildren(projectIds: string[]): Promise<void> {
     for (const projectId of projectIds) {
       if (!this.isProjectLoaded(projectId)) {
-        await this.readSlots([projectId], id => this.listChildSlots(id));
+        const keys = this.listChildSlots(projectId).map(
+          slot => [this.getKey(projectId, slot), slot] as const,
+        );
+        const records = await readRecords(this.keyValueStore, new Map(keys));
+        this.getOrCreateProject(projectId).putRecords(records);
         this.unloadedProjectIds.delete(projectId);
       }
-    }
-  }
-
-  private async readSlots(
-    projectIds: string[],
-    listSlots: (projectId: string) => number[],
-  ): Promise<void> {
-    const values = await this.keyValueStore.getMany(
-      projectIds.flatMap(projectId =>
-        listSlots(projectId).map(slot => this.getKey(projectId, slot)),
-      ),
-    );
-    for (const projectId of projectIds) {
-      const records = listSlots(projectId).flatMap(slot => {
-        const json = values[this.getKey(projectId, slot)];
-        return json ? { slot, record: JSON.parse(json) as StoredRecord } : [];
-      });
-      this.getOrCreateProject(projectId).putRecords(records);
     }
   }
 

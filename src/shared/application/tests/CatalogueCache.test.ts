@@ -1,6 +1,6 @@
+import { openInMemoryDevice } from './syncFixtures';
 import { catalogue } from '../../../../test/factories';
 import { addCatalogueRoute } from '../../../../test/inMemoryApi/catalogueRoute';
-import { openInMemoryDevice } from './syncFixtures';
 
 const HOUR_MS = 3_600_000;
 const updatedCatalogue = { ...catalogue, benchmarks: [] };

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { buildList, openInMemoryDevice } from './syncFixtures';
 import {
   buildChangeOrder,
   buildDefect,
@@ -12,7 +13,6 @@ import {
   buildVendor,
   PROJECT_ID,
 } from '../../../../test/factories';
-import { buildList, openInMemoryDevice } from './syncFixtures';
 
 describe('LocalStore', () => {
   test('keeps saved records across a restart', async () => {
@@ -102,6 +102,16 @@ describe('LocalStore', () => {
     expect(
       device.session.store.getProjectRecords(PROJECT_ID).listStored(),
     ).toHaveLength(7551);
+  });
+
+  test("reads a large project within SQLite's 999 variables a statement", async () => {
+    const { device } = await openInMemoryDevice();
+    await device.create('expense', ...buildList(1000, () => buildExpense()));
+    await device.restart();
+    const getMany = jest.spyOn(device.services.keyValueStore, 'getMany');
+
+    expect(await device.list('expense')).toHaveLength(1000);
+    expect(getMany.mock.calls.map(([keys]) => keys.length)).toEqual([900, 100]);
   });
 
   test('lists projects newest first', async () => {

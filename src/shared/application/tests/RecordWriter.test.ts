@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { buildList, openInMemoryDevice } from './syncFixtures';
 import {
   buildEstimateLine,
   buildExpense,
@@ -11,7 +12,6 @@ import {
 } from '../../../../test/factories';
 import { toCreateEdit } from '../../../../test/TestDevice';
 import { getWriteErrorMessage } from '../store/recordLimits';
-import { buildList, openInMemoryDevice } from './syncFixtures';
 
 describe('RecordWriter', () => {
   test('fills the defaults of a new record', async () => {

@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
 import {
+  buildList,
+  DAY_MS,
+  failRequest,
+  openInMemoryDevice,
+} from './syncFixtures';
+import {
   buildEstimateLine,
   buildExpense,
   buildProject,
@@ -12,12 +18,6 @@ import { createJsonResponse } from '../../../../test/inMemoryApi/http';
 import type { TestDevice } from '../../../../test/TestDevice';
 import type { SyncRequest } from '../../api/records';
 import { listRejections } from '../sync/rejections';
-import {
-  buildList,
-  DAY_MS,
-  failRequest,
-  openInMemoryDevice,
-} from './syncFixtures';
 
 function recordRequests(device: TestDevice): Required<SyncRequest>[] {
   const requests: Required<SyncRequest>[] = [];

@@ -1,6 +1,6 @@
+import { openInMemoryDevice } from './syncFixtures';
 import { buildExpense } from '../../../../test/factories';
 import { calculateRetryDelay, SyncEngine } from '../sync/SyncEngine';
-import { openInMemoryDevice } from './syncFixtures';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());

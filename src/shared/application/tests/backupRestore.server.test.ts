@@ -3,10 +3,10 @@ import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { promisify } from 'node:util';
 
+import { openDevicePair, syncInOrder } from './syncFixtures';
 import { startApiServer } from '../../../../test/apiServer';
 import { createRealBackend } from '../../../../test/backends';
 import { buildTask, buildVendor } from '../../../../test/factories';
-import { openDevicePair, syncInOrder } from './syncFixtures';
 
 const runCommand = promisify(execFile);
 
@@ -16,9 +16,8 @@ const databaseUrl = getDatabaseUrl(databaseName);
 let server: Awaited<ReturnType<typeof startApiServer>>;
 
 function getDatabaseUrl(name: string): string {
-  const url = new URL(process.env.DATABASE_URL || 'postgresql:///');
-  url.pathname = `/${name}`;
-  return url.href;
+  const serverUrl = process.env.DATABASE_URL || 'postgresql:///';
+  return serverUrl.replace(/(:\/\/[^/?]*)[^?]*/, `$1/${name}`);
 }
 
 async function runSql(url: string, sql: string): Promise<void> {

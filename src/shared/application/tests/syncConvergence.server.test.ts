@@ -3,6 +3,13 @@ import { randomUUID } from 'node:crypto';
 
 import fc from 'fast-check';
 
+import {
+  DAY_MS,
+  failRequest,
+  loseResponse,
+  openDevicePair,
+  syncInOrder,
+} from './syncFixtures';
 import { createRealBackend } from '../../../../test/backends';
 import {
   buildExpense,
@@ -12,13 +19,6 @@ import {
 } from '../../../../test/factories';
 import type { TestDevice } from '../../../../test/TestDevice';
 import type { EntityName } from '../../api/records';
-import {
-  DAY_MS,
-  failRequest,
-  loseResponse,
-  openDevicePair,
-  syncInOrder,
-} from './syncFixtures';
 
 const SEQUENCE_COUNT = Number(process.env.SYNC_SEQUENCE_COUNT ?? 15);
 const SEED = Number(process.env.SYNC_SEED ?? 1);

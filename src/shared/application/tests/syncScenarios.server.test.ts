@@ -1,6 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
 import {
+  buildList,
+  DAY_MS,
+  loseResponse,
+  openDevicePair,
+  syncInOrder,
+} from './syncFixtures';
+import {
   createInMemoryBackend,
   createRealBackend,
   signIn,
@@ -15,13 +22,6 @@ import {
 import { TestDevice, toCreateEdit } from '../../../../test/TestDevice';
 import type { RecordEdit } from '../store/applyEdit';
 import { diffFields } from '../store/diffFields';
-import {
-  buildList,
-  DAY_MS,
-  loseResponse,
-  openDevicePair,
-  syncInOrder,
-} from './syncFixtures';
 
 describe.each([
   ['the real server', createRealBackend],
