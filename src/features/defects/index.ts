@@ -1,3 +1,5 @@
+import { DefectFormScreen } from './screens/DefectFormScreen';
+
 export { DefectList } from './components/DefectList';
 
-export const defectsScreens = {};
+export const defectsScreens = { DefectForm: DefectFormScreen };

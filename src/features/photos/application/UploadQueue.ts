@@ -38,15 +38,15 @@ export class UploadQueue {
     const { library, services, session } = this;
     this.controller = new AbortController();
     this.unsubscribers = [
-      library.pending.subscribe(() => this.runStep(library.open())),
+      library.pending.subscribe(() => this.resumeAfter()),
       services.connectivity.subscribe(() => this.handleDeviceChange()),
       services.appLifecycle.subscribe(() => this.handleDeviceChange()),
       session.store.subscribe(event => this.handleStoreWrite(event)),
       session.syncEngine.subscribeToSuccess(() =>
-        this.runStep(library.removeDiscardedPhotos(this.current?.photoId)),
+        this.resumeAfter(library.removeDiscardedPhotos(this.current?.photoId)),
       ),
     ];
-    this.runStep(library.open());
+    this.resumeAfter(library.open());
   }
 
   stop(): void {
@@ -67,7 +67,7 @@ export class UploadQueue {
   }
 
   /** A step rejects only when device storage fails. The next successful sync resumes the queue. */
-  private runStep(step: Promise<void>): void {
+  private resumeAfter(step = Promise.resolve()): void {
     step.then(() => this.uploadNextPhoto()).catch(() => undefined);
   }
 
@@ -88,7 +88,7 @@ export class UploadQueue {
   private handleDeviceChange(): void {
     this.isInterrupted = true;
     this.cancelRetryDelay();
-    this.runStep(this.library.open());
+    this.resumeAfter();
   }
 
   private handleStoreWrite(event: StoreEvent): void {
@@ -98,7 +98,7 @@ export class UploadQueue {
         !this.session.store.findProject(projectId),
     );
     new Set(relevantChanges.map(({ projectId }) => projectId)).forEach(
-      projectId => this.runStep(this.library.reconcileProject(projectId)),
+      projectId => this.resumeAfter(this.library.reconcileProject(projectId)),
     );
   }
 
@@ -178,7 +178,7 @@ export class UploadQueue {
     if (delayMs) {
       this.retryTimer = setTimeout(() => {
         this.retryTimer = undefined;
-        this.runStep(this.library.open());
+        this.resumeAfter();
       }, delayMs);
     }
     await this.library.setUploadState(photo.id, {

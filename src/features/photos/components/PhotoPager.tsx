@@ -26,6 +26,7 @@ export function PhotoPager({
   const index = photos.indexOf(photo);
   const firstIndex = Math.max(index - 1, 0);
   const { gesture, pagesStyle, zoomStyle } = usePagerGestures({
+    photoId: photo.id,
     index,
     pageCount: photos.length,
     viewport,

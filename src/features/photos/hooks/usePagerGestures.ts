@@ -27,6 +27,7 @@ const TIMING = { duration: 200 };
 const NO_ZOOM = { scale: 1, x: 0, y: 0 };
 
 interface PagerOptions {
+  photoId: string;
   index: number;
   pageCount: number;
   viewport: Size;
@@ -46,6 +47,7 @@ interface PagerGestures {
  * pages. A paging scroll view is not used, because on Android it cancels the pinch.
  */
 export function usePagerGestures({
+  photoId,
   index,
   pageCount,
   viewport: { width, height },
@@ -58,8 +60,11 @@ export function usePagerGestures({
 
   useEffect(() => {
     position.set(withTiming(index, TIMING));
+  }, [index, position]);
+
+  useEffect(() => {
     zoom.set(NO_ZOOM);
-  }, [index, position, zoom]);
+  }, [photoId, zoom]);
 
   function clampZoom(scale: number, x: number, y: number) {
     'worklet';

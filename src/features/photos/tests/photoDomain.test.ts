@@ -22,7 +22,7 @@ describe('buildGridRows', () => {
 
     expect(
       rows.map(row => (row.type === 'heading' ? row.title : row.photos.length)),
-    ).toEqual(['This week', 3, 1, 'Last week', 1, '1 Mar – 7 Mar', 1]);
+    ).toEqual(['This week', 3, 1, 'Last week', 1, '1–7 Mar', 1]);
   });
 });
 

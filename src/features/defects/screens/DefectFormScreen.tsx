@@ -1,0 +1,122 @@
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { type ReactElement, useState } from 'react';
+import { z } from 'zod';
+
+import { useRecords } from '../../../shared/hooks/useRecords';
+import { useRecordWriter } from '../../../shared/hooks/useRecordWriter';
+import { useServices } from '../../../shared/hooks/useServices';
+import {
+  createNameRule,
+  NOTE_RULE,
+  OPTIONAL_ID_RULE,
+} from '../../../shared/ui/form/fieldRules';
+import { SaveButton } from '../../../shared/ui/form/SaveButton';
+import { SegmentedField } from '../../../shared/ui/form/SegmentedField';
+import { TextField } from '../../../shared/ui/form/TextField';
+import { useScreenForm } from '../../../shared/ui/form/useScreenForm';
+import { IconButton } from '../../../shared/ui/IconButton';
+import type { RootScreenProps } from '../../../shared/ui/routes';
+import { Screen } from '../../../shared/ui/Screen';
+import { ScreenScroll } from '../../../shared/ui/ScreenScroll';
+import { useConfirm } from '../../../shared/ui/useConfirm';
+import { useWriteAction } from '../../../shared/ui/useWriteAction';
+import { VendorField } from '../../costs';
+import { AttachmentPhotos, useHasDraftPhotos } from '../../photos';
+import { RoomField } from '../components/RoomField';
+import { STATUS_LABELS, STATUSES } from '../domain/defectStatus';
+
+const DEFECT_SCHEMA = z.object({
+  room: createNameRule('Enter or pick a room'),
+  description: NOTE_RULE.min(1, 'Describe what needs fixing'),
+  vendorId: OPTIONAL_ID_RULE,
+  status: z.enum(STATUSES),
+});
+
+const STATUS_OPTIONS = STATUSES.map(value => ({
+  value,
+  label: STATUS_LABELS[value],
+}));
+
+export function DefectFormScreen({
+  route,
+}: RootScreenProps<'DefectForm'>): ReactElement {
+  const { projectId, defectId } = route.params;
+  const writer = useRecordWriter();
+  const confirm = useConfirm();
+  const runWrite = useWriteAction();
+  const defect = useRecords('defect', projectId).find(
+    ({ id }) => id === defectId,
+  );
+  const [newId] = useState(useServices().createId);
+  const recordId = defect?.id ?? newId;
+  const form = useScreenForm({
+    schema: DEFECT_SCHEMA,
+    defaultValues: {
+      room: defect?.room ?? '',
+      description: defect?.description ?? '',
+      vendorId: defect?.vendorId ?? '',
+      status: defect?.status ?? 'open',
+    },
+    hasUnsavedContent: useHasDraftPhotos(recordId),
+    onSave: (fields, changes) =>
+      defect
+        ? writer.update('defect', projectId, recordId, changes)
+        : writer.write(projectId, [
+            { action: 'create', entity: 'defect', id: recordId, fields },
+          ]),
+  });
+  const { control } = form;
+
+  async function deleteDefect(id: string) {
+    const isConfirmed = await confirm({
+      title: 'Delete this defect?',
+      message: 'Its photos are deleted too.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await writer.delete('defect', projectId, id);
+      form.leave();
+    }
+  }
+
+  return (
+    <Screen
+      title={defect ? 'Edit defect' : 'New defect'}
+      actions={
+        defect ? (
+          <IconButton
+            icon={Trash2}
+            label="Delete defect"
+            onPress={() => runWrite(() => deleteDefect(defect.id))}
+          />
+        ) : null
+      }
+      footer={<SaveButton form={form} />}
+    >
+      <ScreenScroll spacing="form">
+        <AttachmentPhotos
+          projectId={projectId}
+          kind="defect"
+          parentId={recordId}
+        />
+        <RoomField projectId={projectId} control={control} name="room" />
+        <TextField
+          control={control}
+          name="description"
+          label="What needs fixing?"
+          placeholder="Such as a hollow tile beside the sink"
+          multiline
+        />
+        <VendorField projectId={projectId} control={control} name="vendorId" />
+        <SegmentedField
+          control={control}
+          name="status"
+          label="Status"
+          hint="Fixed means the vendor says so. Checked means you have seen it."
+          options={STATUS_OPTIONS}
+        />
+      </ScreenScroll>
+    </Screen>
+  );
+}
