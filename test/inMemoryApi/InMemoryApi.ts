@@ -4,6 +4,7 @@ import { addAccountRoutes } from './accountRoutes';
 import { addCatalogueRoute } from './catalogueRoute';
 import { addCrudRoutes } from './crudRoutes';
 import { getToken, HttpError, type RouteHandler, runHandler } from './http';
+import { addPhotoRoutes } from './photoRoutes';
 import { RecordTable } from './RecordTable';
 import { addSyncRoute } from './syncRoute';
 import type { EntityName, EntityRecord } from '../../src/shared/api/records';
@@ -37,6 +38,7 @@ export class InMemoryApi {
     addAccountRoutes(this);
     addCatalogueRoute(this);
     addCrudRoutes(this);
+    addPhotoRoutes(this);
     addSyncRoute(this);
   }
 
@@ -108,6 +110,9 @@ export class InMemoryApi {
     const user = this.usersByToken.get(getToken(request));
     if (!user) {
       throw new HttpError(401, 'unauthorized');
+    }
+    if (this.usersByEmail.get(user.email)?.id !== user.id) {
+      throw new HttpError(401, 'account_deleted');
     }
     return user;
   }

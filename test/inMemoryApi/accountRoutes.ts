@@ -4,13 +4,6 @@ import type { InMemoryApi } from './InMemoryApi';
 /** The code that every request receives, as on the development server. */
 export const SIGN_IN_CODE = '123456';
 
-function deleteWhere<Value>(
-  map: Map<string, Value>,
-  isMatch: (value: Value) => boolean,
-): void {
-  map.forEach((value, key) => isMatch(value) && map.delete(key));
-}
-
 export function addAccountRoutes(api: InMemoryApi): void {
   const emailsWithCode = new Set<string>();
   const readSubmission = async (request: Request) => {
@@ -41,7 +34,6 @@ export function addAccountRoutes(api: InMemoryApi): void {
   api.addRoute('DELETE', '/me', ({ authenticate }) => {
     const user = authenticate();
     api.usersByEmail.delete(user.email);
-    deleteWhere(api.usersByToken, ({ id }) => id === user.id);
-    deleteWhere(api.table.rows, ({ userId }) => userId === user.id);
+    api.table.listRows(user.id).forEach(({ id }) => api.table.rows.delete(id));
   });
 }

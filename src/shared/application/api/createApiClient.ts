@@ -2,13 +2,14 @@ import createClient, { type Client } from 'openapi-fetch';
 
 import type { paths } from '../../api/schema.generated';
 import type { Services } from '../ports/Services';
+import { ApiError } from './ApiError';
 
 export type ApiClient = Client<paths>;
 
 export interface Credentials {
   token: string;
-  /** Called when the server no longer accepts `token`. */
-  onUnauthorized: () => void;
+  /** Called when the server no longer accepts `token`, with the error's code if it has one. */
+  onUnauthorized: (code?: string) => void;
 }
 
 const SIGN_IN_TIMEOUT_MS = 10_000;
@@ -40,9 +41,14 @@ export function createApiClient(
     headers: credentials && { Authorization: `Bearer ${credentials.token}` },
   });
   client.use({
-    onResponse({ response }) {
-      if (response.status === 401) {
-        credentials?.onUnauthorized();
+    async onResponse({ response }) {
+      if (credentials && response.status === 401) {
+        // A proxy's 401 has no JSON body.
+        const body: unknown = await response
+          .clone()
+          .json()
+          .catch(() => null);
+        credentials.onUnauthorized(new ApiError(401, body).body?.code);
       }
     },
   });

@@ -69,14 +69,7 @@ export class SessionManager {
 
   /** Deletes the user's records, queue and files from the device. It calls no API route. */
   readonly signOut = (): Promise<void> =>
-    this.mutex.runExclusive(async () => {
-      const user = await this.readUser();
-      await this.closeUserSession({ status: 'signedOut', expiredEmail: null });
-      if (user) {
-        await this.deleteUserData(user.id);
-      }
-      await this.services.tokenStore.clearToken();
-    });
+    this.mutex.runExclusive(() => this.clearDevice());
 
   /** Stops syncing and keeps everything on the device. */
   stop(): Promise<void> {
@@ -90,6 +83,16 @@ export class SessionManager {
     this.changes.emit();
   }
 
+  private async clearDevice(): Promise<void> {
+    const user = await this.readUser();
+    await this.closeUserSession({ status: 'signedOut', expiredEmail: null });
+    if (user) {
+      await this.deleteUserData(user.id);
+    }
+    await this.services.keyValueStore.removeMany([SESSION_KEY]);
+    await this.services.tokenStore.clearToken();
+  }
+
   private async deleteUserData(userId: string): Promise<void> {
     const { fileStore, keyValueStore, shareSheet } = this.services;
     const prefix = getUserKey(userId, '');
@@ -97,7 +100,7 @@ export class SessionManager {
       key.startsWith(prefix),
     );
     // The manifest goes first, so an interrupted deletion leaves an empty store, not a partial one.
-    await keyValueStore.removeMany([SESSION_KEY, getManifestKey(userId)]);
+    await keyValueStore.removeMany([getManifestKey(userId)]);
     for (const batch of splitKeys(keys)) {
       await keyValueStore.removeMany(batch);
     }
@@ -130,7 +133,7 @@ export class SessionManager {
       const userSession = await openUserSession(
         this.services,
         credentials,
-        () => void this.expireSession(credentials),
+        code => void this.handleUnauthorized(credentials, code),
       );
       this.setState({
         status: 'signedIn',
@@ -143,17 +146,24 @@ export class SessionManager {
     }
   }
 
-  private expireSession({ token, user }: SignInResult): Promise<void> {
+  private handleUnauthorized(
+    { token, user }: SignInResult,
+    code?: string,
+  ): Promise<void> {
     return this.mutex.runExclusive(async () => {
       // A late 401 for an earlier token must not end the current session.
       const { state } = this;
-      if (state.status === 'signedIn' && state.userSession.token === token) {
-        await this.closeUserSession({
-          status: 'signedOut',
-          expiredEmail: user.email,
-        });
-        await this.services.tokenStore.clearToken();
+      if (state.status !== 'signedIn' || state.userSession.token !== token) {
+        return;
       }
+      if (code === 'account_deleted') {
+        return this.clearDevice();
+      }
+      await this.closeUserSession({
+        status: 'signedOut',
+        expiredEmail: user.email,
+      });
+      await this.services.tokenStore.clearToken();
     });
   }
 

@@ -1,5 +1,9 @@
 import type { components } from '../../api/schema.generated';
-import { type ApiClient, createApiClient } from '../api/createApiClient';
+import {
+  type ApiClient,
+  createApiClient,
+  type Credentials,
+} from '../api/createApiClient';
 import { CatalogueCache } from '../CatalogueCache';
 import type { Services } from '../ports/Services';
 import { LocalStore } from '../store/LocalStore';
@@ -54,7 +58,7 @@ export interface UserSession {
 export async function openUserSession(
   services: SessionServices,
   { token, user }: SignInResult,
-  onUnauthorized: () => void,
+  onUnauthorized: Credentials['onUnauthorized'],
 ): Promise<UserSession> {
   const apiClient = createApiClient(services, { token, onUnauthorized });
   const [store, catalogueCache] = await Promise.all([

@@ -148,6 +148,19 @@ describe('SessionManager', () => {
     expect(manager.getState().status).toBe('signedIn');
   });
 
+  test('clears the device when the server says that the account was deleted', async () => {
+    const { api, manager, services } = await signInWithQueue();
+    api.usersByEmail.clear();
+
+    await jest.advanceTimersByTimeAsync(1_000);
+
+    expect(manager.getState()).toEqual({
+      status: 'signedOut',
+      expiredEmail: null,
+    });
+    expect([...services.values.keys()]).toEqual(['catalogue']);
+  });
+
   test('erases an account that another device deleted when its address signs in again', async () => {
     const { api, manager, services, expireSession, userId } =
       await signInWithQueue();

@@ -115,6 +115,17 @@ describe.each([
     });
   });
 
+  test("answers account_deleted to a deleted account's token", async () => {
+    const { token } = await signIn(backend);
+
+    await sendRequest('DELETE', '/me', token);
+
+    expect(await sendRequest('GET', '/me', token)).toMatchObject({
+      status: 401,
+      body: { code: 'account_deleted' },
+    });
+  });
+
   test('gives a deleted account a new id and no projects', async () => {
     const { token, user } = await createProject();
 
