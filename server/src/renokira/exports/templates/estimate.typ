@@ -16,6 +16,7 @@
   )
 })
 #figure-row(data.figures)
+#caption(list(..data.notes))
 
 == By category
 
@@ -40,7 +41,5 @@
     table.cell(colspan: 2, stroke: none, text(size: 11pt, weight: "bold", data.total)),
   ),
 )
-
-#block(breakable: false, caption(list(..data.notes)))
 
 #timeline-section(data.timeline)

@@ -35,6 +35,7 @@
   )
   set table(stroke: (_, _) => (bottom: hairline), inset: (x: 7pt, y: 6.5pt))
   show heading.where(level: 1): set text(size: 22pt, weight: "bold")
+  show heading.where(level: 1): set block(above: 11pt)
   show heading.where(level: 1): set par(leading: 0.5em)
   show heading.where(level: 2): set text(size: 13pt, weight: "bold")
   show heading.where(level: 2): set block(above: 22pt, below: 10pt)
@@ -48,7 +49,7 @@
     text(size: 12pt, weight: "bold")[Reno#text(fill: primary)[Kira]],
     caption(data.project.date),
   )
-  block(above: 8pt, below: 20pt, line(length: 100%, stroke: hairline))
+  block(above: 8pt, below: 24pt, line(length: 100%, stroke: hairline))
   block(below: 10pt, overline(title, fill: primary))
   heading(level: 1, data.project.name)
   block(above: 11pt, below: 18pt, text(fill: muted, data.project.facts.join("  ·  ")))
