@@ -70,7 +70,9 @@ async def test_pasted_code_may_hold_spaces(request_code, verify_code):
     assert (await verify_code(" 246\u00a0810\n")).status_code == 200
 
 
-@pytest.mark.parametrize("email", ["", "mei", "mei@", "a@b.com\r\nBcc: c@d.com", "a\0@b.com"])
+@pytest.mark.parametrize(
+    "email", ["", "mei", "mei@", "a@b.com\r\nBcc: c@d.com", "a\0@b.com", "=?utf-8?q?a?=@b.com"]
+)
 async def test_invalid_address_is_refused(request_code, email):
     response = await request_code(email)
 

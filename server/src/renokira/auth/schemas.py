@@ -11,7 +11,14 @@ def remove_whitespace(text: str) -> str:
     return "".join(text.split())
 
 
-EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
+def normalise_email(email: str) -> str:
+    # Mail software decodes "=?utf-8?q?mei?=" to "mei", which would bypass mei's request limit.
+    if "=?" in email:
+        raise ValueError("must not contain an RFC 2047 encoded word")
+    return email.lower()
+
+
+EmailAddress = Annotated[EmailStr, AfterValidator(normalise_email)]
 
 
 class CodeRequest(Schema):

@@ -5,6 +5,7 @@ import { useSession } from '../../../shared/hooks/useSession';
 import { Banner } from '../../../shared/ui/Banner';
 import { Button } from '../../../shared/ui/Button';
 import { Illustration } from '../../../shared/ui/illustrations/Illustration';
+import { joinClasses } from '../../../shared/ui/joinClasses';
 import { Screen } from '../../../shared/ui/Screen';
 import { ScreenScroll } from '../../../shared/ui/ScreenScroll';
 import { Text } from '../../../shared/ui/Text';
@@ -24,7 +25,9 @@ export function SignInScreen(): ReactElement {
   return (
     <Screen>
       <ScreenScroll ref={scrollRef}>
-        <View className="grow justify-center gap-5 px-2 pt-4">
+        <View
+          className={joinClasses('gap-5 px-2', isCompact ? 'pt-4' : 'pt-10')}
+        >
           <Illustration name="homes" width={isCompact ? 110 : 220} />
           <View className="gap-2">
             <Text variant="overline" color="primaryText">
