@@ -3,6 +3,7 @@ from pathlib import Path
 
 import pytest
 
+from renokira.assistant.guide import read_articles
 from renokira.assistant.retrieval import find_articles
 
 
@@ -10,8 +11,9 @@ from renokira.assistant.retrieval import find_articles
 async def find_ids(session_factory):
     async with session_factory() as session:
 
-        async def find(question):
-            return [article.id for article in await find_articles(session, question)]
+        async def find(question, property_group="hdb"):
+            articles = await find_articles(session, question, property_group)
+            return [article.id for article in articles]
 
         yield find
 
@@ -19,12 +21,26 @@ async def find_ids(session_factory):
 async def list_misses(find_ids, file_name):
     rows = list(csv.DictReader(Path(__file__).with_name(file_name).read_text().splitlines()))
     assert len(rows) == 30
-    return [row for row in rows if row["article_id"] not in await find_ids(row["question"])]
+    misses = []
+    for row in rows:
+        property_group = read_articles()[row["article_id"]].property_group or "hdb"
+        if row["article_id"] not in await find_ids(row["question"], property_group):
+            misses.append(row["question"])
+    return misses
 
 
 @pytest.mark.parametrize("file_name", ["first_questions.csv", "second_questions.csv"])
 async def test_at_least_27_of_30_questions_find_their_article(find_ids, file_name):
     assert len(await list_misses(find_ids, file_name)) <= 3
+
+
+@pytest.mark.parametrize(
+    ("property_group", "expected"), [("hdb", "hdb-permits"), ("condo", "condo-approval")]
+)
+async def test_article_about_the_projects_kind_of_home_ranks_first(
+    find_ids, property_group, expected
+):
+    assert (await find_ids("Do I need approval?", property_group))[0] == expected
 
 
 @pytest.mark.parametrize("question", ["Thanks!", "what is it", "厨房", "🙂"])

@@ -44,6 +44,7 @@ class ProjectSummary(BaseModel):
     today: date
     name: str
     property_type: str
+    property_group: str | None
     age_years: int
     floor_area_sqm: JsonDecimal
     tier: str

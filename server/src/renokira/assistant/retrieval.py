@@ -10,6 +10,8 @@ MAX_ARTICLE_COUNT = 3
 # An article that scores below this is matched only by common words in its body.
 MIN_SCORE = 0.4
 MIN_FRACTION_OF_BEST_SCORE = 0.3
+# An article about another kind of home is returned only for a close match.
+OTHER_GROUP_WEIGHT = 0.4
 # Common in questions on any subject, but absent from PostgreSQL's own stop word list.
 STOP_WORDS = (
     "ask big come get give go good know like look make much need ok one please put really say see "
@@ -36,11 +38,13 @@ RANK_ARTICLES = text("""
         FROM documents JOIN words ON vector @@ query
     )
     SELECT id, sum(rank * ln((:article_count + 1) / (frequency + 0.5))) AS score
-    FROM matches GROUP BY id ORDER BY score DESC, id LIMIT :limit
+    FROM matches GROUP BY id ORDER BY id
 """)
 
 
-async def find_articles(session: AsyncSession, question: str) -> list[GuideArticle]:
+async def find_articles(
+    session: AsyncSession, question: str, property_group: str | None
+) -> list[GuideArticle]:
     """Return up to MAX_ARTICLE_COUNT articles, the most relevant first."""
     articles = read_articles()
     parameters = {
@@ -50,11 +54,11 @@ async def find_articles(session: AsyncSession, question: str) -> list[GuideArtic
         "article_count": len(articles),
         "question": question,
         "stop_words": STOP_WORDS,
-        "limit": MAX_ARTICLE_COUNT,
     }
-    rows = (await session.execute(RANK_ARTICLES, parameters)).all()
-    return [
-        articles[row.id]
-        for row in rows
-        if row.score >= max(MIN_SCORE, rows[0].score * MIN_FRACTION_OF_BEST_SCORE)
-    ]
+    scores: dict[str, float] = {}
+    for row in await session.execute(RANK_ARTICLES, parameters):
+        is_applicable = articles[row.id].property_group in (None, property_group)
+        scores[row.id] = row.score * (1 if is_applicable else OTHER_GROUP_WEIGHT)
+    threshold = max(MIN_SCORE, max(scores.values(), default=0) * MIN_FRACTION_OF_BEST_SCORE)
+    best_ids = sorted(scores, key=lambda article_id: -scores[article_id])[:MAX_ARTICLE_COUNT]
+    return [articles[article_id] for article_id in best_ids if scores[article_id] >= threshold]

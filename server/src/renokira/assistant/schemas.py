@@ -3,6 +3,7 @@ from uuid import UUID
 
 from pydantic import Field, StringConstraints
 
+from renokira.catalogue.schemas import PropertyGroup
 from renokira.records.field_types import NOT_BLANK
 from renokira.records.schemas import ChatMessage
 from renokira.schemas import MAX_NOTE_LENGTH, Schema
@@ -17,6 +18,8 @@ class GuideArticle(Schema):
     id: str
     title: str
     topic: Literal["rules", "contracts", "money", "works"]
+    # Null when the article applies to every kind of home.
+    property_group: PropertyGroup | None = None
     # Homeowners' words for the subject, which searches match but screens do not show.
     keywords: str
     body: str

@@ -51,11 +51,9 @@ async def answer_question(
         return replay_reply(question, reply)
 
     await consume_question(session, project.owner_id, today)
-    prompt = Prompt(
-        summary=await summarise_project(session, project, today),
-        articles=await find_articles(session, question.text),
-        messages=[*history, question],
-    )
+    summary = await summarise_project(session, project, today)
+    articles = await find_articles(session, question.text, summary.property_group)
+    prompt = Prompt(summary, articles, messages=[*history, question])
     await session.commit()
     stream = ReplyStream(session_factory, services, project.owner_id, question, prompt)
     return stream.generate_events(services.language_model)

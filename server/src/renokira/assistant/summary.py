@@ -31,6 +31,7 @@ async def summarise_project(session: AsyncSession, project: Project, today: date
         today=today,
         name=project.name,
         property_type=property_type.name if property_type else project.property_type_id,
+        property_group=property_type.group if property_type else None,
         age_years=project.age_years,
         floor_area_sqm=project.floor_area_sqm,
         tier=project.tier,

@@ -1,13 +1,12 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import Square from 'lucide-react-native/icons/square';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import type { ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
 
+import { NOTE_RULE } from '../../../shared/ui/form/fieldRules';
 import { IconButton } from '../../../shared/ui/IconButton';
 import { Text } from '../../../shared/ui/Text';
 import { useThemeColors } from '../../../shared/ui/theme/useThemeColors';
-
-const MAX_QUESTION_LENGTH = 2_000;
 
 interface ComposerProps {
   text: string;
@@ -27,7 +26,7 @@ export function Composer({
   onStop,
 }: ComposerProps): ReactElement {
   const colors = useThemeColors();
-  const isTooLong = text.length > MAX_QUESTION_LENGTH;
+  const error = NOTE_RULE.safeParse(text).error?.issues[0]?.message;
   return (
     <>
       <View className="flex-row items-end gap-2">
@@ -38,11 +37,11 @@ export function Composer({
           multiline
           value={text}
           onChangeText={onChangeText}
-          className="max-h-32 min-h-11 w-0 flex-1 rounded-[22px] border border-border bg-background px-4 py-2.5 text-input text-foreground outline-none focus:border-primary"
+          className="max-h-32 min-h-11 w-0 flex-1 rounded-[22px] border border-border bg-background px-4 py-[11px] text-input leading-5 text-foreground outline-none focus:border-primary"
         />
         {isStreaming ? (
           <IconButton
-            icon={Square}
+            icon={CircleStop}
             label="Stop"
             variant="tonal"
             onPress={onStop}
@@ -52,14 +51,14 @@ export function Composer({
             icon={ArrowUp}
             label="Send"
             variant="primary"
-            isDisabled={isSendDisabled || isTooLong || !text.trim()}
+            isDisabled={isSendDisabled || error !== undefined || !text.trim()}
             onPress={onSend}
           />
         )}
       </View>
-      {isTooLong ? (
+      {error ? (
         <Text role="alert" variant="footnote" color="destructive">
-          Keep your question to 2,000 characters
+          {error}
         </Text>
       ) : null}
     </>

@@ -15,6 +15,14 @@ class TextOnlyRenderer extends Renderer {
     super();
   }
 
+  override list(...parameters: Parameters<Renderer['list']>): ReactNode {
+    return (
+      <View key={this.getKey()} className="gap-1">
+        {super.list(...parameters)}
+      </View>
+    );
+  }
+
   override image(_uri: string, alt = ''): ReactNode {
     return this.text(alt, this.textStyle);
   }
@@ -50,6 +58,7 @@ function createStyles(text: TextStyle): MarkedStyles {
     codespan: text,
     codeText: text,
     strong,
+    list: { paddingRight: 4 },
     paragraph: { paddingVertical: 0 },
     h1: heading,
     h2: heading,

@@ -80,7 +80,7 @@ export function AskScreen({ projectId }: ProjectTabProps<'Ask'>): ReactElement {
               tone="warning"
               icon={Clock}
               title="Daily limit reached"
-              message="You can ask again after midnight, Singapore time."
+              message="It resets at midnight, Singapore time."
             />
           ) : null}
           <Composer
@@ -110,7 +110,7 @@ export function AskScreen({ projectId }: ProjectTabProps<'Ask'>): ReactElement {
           onSelect={text => void askQuestion(text)}
         />
       )}
-      {hasExchanges && isOnline && !isLimitReached ? (
+      {hasExchanges && isAskingPossible ? (
         <View className="px-4 py-2">
           <ChipRow>
             {suggestions.map(text => (
@@ -118,7 +118,6 @@ export function AskScreen({ projectId }: ProjectTabProps<'Ask'>): ReactElement {
                 key={text}
                 variant="suggestion"
                 label={text}
-                isDisabled={isStreaming}
                 onPress={() => void askQuestion(text)}
               />
             ))}
