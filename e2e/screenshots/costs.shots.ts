@@ -199,7 +199,7 @@ test('expenses of a project in progress', async ({ page, account }) => {
 
   await openTab(page, 'Costs');
   await capture(page, 'costs-expenses');
-  await pressButton(page, /^Show all/);
+  await pressButton(page, /^Show all \d+$/);
   await capture(page, 'costs-by-category');
   await pressButton(page, /^Plumbing, /);
   await capture(page, 'costs-category');

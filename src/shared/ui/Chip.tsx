@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, View, type ViewProps } from 'react-native';
 
 import { Icon } from './Icon';
 import { joinClasses } from './joinClasses';
@@ -17,7 +17,7 @@ const VARIANTS = {
   removable: { role: 'button', content: 'foreground' },
 } as const;
 
-interface ChipProps {
+interface ChipProps extends Pick<ViewProps, 'onLayout'> {
   label: string;
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
@@ -34,6 +34,7 @@ export function Chip({
   isSelected = false,
   isDisabled = false,
   icon,
+  onLayout,
   accessibilityLabel = variant === 'removable' ? `Remove ${label}` : label,
 }: ChipProps): ReactElement {
   const { role, content } = VARIANTS[variant];
@@ -43,6 +44,7 @@ export function Chip({
       role={role}
       aria-label={accessibilityLabel}
       aria-checked={role === 'button' ? undefined : isSelected}
+      onLayout={onLayout}
       disabled={isDisabled}
       onPress={() => onPress()}
       className={joinClasses(

@@ -1,9 +1,12 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useWindowDimensions, View, type ScrollView } from 'react-native';
 
 import { Chip } from './Chip';
 import { ChipRow } from './ChipRow';
 import type { Option } from './option';
+
+/** Shows part of the next chip beside the selected one. */
+const SCROLL_MARGIN = 48;
 
 interface ChipGroupProps<Value extends string> {
   /** Read by screen readers. */
@@ -14,7 +17,7 @@ interface ChipGroupProps<Value extends string> {
   overflow?: 'scroll' | 'wrap';
 }
 
-/** Chips of which at most one is selected. */
+/** Chips of which at most one is selected. A scrolling group keeps that one in view. */
 export function ChipGroup<Value extends string>({
   label,
   options,
@@ -22,9 +25,24 @@ export function ChipGroup<Value extends string>({
   onChange,
   overflow,
 }: ChipGroupProps<Value>): ReactElement {
+  const { width: windowWidth } = useWindowDimensions();
+  const scrollRef = useRef<ScrollView>(null);
+  const [rightEdges, setRightEdges] = useState<Partial<Record<string, number>>>(
+    {},
+  );
+  const selectedRightEdge = value === null ? undefined : rightEdges[value];
+  useEffect(() => {
+    if (selectedRightEdge !== undefined) {
+      scrollRef.current?.scrollTo({
+        x: Math.max(selectedRightEdge + SCROLL_MARGIN - windowWidth, 0),
+        animated: false,
+      });
+    }
+  }, [selectedRightEdge, windowWidth]);
+
   return (
     <View role="radiogroup" aria-label={label}>
-      <ChipRow overflow={overflow}>
+      <ChipRow overflow={overflow} scrollRef={scrollRef}>
         {options.map(option => (
           <Chip
             key={option.value}
@@ -32,6 +50,12 @@ export function ChipGroup<Value extends string>({
             label={option.label}
             isSelected={option.value === value}
             onPress={() => onChange(option.value)}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setRightEdges(edges => ({
+                ...edges,
+                [option.value]: layout.x + layout.width,
+              }))
+            }
           />
         ))}
       </ChipRow>

@@ -1,14 +1,16 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 
 interface ChipRowProps {
   /** `scroll` keeps one line and scrolls through the screen's gutter. */
   overflow?: 'scroll' | 'wrap';
+  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
 export function ChipRow({
   overflow = 'scroll',
+  scrollRef,
   children,
 }: ChipRowProps): ReactElement {
   if (overflow === 'wrap') {
@@ -17,6 +19,7 @@ export function ChipRow({
   return (
     <View className="-mx-4 -my-1">
       <ScrollView
+        ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"

@@ -12,7 +12,7 @@ import { useThemeColors } from '../../../shared/ui/theme/useThemeColors';
 
 const BAR_COLORS = {
   withinBudget: { paid: 'primaryText', committed: 'primarySoft' },
-  overBudget: { paid: 'destructive', committed: 'destructiveSoft' },
+  overBudget: { paid: 'destructiveStrong', committed: 'destructive' },
 } as const;
 
 function WholeDollars({ cents }: { cents: number }): ReactElement {

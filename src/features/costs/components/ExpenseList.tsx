@@ -1,61 +1,62 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useMemo, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { View } from 'react-native';
 
+import { MonthHeader, UpcomingHeader } from './ExpenseGroupHeader';
 import { ExpenseRow } from './ExpenseRow';
 import type { Expense } from '../../../shared/api/records';
-import { formatMonth } from '../../../shared/domain/calendar/formatDate';
-import { formatMoney } from '../../../shared/domain/money/formatMoney';
 import { getDueDate } from '../../../shared/domain/payments/stages';
 import { useSchedule } from '../../../shared/hooks/useSchedule';
 import { useToday } from '../../../shared/hooks/useToday';
 import { ListCardItem } from '../../../shared/ui/ListCardItem';
 import { useRootNavigation } from '../../../shared/ui/routes/useRootNavigation';
 import { ScreenList } from '../../../shared/ui/ScreenList';
-import { SectionHeader } from '../../../shared/ui/SectionHeader';
 import {
-  groupExpenses,
+  listExpenseItems,
   type ExpenseListItem,
-  type MonthItem,
-} from '../domain/groupExpenses';
+} from '../domain/listExpenseItems';
 import { useMarkPaid } from '../hooks/useMarkPaid';
 import { useNameLookup } from '../hooks/useNameLookup';
 
-const getItemKey = (item: ExpenseListItem) =>
-  item.type === 'month' ? item.date : item.expense.id;
-const getItemType = (item: ExpenseListItem) =>
-  item.type === 'month' ? 'month' : `paid:${item.expense.paid}`;
+function getItemKey(item: ExpenseListItem): string {
+  switch (item.type) {
+    case 'upcoming':
+      return item.type;
+    case 'month':
+      return item.date;
+    case 'expense':
+      return item.expense.id;
+  }
+}
 
-function MonthHeader({ month }: { month: MonthItem }): ReactElement {
-  const monthTotal = formatMoney(month.monthCents);
-  const isFirstMonth = month.runningCents === month.monthCents;
-  return (
-    <View className="pb-2 pt-3">
-      <SectionHeader
-        variant="overline"
-        title={formatMonth(month.date)}
-        detail={
-          isFirstMonth
-            ? monthTotal
-            : `${monthTotal} · ${formatMoney(month.runningCents)} so far`
-        }
-      />
-    </View>
-  );
+/** Paid and unpaid rows differ in structure, so each kind is recycled separately. */
+function getItemType(item: ExpenseListItem): string {
+  return item.type === 'expense' && item.expense.paid
+    ? 'paidExpense'
+    : item.type;
 }
 
 interface ExpenseListProps {
   projectId: string;
   expenses: readonly Expense[];
+  /** A filtered list shows every upcoming expense. */
+  isFiltered?: boolean;
   header: ReactNode;
   emptyState: ReactElement;
   ref?: Ref<FlashListRef<ExpenseListItem>>;
 }
 
-/** A virtualised list of `expenses` by month, with room for a floating button. */
+/** A virtualised list of `expenses`, with room for a floating button. */
 export function ExpenseList({
   projectId,
   expenses,
+  isFiltered = false,
   header,
   emptyState,
   ref,
@@ -65,9 +66,23 @@ export function ExpenseList({
   const schedule = useSchedule(projectId);
   const today = useToday();
   const markPaid = useMarkPaid(projectId);
-  const items = useMemo(() => groupExpenses(expenses), [expenses]);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const isUpcomingExpanded = isExpanded || isFiltered;
+  const items = useMemo(
+    () => listExpenseItems(expenses, { schedule, today, isUpcomingExpanded }),
+    [expenses, schedule, today, isUpcomingExpanded],
+  );
 
   function renderItem({ item }: { item: ExpenseListItem }) {
+    if (item.type === 'upcoming') {
+      return (
+        <UpcomingHeader
+          upcoming={item}
+          isExpanded={isExpanded}
+          onToggle={isFiltered ? undefined : () => setIsExpanded(!isExpanded)}
+        />
+      );
+    }
     if (item.type === 'month') {
       return <MonthHeader month={item} />;
     }

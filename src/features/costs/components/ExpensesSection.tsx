@@ -23,7 +23,7 @@ import {
   NO_FILTER,
   type StatusFilter,
 } from '../domain/filterExpenses';
-import type { ExpenseListItem } from '../domain/groupExpenses';
+import type { ExpenseListItem } from '../domain/listExpenseItems';
 import { useNameLookup } from '../hooks/useNameLookup';
 
 const STATUS_OPTIONS: Option<StatusFilter>[] = [
@@ -73,6 +73,7 @@ export function ExpensesSection({
         ref={listRef}
         projectId={projectId}
         expenses={matchingExpenses}
+        isFiltered={filter.query !== '' || filter.status !== 'all'}
         header={
           <>
             {/* Hidden during a search, so that the results appear above the keyboard. */}

@@ -20,8 +20,6 @@ export interface ExpenseItem {
   position: RowPosition;
 }
 
-export type ExpenseListItem = MonthItem | ExpenseItem;
-
 /** Orders by date, then by time of entry. The id makes the order the same on every device. */
 export function compareNewestFirst(a: Expense, b: Expense): number {
   if (a.date !== b.date) {
@@ -34,7 +32,9 @@ export function compareNewestFirst(a: Expense, b: Expense): number {
 }
 
 /** Returns each month's header followed by its expenses, newest first. */
-export function groupExpenses(expenses: readonly Expense[]): ExpenseListItem[] {
+export function groupExpenses(
+  expenses: readonly Expense[],
+): (MonthItem | ExpenseItem)[] {
   const expensesByMonth = new Map<string, Expense[]>();
   for (const expense of [...expenses].sort(compareNewestFirst)) {
     const month = expense.date.slice(0, 'yyyy-MM'.length);
@@ -43,7 +43,7 @@ export function groupExpenses(expenses: readonly Expense[]): ExpenseListItem[] {
     expensesByMonth.set(month, monthExpenses);
   }
 
-  const items: ExpenseListItem[] = [];
+  const items: (MonthItem | ExpenseItem)[] = [];
   let runningCents = sumExpenseCents(expenses);
   for (const [month, monthExpenses] of expensesByMonth) {
     const monthCents = sumExpenseCents(monthExpenses);

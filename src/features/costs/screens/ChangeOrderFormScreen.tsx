@@ -21,7 +21,7 @@ import {
   MAX_DAYS_ADDED,
 } from '../domain/changeOrderForm';
 import { useChangeDecision } from '../hooks/useChangeDecision';
-import { useRecordEditor } from '../hooks/useRecordEditor';
+import { useRecordEditor } from '../../../shared/hooks/useRecordEditor';
 
 const DIRECTIONS = [
   { value: 'adds', label: 'Adds' },

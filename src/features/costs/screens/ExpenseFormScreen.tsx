@@ -25,7 +25,7 @@ import {
   isScheduledStage,
   type ExpenseFormOutput,
 } from '../domain/expenseForm';
-import { useRecordEditor } from '../hooks/useRecordEditor';
+import { useRecordEditor } from '../../../shared/hooks/useRecordEditor';
 
 export function ExpenseFormScreen({
   route,
@@ -38,10 +38,10 @@ export function ExpenseFormScreen({
   const runWrite = useWriteAction();
   const {
     record: expense,
-    id: savedId,
+    recordId,
     save,
   } = useRecordEditor('expense', projectId, expenseId);
-  const hasDraftReceipts = useHasDraftPhotos(savedId);
+  const hasDraftReceipts = useHasDraftPhotos(recordId);
   const changeOrderId = expense
     ? expense.changeOrderId
     : (route.params.changeOrderId ?? null);
@@ -113,7 +113,7 @@ export function ExpenseFormScreen({
           control={form.control}
           mode={expense ? existingMode : 'new'}
         />
-        <ReceiptPhotos projectId={projectId} expenseId={savedId} />
+        <ReceiptPhotos projectId={projectId} expenseId={recordId} />
       </ScreenScroll>
     </Screen>
   );

@@ -15,7 +15,7 @@ import { useWriteAction } from '../../../shared/ui/useWriteAction';
 import { VendorInputs } from '../components/VendorInputs';
 import { getVendorFormValues, VENDOR_SCHEMA } from '../domain/vendorForm';
 import { NO_VENDOR_NAME } from '../domain/vendors';
-import { useRecordEditor } from '../hooks/useRecordEditor';
+import { useRecordEditor } from '../../../shared/hooks/useRecordEditor';
 
 export function VendorFormScreen({
   route,

@@ -76,6 +76,18 @@ test('warns before a stage is paid ahead of its task, then dates the payment tod
   await expectSynced('expense', [{ paid: true, date: '2027-03-01' }]);
 });
 
+test('shows further upcoming payments on request', async () => {
+  await renderCosts({
+    expense: ['04', '05', '06'].map(month =>
+      buildExpense({ note: `Instalment ${month}`, date: `2027-${month}-01` }),
+    ),
+  });
+
+  await pressButton('Show all 3 upcoming payments');
+
+  expect(await screen.findByText('Instalment 06')).toBeOnTheScreen();
+});
+
 test('lists only the expenses that match the search', async () => {
   await renderCosts(records);
 

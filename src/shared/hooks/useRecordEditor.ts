@@ -1,22 +1,22 @@
 import { useState } from 'react';
 
-import type { EntityRecord } from '../../../shared/api/records';
-import type { RecordEdit } from '../../../shared/application/store/applyEdit';
+import type { EntityRecord } from '../api/records';
+import type { RecordEdit } from '../application/store/applyEdit';
 import type {
   CreateFields,
   UpdateFields,
-} from '../../../shared/application/store/entityRules';
-import { useRecords } from '../../../shared/hooks/useRecords';
-import { useRecordWriter } from '../../../shared/hooks/useRecordWriter';
-import { useServices } from '../../../shared/hooks/useServices';
+} from '../application/store/entityRules';
+import { useRecords } from './useRecords';
+import { useRecordWriter } from './useRecordWriter';
+import { useServices } from './useServices';
 
-type EditedEntity = 'expense' | 'vendor' | 'changeOrder';
+type EditedEntity = 'expense' | 'vendor' | 'changeOrder' | 'defect';
 
 interface RecordEditor<Entity extends EditedEntity> {
   /** The record as it was when the form opened, or undefined for a new one. */
   record: EntityRecord<Entity> | undefined;
   /** The id that `save` writes to. */
-  id: string;
+  recordId: string;
   /**
    * Writes `changes` to the record. It creates one from `values` instead if the form is new, or if
    * another device has deleted the record meanwhile.
@@ -30,12 +30,12 @@ interface RecordEditor<Entity extends EditedEntity> {
 export function useRecordEditor<Entity extends EditedEntity>(
   entity: Entity,
   projectId: string,
-  recordId: string | undefined,
+  existingId: string | undefined,
 ): RecordEditor<Entity> {
   const writer = useRecordWriter();
   const { createId } = useServices();
   const currentRecord = useRecords(entity, projectId).find(
-    ({ id }) => id === recordId,
+    ({ id }) => id === existingId,
   );
   const [record] = useState(currentRecord);
   const [newId] = useState(createId);
@@ -48,5 +48,5 @@ export function useRecordEditor<Entity extends EditedEntity>(
     return writer.write(projectId, [edit as RecordEdit]);
   }
 
-  return { record, id: currentRecord?.id ?? newId, save };
+  return { record, recordId: currentRecord?.id ?? newId, save };
 }
