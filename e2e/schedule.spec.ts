@@ -146,6 +146,20 @@ test('an upward swipe moves the rows and leaves the axis', async ({
   expect(await getCentre(month)).toEqual(monthCentre);
 });
 
+test('a project under way opens at its first open task', async ({
+  page,
+  account,
+}) => {
+  await openTimeline(page, account, projectId =>
+    buildTaskNetwork({ projectId, taskCount: 60, linkDistance: 1 }).map(
+      (task, index) =>
+        index < 30 ? { ...task, status: 'done', percentDone: 100 } : task,
+    ),
+  );
+
+  await expect(getLane(page, 'Task 31')).toBeInViewport();
+});
+
 test('a drag with a mouse does not open the task under it', async ({
   page,
   account,

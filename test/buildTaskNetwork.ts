@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import type { Task } from '../src/shared/api/records';
 import { buildTask, PROJECT_ID } from './factories';
+import type { Task } from '../src/shared/api/records';
 
 interface NetworkOptions {
   /** Including Handover. */

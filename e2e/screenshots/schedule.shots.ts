@@ -5,6 +5,7 @@ import { getPresetCategoryIds } from '../../test/buildPlannedProject';
 import { buildHandover, buildTaskNetwork } from '../../test/buildTaskNetwork';
 import { buildChangeOrder, buildTask } from '../../test/factories';
 import { capture } from '../support/capture';
+import { API_URL } from '../support/environment';
 import {
   buildUniqueProject,
   expect,
@@ -205,4 +206,39 @@ test('a new task and Handover', async ({ page, account }) => {
   await page.getByLabel('Working days', { exact: true }).fill('121');
   await pressButton(page, 'Save');
   await capture(page, 'task-invalid');
+});
+
+test('edits from another device', async ({ page, account }) => {
+  const { project } = buildUniqueProject();
+  const projectId = project[0].id;
+  const doors = buildTask({ projectId, name: 'Doors' });
+  const grilles = buildTask({ projectId, name: 'Grilles' });
+  const task = [doors, grilles, buildHandover({ projectId })];
+  await openTimeline(page, account, { project, task });
+
+  await page.context().setOffline(true);
+  await pressButton(page, /^Doors, /);
+  await pressButton(page, 'Add a task that must finish first');
+  await page.getByRole('checkbox', { name: /^Grilles/ }).click();
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Save');
+  await account.saveRecords({
+    task: [{ ...grilles, predecessorIds: [doors.id] }],
+  });
+  await page.context().setOffline(false);
+  await expect(page.getByText(/^Tasks form a loop/)).toBeVisible();
+  await capture(page, 'timeline-loop');
+
+  await pressButton(page, /^Grilles, /);
+  await capture(page, 'task-in-loop');
+
+  await fetch(`${API_URL}/projects/${projectId}/tasks/${grilles.id}`, {
+    method: 'DELETE',
+    headers: { Authorization: `Bearer ${account.token}` },
+  });
+  // The deletion arrives with the next periodic sync.
+  await expect(page.getByText('This task was deleted')).toBeVisible({
+    timeout: 60_000,
+  });
+  await capture(page, 'task-deleted');
 });

@@ -1,3 +1,8 @@
+import { createSharedSelector } from './createSharedSelector';
+import { useCatalogue } from './useCatalogue';
+import { useProject } from './useProject';
+import { useRecords } from './useRecords';
+import { useToday } from './useToday';
 import type { PublicHoliday } from '../api/catalogue';
 import type { ChangeOrder, Project, Task } from '../api/records';
 import type { PlanInput } from '../domain/schedule/calculatePlan';
@@ -5,11 +10,6 @@ import {
   calculateProjectSchedule,
   type ProjectSchedule,
 } from '../domain/schedule/calculateProjectSchedule';
-import { createSharedSelector } from './createSharedSelector';
-import { useCatalogue } from './useCatalogue';
-import { useProject } from './useProject';
-import { useRecords } from './useRecords';
-import { useToday } from './useToday';
 
 const selectPlanInput = createSharedSelector(
   (

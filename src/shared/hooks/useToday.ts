@@ -1,7 +1,7 @@
 import { useCallback, useSyncExternalStore } from 'react';
 
-import { toCalendarDate } from '../domain/calendar/calendarDate';
 import { useServices } from './useServices';
+import { toCalendarDate } from '../domain/calendar/calendarDate';
 
 const REFRESH_INTERVAL_MS = 60_000;
 

@@ -2,12 +2,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 import { useController } from 'react-hook-form';
 
+import { PredecessorSheet } from './PredecessorSheet';
 import type { ScheduledTask } from '../../../shared/domain/schedule/calculateProjectSchedule';
 import { Chip } from '../../../shared/ui/Chip';
 import { ChipRow } from '../../../shared/ui/ChipRow';
 import { FieldFrame } from '../../../shared/ui/FieldFrame';
 import type { TaskFormState } from '../hooks/useTaskForm';
-import { PredecessorSheet } from './PredecessorSheet';
 
 interface PredecessorFieldProps {
   control: TaskFormState['control'];

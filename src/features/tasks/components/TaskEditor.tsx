@@ -1,6 +1,13 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 
+import { DeletedTask } from './DeletedTask';
+import { EarliestStartField } from './EarliestStartField';
+import { HandoverEffect } from './HandoverEffect';
+import { PredecessorField } from './PredecessorField';
+import { ProgressFields } from './ProgressFields';
+import { TimingBanner } from './TimingBanner';
+import { WorkFields } from './WorkFields';
 import type { Task } from '../../../shared/api/records';
 import { useSchedule } from '../../../shared/hooks/useSchedule';
 import { SaveButton } from '../../../shared/ui/form/SaveButton';
@@ -13,13 +20,6 @@ import { ScreenScroll } from '../../../shared/ui/ScreenScroll';
 import { TaskPhotos } from '../../photos';
 import { useDeleteTask } from '../hooks/useDeleteTask';
 import { useTaskForm } from '../hooks/useTaskForm';
-import { DeletedTask } from './DeletedTask';
-import { EarliestStartField } from './EarliestStartField';
-import { HandoverEffect } from './HandoverEffect';
-import { PredecessorField } from './PredecessorField';
-import { ProgressFields } from './ProgressFields';
-import { TimingBanner } from './TimingBanner';
-import { WorkFields } from './WorkFields';
 
 interface TaskEditorProps {
   /** The values that the form opens with. */

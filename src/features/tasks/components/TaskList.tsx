@@ -1,6 +1,9 @@
+import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import { type ReactElement, useCallback } from 'react';
 import { View } from 'react-native';
 
+import { TaskRow } from './TaskRow';
+import { TaskSummary } from './TaskSummary';
 import {
   TASK_STATUS_LABELS,
   TASK_STATUSES,
@@ -8,17 +11,16 @@ import {
 } from '../../../shared/domain/schedule/taskProgress';
 import { useSchedule } from '../../../shared/hooks/useSchedule';
 import { useToday } from '../../../shared/hooks/useToday';
-
+import { Button } from '../../../shared/ui/Button';
+import { ChipGroup } from '../../../shared/ui/ChipGroup';
 import { EmptyState } from '../../../shared/ui/EmptyState';
 import { FloatingButton } from '../../../shared/ui/FloatingButton';
 import { ListCardItem } from '../../../shared/ui/ListCardItem';
 import { useRootNavigation } from '../../../shared/ui/routes/useRootNavigation';
 import { getRowPosition } from '../../../shared/ui/rowPosition';
 import { ScreenList } from '../../../shared/ui/ScreenList';
-import { SegmentedControl } from '../../../shared/ui/SegmentedControl';
+import { useCollapsedTasks } from '../hooks/useCollapsedTasks';
 import { useToggleDone } from '../hooks/useToggleDone';
-import { TaskRow } from './TaskRow';
-import { TaskSummary } from './TaskSummary';
 
 export type TaskFilter = TaskStatus | 'all';
 
@@ -51,20 +53,19 @@ export function TaskList({
     [navigation, projectId],
   );
 
+  const { collapsedCount, expand } = useCollapsedTasks(schedule.tasks);
   const tasks =
     filter === 'all'
-      ? schedule.tasks
+      ? schedule.tasks.slice(collapsedCount)
       : schedule.tasks.filter(task => task.status === filter);
   const filterOptions = [
     {
       value: 'all' as const,
-      label: 'All',
-      detail: String(schedule.tasks.length),
+      label: `All ${schedule.tasks.length}`,
     },
     ...TASK_STATUSES.map(status => ({
       value: status,
-      label: TASK_STATUS_LABELS[status],
-      detail: String(schedule.taskCountByStatus[status]),
+      label: `${TASK_STATUS_LABELS[status]} ${schedule.taskCountByStatus[status]}`,
     })),
   ];
 
@@ -88,12 +89,21 @@ export function TaskList({
         ListHeaderComponent={
           <View className="gap-3 pb-3">
             <TaskSummary schedule={schedule} today={today} />
-            <SegmentedControl
+            <ChipGroup
               label="Filter by status"
               options={filterOptions}
               value={filter}
               onChange={onFilterChange}
             />
+            {filter === 'all' && collapsedCount > 0 ? (
+              <Button
+                variant="secondary"
+                size="small"
+                icon={ChevronsUpDown}
+                label={`Show ${collapsedCount} finished tasks`}
+                onPress={expand}
+              />
+            ) : null}
           </View>
         }
         ListEmptyComponent={

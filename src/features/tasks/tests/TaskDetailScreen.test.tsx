@@ -1,7 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { fillField, pressButton } from '../../../../test/renderApp';
-import { selectOption } from '../../../../test/selectOption';
 import {
   CHAIN,
   findRow,
@@ -12,6 +10,8 @@ import {
   renderTasks,
   TILING,
 } from './taskScenario';
+import { fillField, pressButton } from '../../../../test/renderApp';
+import { selectOption } from '../../../../test/selectOption';
 
 describe('editing', () => {
   test('the effect on Handover is shown before saving', async () => {

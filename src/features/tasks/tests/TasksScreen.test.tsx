@@ -1,6 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton } from '../../../../test/renderApp';
 import {
   CHAIN,
   findRow,
@@ -10,6 +9,7 @@ import {
   renderTasks,
   TILING,
 } from './taskScenario';
+import { pressButton } from '../../../../test/renderApp';
 
 const STARTED_HACKING = {
   ...HACKING,
@@ -47,17 +47,50 @@ test('tasks are listed in schedule order', async () => {
 test('a status filter shows its count and only its tasks', async () => {
   await renderTasks([STARTED_HACKING, TILING, HANDOVER]);
 
-  fireEvent.press(await screen.findByRole('radio', { name: 'Not started, 2' }));
+  fireEvent.press(await screen.findByRole('radio', { name: 'Not started 2' }));
 
   expect(await listTaskNames()).toEqual(['Tiling', 'Handover']);
 });
 
 test('an empty filter offers all tasks', async () => {
   await renderTasks();
-  fireEvent.press(await screen.findByRole('radio', { name: 'Blocked, 0' }));
+  fireEvent.press(await screen.findByRole('radio', { name: 'Blocked 0' }));
 
   await pressButton('Show all tasks');
 
+  expect(await listTaskNames()).toHaveLength(4);
+});
+
+describe('three done tasks at the start of the list', () => {
+  const tasks = CHAIN.map(task =>
+    task.isHandover
+      ? task
+      : ({ ...task, status: 'done', percentDone: 100 } as const),
+  );
+
+  test('are collapsed', async () => {
+    await renderTasks(tasks);
+
+    expect(await listTaskNames()).toEqual(['Handover']);
+  });
+
+  test('are shown on request', async () => {
+    await renderTasks(tasks);
+
+    await pressButton('Show 3 finished tasks');
+
+    expect(await listTaskNames()).toHaveLength(4);
+  });
+});
+
+test('a task that was just marked done is not collapsed', async () => {
+  await renderTasks();
+
+  for (const name of ['Hacking', 'Tiling', 'Painting']) {
+    await toggleDone(name, false);
+  }
+
+  await screen.findByRole('radio', { name: 'Done 3' });
   expect(await listTaskNames()).toHaveLength(4);
 });
 

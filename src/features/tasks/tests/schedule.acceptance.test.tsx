@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Rect } from 'react-native-svg';
 
+import { findRow, HACKING, openTask, renderTasks } from './taskScenario';
 import { buildPlannedProject } from '../../../../test/buildPlannedProject';
 import {
   fillField,
@@ -8,7 +9,6 @@ import {
   renderProject,
 } from '../../../../test/renderApp';
 import { THEME_COLORS } from '../../../shared/ui/theme/colors';
-import { findRow, HACKING, openTask, renderTasks } from './taskScenario';
 
 describe('check 6: critical path update', () => {
   /** Flooring lasts 1–4 March, Painting 5–10 March, and Handover is on 11 March. */

@@ -1,12 +1,12 @@
 import { memo, type ReactElement } from 'react';
 import { G, Line, Path, Rect, Text as SvgText } from 'react-native-svg';
 
+import { PlotSvg } from './PlotSvg';
 import { useThemeColors } from '../../../shared/ui/theme/useThemeColors';
 import { buildAxis } from '../domain/axis';
 import type { ChartModel } from '../domain/chartModel';
 import { clipX, getColumnsPath } from '../domain/svgPaths';
-import { DAY_TICK_WIDTH, type Extent } from '../domain/viewport';
-import { PlotSvg } from './PlotSvg';
+import { WEEK_TICK_WIDTH, type Extent } from '../domain/viewport';
 
 export const AXIS_HEIGHT = 48;
 
@@ -79,7 +79,7 @@ export const ChartBackdrop = memo(function ChartBackdrop({
     left: clipX(startDay * dayWidth, extent),
     right: clipX(endDay * dayWidth, extent),
   }));
-  const isCentred = dayWidth >= DAY_TICK_WIDTH;
+  const isCentred = dayWidth >= WEEK_TICK_WIDTH;
 
   return (
     <PlotSvg extent={extent} top={0} height={height}>

@@ -1,13 +1,13 @@
 import { memo, type ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
+import { PlotSvg } from './PlotSvg';
+import { TaskBar, TaskTail } from './TaskBar';
 import { useThemeColors } from '../../../shared/ui/theme/useThemeColors';
 import { ROWS_PER_BAND } from '../domain/bands';
 import type { Arrow, ChartLayout } from '../domain/chartLayout';
 import { getArrowPaths } from '../domain/svgPaths';
 import type { Extent } from '../domain/viewport';
-import { PlotSvg } from './PlotSvg';
-import { TaskBar, TaskTail } from './TaskBar';
 
 interface ArrowsProps {
   arrows: Arrow[];

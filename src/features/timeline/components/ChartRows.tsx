@@ -1,16 +1,22 @@
-import { type ReactElement, useCallback, useMemo } from 'react';
+import {
+  type ReactElement,
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+} from 'react';
 import { View } from 'react-native';
 
+import { ChartBand } from './ChartBand';
+import { JumpButton } from './JumpButton';
+import { PlotLayer } from './PlotLayer';
+import { TaskLane } from './TaskLane';
 import { ROWS_PER_BAND } from '../domain/bands';
 import { createChartLayout } from '../domain/chartLayout';
 import type { ChartModel } from '../domain/chartModel';
 import { type Extent, getOffscreenSide } from '../domain/viewport';
 import type { ChartSize } from '../hooks/useChartSize';
 import type { ChartViewport } from '../hooks/useChartViewport';
-import { ChartBand } from './ChartBand';
-import { JumpButton } from './JumpButton';
-import { PlotLayer } from './PlotLayer';
-import { TaskLane } from './TaskLane';
 
 interface ChartRowsProps {
   model: ChartModel;
@@ -37,15 +43,19 @@ export function ChartRows({
     () => createChartLayout(model, drawn.dayWidth, rowHeight),
     [model, drawn.dayWidth, rowHeight],
   );
-  const { motionCount } = live;
+  // A ref keeps the handler stable, so that no lane renders during a gesture.
+  const isMovingRef = useRef(isMoving);
+  useEffect(() => {
+    isMovingRef.current = isMoving;
+  }, [isMoving]);
   const handleLanePress = useCallback(
     (taskId: string) => {
       // The release that ends a drag is not a tap.
-      if (motionCount.get() === 0) {
+      if (!isMovingRef.current) {
         onTaskPress(taskId);
       }
     },
-    [motionCount, onTaskPress],
+    [onTaskPress],
   );
   const lanes = bandIndexes.flatMap(bandIndex => {
     const firstIndex = bandIndex * ROWS_PER_BAND;
@@ -59,11 +69,9 @@ export function ChartRows({
   });
 
   return (
-    // A touch that stops a fling must not open a task.
     <View
       style={{
         height: model.rows.length * rowHeight,
-        pointerEvents: isMoving ? 'none' : 'auto',
       }}
     >
       {lanes.map(lane => (
@@ -97,6 +105,10 @@ export function ChartRows({
           />
         ) : null;
       })}
+      {/* Takes the touch that stops a fling, which must not open a task. */}
+      {isMoving ? (
+        <View collapsable={false} className="absolute inset-0" />
+      ) : null}
     </View>
   );
 }

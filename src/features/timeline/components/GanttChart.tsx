@@ -1,19 +1,13 @@
-import {
-  type ReactElement,
-  type ReactNode,
-  useMemo,
-  useRef,
-  useState,
-} from 'react';
-import {
-  type NativeScrollEvent,
-  type NativeSyntheticEvent,
-  View,
-} from 'react-native';
-import { GestureDetector, ScrollView } from 'react-native-gesture-handler';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { ScrollView, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 
+import { AXIS_HEIGHT, ChartBackdrop } from './ChartBackdrop';
+import { ChartRows } from './ChartRows';
+import { CurrentMonth } from './CurrentMonth';
+import { PlotLayer } from './PlotLayer';
 import { SegmentedControl } from '../../../shared/ui/SegmentedControl';
-import { getBandIndex, listMountedBands } from '../domain/bands';
+import { listMountedBands } from '../domain/bands';
 import type { ChartModel } from '../domain/chartModel';
 import {
   getDrawnExtent,
@@ -25,10 +19,7 @@ import {
 import { useChartGestures } from '../hooks/useChartGestures';
 import { useChartSize } from '../hooks/useChartSize';
 import { useChartViewport } from '../hooks/useChartViewport';
-import { AXIS_HEIGHT, ChartBackdrop } from './ChartBackdrop';
-import { ChartRows } from './ChartRows';
-import { CurrentMonth } from './CurrentMonth';
-import { PlotLayer } from './PlotLayer';
+import { useRowScroll } from '../hooks/useRowScroll';
 
 const ZOOM_OPTIONS = [
   { value: 'weeks', label: 'Weeks' },
@@ -64,24 +55,21 @@ export function GanttChart({
   );
   const viewport = useChartViewport(plot);
   const { live, drawn } = viewport;
-  const { gesture, pinch, isPinching } = useChartGestures(
+  const { chartGesture, scrollGesture, isPinching } = useChartGestures(
     live,
     plot,
     nameWidth,
   );
   const extent = useMemo(() => getDrawnExtent(drawn, plot), [drawn, plot]);
 
-  const scrollYRef = useRef(0);
-  const [topBandIndex, setTopBandIndex] = useState(0);
+  const { topBandIndex, getTopRowIndex, scrollProps } = useRowScroll(
+    model.rows,
+    rowHeight,
+  );
   const viewportRowCount = Math.ceil((height - AXIS_HEIGHT) / rowHeight);
 
-  function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void {
-    scrollYRef.current = Math.max(event.nativeEvent.contentOffset.y, 0);
-    setTopBandIndex(getBandIndex(scrollYRef.current, rowHeight));
-  }
-
   function zoomTo(level: ZoomLevel): void {
-    const topIndex = Math.round(scrollYRef.current / rowHeight);
+    const topIndex = getTopRowIndex();
     const visibleRows = model.rows.slice(topIndex, topIndex + viewportRowCount);
     viewport.showDay(
       getFocusDay(visibleRows, model.todayDay),
@@ -103,7 +91,7 @@ export function GanttChart({
         </View>
       </View>
       {notices}
-      <GestureDetector gesture={gesture} touchAction="pan-y">
+      <GestureDetector gesture={chartGesture} touchAction="pan-y">
         <View
           testID="gantt-chart"
           collapsable={false}
@@ -132,27 +120,27 @@ export function GanttChart({
           >
             <CurrentMonth live={live} originDayNumber={model.originDayNumber} />
           </View>
-          <ScrollView
-            testID="chart-rows"
-            simultaneousWith={pinch}
-            scrollEnabled={!isPinching}
-            onScroll={handleScroll}
-            scrollEventThrottle={32}
-          >
-            <ChartRows
-              model={model}
-              bandIndexes={listMountedBands(
-                topBandIndex,
-                model.rows.length,
-                viewportRowCount,
-              )}
-              size={size}
-              viewport={viewport}
-              extent={extent}
-              today={today}
-              onTaskPress={onTaskPress}
-            />
-          </ScrollView>
+          <GestureDetector gesture={scrollGesture} touchAction="pan-y">
+            <ScrollView
+              testID="chart-rows"
+              scrollEnabled={!isPinching}
+              {...scrollProps}
+            >
+              <ChartRows
+                model={model}
+                bandIndexes={listMountedBands(
+                  topBandIndex,
+                  model.rows.length,
+                  viewportRowCount,
+                )}
+                size={size}
+                viewport={viewport}
+                extent={extent}
+                today={today}
+                onTaskPress={onTaskPress}
+              />
+            </ScrollView>
+          </GestureDetector>
         </View>
       </GestureDetector>
     </>

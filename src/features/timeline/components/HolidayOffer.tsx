@@ -1,6 +1,7 @@
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { type ReactElement, useState } from 'react';
 
+import { ChartNotice } from './ChartNotice';
 import type { PublicHoliday } from '../../../shared/api/catalogue';
 import { getWriteErrorMessage } from '../../../shared/application/store/recordLimits';
 import { formatDate } from '../../../shared/domain/calendar/formatDate';
@@ -14,7 +15,6 @@ import { ListRow } from '../../../shared/ui/ListRow';
 import { showNotice } from '../../../shared/ui/notices';
 import { Sheet } from '../../../shared/ui/Sheet';
 import { Text } from '../../../shared/ui/Text';
-import { ChartNotice } from './ChartNotice';
 
 interface HolidayOfferProps {
   projectId: string;

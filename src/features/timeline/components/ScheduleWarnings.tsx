@@ -2,12 +2,12 @@ import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactElement } from 'react';
 
+import { ChartNotice } from './ChartNotice';
 import {
   formatDate,
   formatDayCount,
 } from '../../../shared/domain/calendar/formatDate';
 import type { ProjectSchedule } from '../../../shared/domain/schedule/calculateProjectSchedule';
-import { ChartNotice } from './ChartNotice';
 
 interface ScheduleWarningsProps {
   schedule: ProjectSchedule;

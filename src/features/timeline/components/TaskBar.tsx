@@ -47,7 +47,7 @@ function Span({
 
 /** A diamond on a bar is smaller, so that a short bar stays visible. */
 function getDiamondRadius(bar: Extent | null): number {
-  return bar ? clamp((bar.right - bar.left) / 2, 5.5, 7.5) : DIAMOND_RADIUS;
+  return bar ? clamp((bar.right - bar.left) / 2, 5, 7) : DIAMOND_RADIUS;
 }
 
 interface TaskBarProps {
@@ -88,8 +88,8 @@ export function TaskBar({
   extent,
   colors,
 }: TaskBarProps): ReactElement {
-  const { critical, percentDone, id } = row.task;
-  const color = critical ? colors.destructive : colors.primaryText;
+  const { critical: isCritical, percentDone, id } = row.task;
+  const color = isCritical ? colors.destructive : colors.primaryText;
   const position = { extent, middleY };
   return (
     <>
@@ -108,7 +108,7 @@ export function TaskBar({
           testID={`bar-${id}`}
           span={bar}
           {...position}
-          fill={critical ? colors.destructiveSoft : colors.primarySoft}
+          fill={isCritical ? colors.destructiveSoft : colors.primarySoft}
           stroke={color}
         />
       ) : null}

@@ -74,7 +74,7 @@ export const TaskLane = memo(function TaskLane({
         <Text
           variant="caption"
           weight="semibold"
-          numberOfLines={2}
+          numberOfLines={1}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
           {row.task.name}

@@ -1,6 +1,13 @@
 import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
 import { format } from 'date-fns/format';
 
+import type { ChartModel } from './chartModel';
+import {
+  clamp,
+  DAY_TICK_WIDTH,
+  type Extent,
+  WEEK_TICK_WIDTH,
+} from './viewport';
 import {
   toCalendarDate,
   toLocalDate,
@@ -12,13 +19,6 @@ import {
   SUNDAY,
   toDayNumber,
 } from '../../../shared/domain/calendar/dayNumber';
-import type { ChartModel } from './chartModel';
-import {
-  clamp,
-  DAY_TICK_WIDTH,
-  type Extent,
-  WEEK_TICK_WIDTH,
-} from './viewport';
 
 const TODAY_LABEL_WIDTH = 44;
 /** An upper bound for the axis font, as an Svg cannot measure its text. */
@@ -164,7 +164,7 @@ export function buildAxis(
   return {
     upperLabels: ticks.upper.map(tick => toLabel(tick, false)).filter(isInside),
     lowerLabels: ticks.lower
-      .map(tick => toLabel(tick, dayWidth >= DAY_TICK_WIDTH))
+      .map(tick => toLabel(tick, dayWidth >= WEEK_TICK_WIDTH))
       .filter(label => isInside(label) && isClearOfToday(label)),
     gridXs: hasGrid ? ticks.lower.map(tick => tick.day * dayWidth) : [],
     sundayXs: ticks.sundays.map(day => day * dayWidth),

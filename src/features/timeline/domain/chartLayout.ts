@@ -2,10 +2,12 @@ import type { ChartLink, ChartModel, ChartRow } from './chartModel';
 import { type Box, type Point, routeArrow } from './routeArrow';
 import type { Extent } from './viewport';
 
-export const BAR_HEIGHT = 20;
-export const DIAMOND_RADIUS = 10;
+export const BAR_HEIGHT = 18;
+export const DIAMOND_RADIUS = BAR_HEIGHT / 2;
 
-const MIN_BAR_WIDTH = 4;
+const MIN_BAR_WIDTH = 6;
+/** The distance from a row's edge at which an arrow runs sideways. */
+const GUTTER_INSET = 4;
 
 export interface RowShape {
   row: ChartRow;
@@ -73,7 +75,7 @@ export function createChartLayout(
     layOutRow(row, (index + 0.5) * rowHeight, dayWidth),
   );
   const boxes = shapes.map(shape => shape.box);
-  const gutter = (rowHeight - BAR_HEIGHT) / 2 - 5;
+  const gutter = (rowHeight - BAR_HEIGHT) / 2 - GUTTER_INSET;
   const arrowByLink = new Map<ChartLink, Arrow>();
 
   function getArrow(link: ChartLink): Arrow {

@@ -5,7 +5,7 @@ import { clamp } from '../domain/viewport';
 
 export const MAX_FONT_SCALE = 1.6;
 
-const ROW_HEIGHT = 52;
+const ROW_HEIGHT = 44;
 const NAME_WIDTH_FRACTION = 0.35;
 const MAX_NAME_WIDTH = 200;
 

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import {
   type SharedValue,
   useAnimatedReaction,
@@ -68,6 +68,10 @@ export function useChartViewport(plot: Plot): ChartViewport {
   const dayWidth = useSharedValue(drawn.dayWidth);
   const offset = useSharedValue(drawn.offset);
   const motionCount = useSharedValue(0);
+  const live = useMemo(
+    () => ({ dayWidth, offset, motionCount }),
+    [dayWidth, offset, motionCount],
+  );
   const requested = useSharedValue(drawn);
 
   useAnimatedReaction(
@@ -119,5 +123,5 @@ export function useChartViewport(plot: Plot): ChartViewport {
     [plot, dayWidth, offset, motionCount],
   );
 
-  return { live: { dayWidth, offset, motionCount }, drawn, isMoving, showDay };
+  return { live, drawn, isMoving, showDay };
 }

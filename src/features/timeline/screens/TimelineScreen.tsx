@@ -44,7 +44,7 @@ export function TimelineScreen({
           <EmptyState
             illustration="tasks"
             title="Nothing is scheduled"
-            message="Add a task to see when the work starts and ends."
+            message="Add a task to start the timeline."
             action={{ label: 'Add task', onPress: () => openTask() }}
           />
         </ScreenScroll>

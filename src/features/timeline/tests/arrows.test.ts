@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
+import { buildModel } from './buildModel';
 import { buildTaskNetwork } from '../../../../test/buildTaskNetwork';
 import { createChartLayout } from '../domain/chartLayout';
 import { type Box, type Point, routeArrow } from '../domain/routeArrow';
 import { getArrowPaths } from '../domain/svgPaths';
-import { buildModel } from './buildModel';
 
 const GUTTER = 10;
 
@@ -71,7 +71,7 @@ test('no arrow runs through a bar or a diamond, in any network at any zoom', () 
           (task, index) => ({ ...task, isMilestone: milestoneFlags[index]! }),
         );
 
-        const layout = createChartLayout(buildModel(tasks), dayWidth, 52);
+        const layout = createChartLayout(buildModel(tasks), dayWidth, 44);
 
         const crossingArrows = layout
           .listArrows(0, 24)

@@ -9,7 +9,7 @@ const MODEL = {
   dayCount: 4000,
   todayDay: -10,
 };
-const EXTENT = { left: 0, right: 160 };
+const EXTENT = { left: -14, right: 160 };
 
 const listTexts = (labels: AxisLabel[]) => labels.map(label => label.text);
 
@@ -36,7 +36,10 @@ test.each([
 test('weeks are labelled on Mondays when the project starts on a Wednesday', () => {
   const model = { ...MODEL, originDayNumber: toDayNumber('2027-03-03') };
 
-  expect(buildAxis(model, 4, EXTENT).lowerLabels[0]?.text).toBe('8');
+  expect(buildAxis(model, 4, EXTENT).lowerLabels.slice(0, 2)).toMatchObject([
+    { text: '1', day: -2 },
+    { text: '8', day: 5 },
+  ]);
 });
 
 test('months are named above the weeks', () => {
@@ -47,7 +50,7 @@ test('months are named above the weeks', () => {
 });
 
 test('Sundays are shaded', () => {
-  expect(buildAxis(MODEL, 10, EXTENT).sundayXs).toEqual([60, 130]);
+  expect(buildAxis(MODEL, 10, EXTENT).sundayXs).toEqual([-10, 60, 130]);
 });
 
 test('the today line is in the middle of its day', () => {
@@ -55,7 +58,7 @@ test('the today line is in the middle of its day', () => {
 });
 
 test('there is no today line before the project starts', () => {
-  expect(buildAxis(MODEL, 1, { left: -14, right: 160 }).today).toBeNull();
+  expect(buildAxis(MODEL, 1, EXTENT).today).toBeNull();
 });
 
 test('labels never overlap, at any zoom and position', () => {

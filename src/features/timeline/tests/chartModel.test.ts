@@ -1,6 +1,6 @@
+import { buildModel } from './buildModel';
 import { buildHandover } from '../../../../test/buildTaskNetwork';
 import { buildTask } from '../../../../test/factories';
-import { buildModel } from './buildModel';
 
 const LONG = buildTask({ durationDays: 8, order: 0 });
 const SHORT = buildTask({ durationDays: 2, order: 1 });

@@ -1,5 +1,5 @@
-import type { TaskChanges } from '../../domain/schedule/taskChanges';
 import type { RecordEdit } from './applyEdit';
+import type { TaskChanges } from '../../domain/schedule/taskChanges';
 
 export function toTaskEdits({
   created = [],

@@ -51,22 +51,19 @@ function mergeGaps(periods: readonly DateRange[]): Gap[] {
   return gaps;
 }
 
-/** Binary search: `predicate` must hold for a prefix of `gaps` only. */
-function findLastGap(
-  gaps: Gap[],
-  predicate: (gap: Gap) => boolean,
-): Gap | undefined {
+/** Returns how many of the ascending `values` are at most `limit`. */
+function countAtMost(values: number[], limit: number): number {
   let low = 0;
-  let high = gaps.length;
+  let high = values.length;
   while (low < high) {
     const middle = (low + high) >> 1;
-    if (predicate(gaps[middle]!)) {
+    if (values[middle]! <= limit) {
       low = middle + 1;
     } else {
       high = middle;
     }
   }
-  return gaps[low - 1];
+  return low;
 }
 
 /**
@@ -78,10 +75,12 @@ export function createWorkingCalendar(
   nonWorkingPeriods: readonly DateRange[],
 ): WorkingCalendar {
   const gaps = mergeGaps(nonWorkingPeriods);
+  const gapStarts = gaps.map(gap => gap.start);
+  const resumeIndexes = gaps.map(gap => gap.end - gap.skippedCount);
 
   function toAbsoluteIndex(date: string): number {
     const ordinal = toOrdinal(toDayNumber(date));
-    const gap = findLastGap(gaps, ({ start }) => start <= ordinal);
+    const gap = gaps[countAtMost(gapStarts, ordinal) - 1];
     return gap ? Math.max(ordinal, gap.end) - gap.skippedCount : ordinal;
   }
 
@@ -91,18 +90,18 @@ export function createWorkingCalendar(
 
   function calculateDate(index: number): string {
     const absoluteIndex = origin + index;
-    const gap = findLastGap(
-      gaps,
-      ({ end, skippedCount }) => end - skippedCount <= absoluteIndex,
-    );
+    const gap = gaps[countAtMost(resumeIndexes, absoluteIndex) - 1];
     return fromDayNumber(fromOrdinal(absoluteIndex + (gap?.skippedCount ?? 0)));
   }
 
   return {
     toIndex: date => toAbsoluteIndex(date) - origin,
     toDate(index) {
-      const date = dateByIndex.get(index) ?? calculateDate(index);
-      dateByIndex.set(index, date);
+      let date = dateByIndex.get(index);
+      if (date === undefined) {
+        date = calculateDate(index);
+        dateByIndex.set(index, date);
+      }
       return date;
     },
   };

@@ -1,9 +1,9 @@
+import { calculateSchedule, type TaskTiming } from './calculateSchedule';
+import { compareIds, type TaskLink } from './taskGraph';
 import type { PublicHoliday } from '../../api/catalogue';
 import type { ChangeOrder, Project, Task } from '../../api/records';
 import type { DateRange } from '../calendar/calendarDate';
 import type { WorkingCalendar } from '../calendar/workingCalendar';
-import { calculateSchedule, type TaskTiming } from './calculateSchedule';
-import { compareIds, type TaskLink } from './taskGraph';
 
 export interface PlanInput {
   project: Pick<

@@ -1,12 +1,3 @@
-import type { PublicHoliday } from '../../api/catalogue';
-import { getWeek } from '../calendar/calendarDate';
-import {
-  countDaysBetween,
-  DAYS_PER_WEEK,
-  getWeekday,
-  SUNDAY,
-  toDayNumber,
-} from '../calendar/dayNumber';
 import { calculateDelay, type Delay } from './calculateDelay';
 import {
   calculatePlan,
@@ -21,6 +12,15 @@ import {
   type ProjectStatus,
   type TaskStatus,
 } from './taskProgress';
+import type { PublicHoliday } from '../../api/catalogue';
+import { getWeek } from '../calendar/calendarDate';
+import {
+  countDaysBetween,
+  DAYS_PER_WEEK,
+  getWeekday,
+  SUNDAY,
+  toDayNumber,
+} from '../calendar/dayNumber';
 
 export interface ProjectScheduleInput extends PlanInput {
   today: string;

@@ -1,14 +1,14 @@
-import type { DateRange } from '../calendar/calendarDate';
-import {
-  createWorkingCalendar,
-  type WorkingCalendar,
-} from '../calendar/workingCalendar';
 import {
   buildTaskGraph,
   type LinkedTask,
   type TaskGraph,
   type TaskNode,
 } from './taskGraph';
+import type { DateRange } from '../calendar/calendarDate';
+import {
+  createWorkingCalendar,
+  type WorkingCalendar,
+} from '../calendar/workingCalendar';
 
 export interface ScheduleInputTask extends LinkedTask {
   durationDays: number;

@@ -1,6 +1,6 @@
-import { formatDate, formatDayCount } from '../calendar/formatDate';
 import type { ScheduledTask } from './calculateProjectSchedule';
 import { TASK_STATUS_LABELS } from './taskProgress';
+import { formatDate, formatDayCount } from '../calendar/formatDate';
 
 /** "Critical", or "3 spare days". */
 export function describeSlack(

@@ -1,7 +1,5 @@
 import Big from 'big.js';
 
-import type { WorkCategory } from '../../api/catalogue';
-import type { Task } from '../../api/records';
 import {
   collectAncestorIds,
   createTask,
@@ -14,6 +12,8 @@ import {
 } from './taskChanges';
 import { mapPredecessorIds } from './taskGraph';
 import { hasTaskStarted } from './taskProgress';
+import type { WorkCategory } from '../../api/catalogue';
+import type { Task } from '../../api/records';
 
 export interface TaskGenerationInput {
   projectId: string;

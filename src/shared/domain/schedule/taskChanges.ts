@@ -1,9 +1,9 @@
-import type { Task } from '../../api/records';
 import {
   collectReachableIds,
   type LinkedTask,
   mapPredecessorIds,
 } from './taskGraph';
+import type { Task } from '../../api/records';
 
 export const MIN_DURATION_DAYS = 1;
 export const MAX_DURATION_DAYS = 120;

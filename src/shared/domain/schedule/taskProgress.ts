@@ -86,6 +86,16 @@ export function getProjectStatus(
     : 'in_progress';
 }
 
+/** Counts the done tasks before the first open one; 0 when none is open. */
+export function countLeadingDoneTasks(
+  tasks: readonly Pick<Task, 'status'>[],
+): number {
+  return Math.max(
+    tasks.findIndex(task => task.status !== 'done'),
+    0,
+  );
+}
+
 export function countTasksByStatus(
   tasks: readonly Pick<Task, 'status'>[],
 ): Record<TaskStatus, number> {

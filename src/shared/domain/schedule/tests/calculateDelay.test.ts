@@ -1,4 +1,3 @@
-import type { Task } from '../../../api/records';
 import {
   buildSchedule,
   buildTask,
@@ -6,6 +5,7 @@ import {
   HANDOVER,
   PROJECT,
 } from './scheduleFixtures';
+import type { Task } from '../../../api/records';
 
 const HALF_DONE = { status: 'in_progress', percentDone: 50 } as const;
 
