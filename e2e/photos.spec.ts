@@ -211,12 +211,7 @@ test('a grid of 300 photos downloads only the thumbnails near the viewport', asy
       async () => (await tiles.count()) - (await tiles.locator('img').count()),
     )
     .toBe(0);
-  test
-    .info()
-    .annotations.push({
-      type: 'downloads',
-      description: String(downloadedVariants.length),
-    });
+  console.log(`Downloaded ${downloadedVariants.length} of 300 thumbnails.`);
   expect(downloadedVariants.length).toBeLessThanOrEqual(36);
   expect(downloadedVariants).not.toContain('file');
 });

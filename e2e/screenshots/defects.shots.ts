@@ -8,7 +8,7 @@ import {
   signIn,
   test,
 } from '../support/fixtures';
-import { getDemoPhoto, uploadPhoto } from '../support/photos';
+import { drawDemoPhotos, uploadPhoto } from '../support/photos';
 
 const DEFECTS = [
   ['Kitchen', 'Top cabinet door rubs against the hood', 'open', 9],
@@ -46,6 +46,7 @@ test('an empty list and a new defect', async ({ page, account }) => {
 
 test('a list of defects', async ({ page, account }) => {
   const records = buildUniqueProject();
+  const demoPhotos = await drawDemoPhotos();
   const projectId = records.project[0].id;
   const vendor = buildVendor({ projectId, name: 'Oakline Interiors' });
   await account.saveRecords({ ...records, vendor: [vendor] });
@@ -59,7 +60,7 @@ test('a list of defects', async ({ page, account }) => {
     });
     await account.saveRecords({ defect: [defect] });
     if (photoIndex !== null) {
-      await uploadPhoto(account, projectId, getDemoPhoto(photoIndex), {
+      await uploadPhoto(account, projectId, demoPhotos[photoIndex]!, {
         kind: 'defect',
         caption: '',
         defectId: defect.id,
@@ -69,7 +70,7 @@ test('a list of defects', async ({ page, account }) => {
   await signIn(page, account.email);
   await openProject(page, records.project[0].name, 'Tasks');
   await page.getByRole('radio', { name: /^Defects/ }).click();
-  await expect(page.locator('img')).toHaveCount(4);
+  await expect(page.locator('img').nth(3)).toBeAttached();
   await capture(page, 'defects-list');
 
   await pressButton(page, /^Top cabinet door/);

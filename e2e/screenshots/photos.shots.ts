@@ -13,7 +13,8 @@ import {
 } from '../support/fixtures';
 import {
   blockCamera,
-  getDemoPhoto,
+  type DemoPhoto,
+  drawDemoPhotos,
   pickPhotos,
   uploadPhoto,
 } from '../support/photos';
@@ -24,6 +25,13 @@ const LONG_CAPTION =
   'The tiler says the grout will lighten as it dries. 师傅说填缝剂干了以后颜色会变浅。 '.repeat(
     6,
   );
+
+let demoPhotos: DemoPhoto[];
+const getDemoPhoto = (index: number) => demoPhotos[index]!;
+
+test.beforeAll(async () => {
+  demoPhotos = await drawDemoPhotos();
+});
 
 async function createProject(account: TestAccount, photoCount: number) {
   const records = buildUniqueProject({ startDate: getRelativeDate(-14) });
@@ -122,6 +130,22 @@ test('viewing photos', async ({ page, account }) => {
     .getByRole('button', { name: 'Add photo' })
     .scrollIntoViewIfNeeded();
   await capture(page, 'photos-task');
+
+  await pressButton(page, 'Back');
+  await openTab(page, 'Overview');
+  await page
+    .getByRole('button', { name: /Kitchen cabinets installed/ })
+    .scrollIntoViewIfNeeded();
+  await capture(page, 'photos-latest');
+
+  await openTab(page, 'Costs');
+  await pressButton(page, 'Add expense');
+  await pressButton(page, 'Add receipt');
+  await pickPhotos(page, 'Take photo', [getDemoPhoto(5)]);
+  await page
+    .getByRole('button', { name: 'Receipt photo' })
+    .scrollIntoViewIfNeeded();
+  await capture(page, 'photos-receipt');
 });
 
 test('uploads and downloads in trouble', async ({ page, context, account }) => {

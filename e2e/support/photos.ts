@@ -1,4 +1,5 @@
-import { execFileSync } from 'node:child_process';
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
 
 import type { Page } from '@playwright/test';
 
@@ -8,23 +9,19 @@ import { API_URL } from './environment';
 import { expect, pressButton } from './fixtures';
 import type { TestAccount } from './TestAccount';
 
-interface DemoPhoto extends Pick<Photo, 'caption' | 'kind' | 'source'> {
+export interface DemoPhoto extends Pick<Photo, 'caption' | 'kind' | 'source'> {
   /** A JPEG in base64. */
   content: string;
 }
 
-let demoPhotos: DemoPhoto[] | undefined;
-
-/** Four inspiration photos, then six progress photos. An index beyond them wraps around. */
-export function getDemoPhoto(index: number): DemoPhoto {
-  demoPhotos ??= JSON.parse(
-    execFileSync(
-      'poetry',
-      ['-C', 'server', 'run', 'python', '-m', 'dev.demo_photos'],
-      { encoding: 'utf8', maxBuffer: 20_000_000 },
-    ),
-  ) as DemoPhoto[];
-  return demoPhotos[index % demoPhotos.length]!;
+/** Four inspiration photos, then six progress photos. */
+export async function drawDemoPhotos(): Promise<DemoPhoto[]> {
+  const { stdout } = await promisify(execFile)(
+    'poetry',
+    ['-C', 'server', 'run', 'python', '-m', 'dev.demo_photos'],
+    { maxBuffer: 20_000_000 },
+  );
+  return JSON.parse(stdout) as DemoPhoto[];
 }
 
 /** Uploads through the API. `fields` replace those of the demo photo. */

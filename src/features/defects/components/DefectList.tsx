@@ -59,7 +59,11 @@ export function DefectList({ projectId }: { projectId: string }): ReactElement {
   const addAction = {
     label: 'Add defect',
     icon: Plus,
-    onPress: () => navigation.navigate('DefectForm', { projectId }),
+    onPress() {
+      // A filter could hide the new defect.
+      setFilter('all');
+      navigation.navigate('DefectForm', { projectId });
+    },
   };
 
   if (defects.length === 0) {

@@ -1,10 +1,9 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { z } from 'zod';
 
-import { useRecords } from '../../../shared/hooks/useRecords';
+import { useRecordEditor } from '../../../shared/hooks/useRecordEditor';
 import { useRecordWriter } from '../../../shared/hooks/useRecordWriter';
-import { useServices } from '../../../shared/hooks/useServices';
 import {
   createNameRule,
   NOTE_RULE,
@@ -44,11 +43,11 @@ export function DefectFormScreen({
   const writer = useRecordWriter();
   const confirm = useConfirm();
   const runWrite = useWriteAction();
-  const defect = useRecords('defect', projectId).find(
-    ({ id }) => id === defectId,
-  );
-  const [newId] = useState(useServices().createId);
-  const recordId = defect?.id ?? newId;
+  const {
+    record: defect,
+    recordId,
+    save,
+  } = useRecordEditor('defect', projectId, defectId);
   const form = useScreenForm({
     schema: DEFECT_SCHEMA,
     defaultValues: {
@@ -58,12 +57,7 @@ export function DefectFormScreen({
       status: defect?.status ?? 'open',
     },
     hasUnsavedContent: useHasDraftPhotos(recordId),
-    onSave: (fields, changes) =>
-      defect
-        ? writer.update('defect', projectId, recordId, changes)
-        : writer.write(projectId, [
-            { action: 'create', entity: 'defect', id: recordId, fields },
-          ]),
+    onSave: save,
   });
   const { control } = form;
 

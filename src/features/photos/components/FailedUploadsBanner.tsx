@@ -26,7 +26,7 @@ export function FailedUploadsBanner({
       tone="warning"
       title={`${formatPhotoCount(failedPhotos.length)} only on this phone`}
       action={{
-        label: 'Retry all',
+        label: failedPhotos.length === 1 ? 'Retry' : 'Retry all',
         onPress: () => retryUploads(failedPhotos),
       }}
     />

@@ -33,7 +33,7 @@ export function PickedPhotos({
         {uris.map((uri, index) => (
           <View
             key={uri}
-            className="h-36 w-36 items-end overflow-hidden rounded-card bg-muted p-1"
+            className="h-32 w-32 items-end overflow-hidden rounded-card bg-muted p-1"
           >
             <Image source={{ uri }} style={StyleSheet.absoluteFill} />
             <IconButton

@@ -9,6 +9,21 @@ import { Text } from '../../../shared/ui/Text';
 import type { PhotoItem } from '../domain/photoItem';
 import { useRetryUploads, useUploadProgress } from '../hooks/useUpload';
 
+function OverlayLabel({ label }: { label: string }): ReactElement {
+  return (
+    <View pointerEvents="none">
+      <Text
+        variant="caption"
+        weight="semibold"
+        color="primaryForeground"
+        className="text-center"
+      >
+        {label}
+      </Text>
+    </View>
+  );
+}
+
 /** Covers the tile of a photo that is not uploaded. Taps beside Retry reach the tile. */
 export function UploadOverlay({ photo }: { photo: PhotoItem }): ReactElement {
   const progress = useUploadProgress(photo.id);
@@ -20,19 +35,9 @@ export function UploadOverlay({ photo }: { photo: PhotoItem }): ReactElement {
         pointerEvents="box-none"
         className="absolute inset-0 items-center justify-center gap-1.5 rounded-control bg-overlay/70 p-1"
       >
-        <View pointerEvents="none">
-          <Text
-            variant="caption"
-            weight="semibold"
-            color="primaryForeground"
-            className="text-center"
-          >
-            Not uploaded
-          </Text>
-        </View>
+        <OverlayLabel label="Not uploaded" />
         <Button
           label="Retry"
-          variant="secondary"
           size="small"
           onPress={() => retryUploads([photo])}
         />
@@ -49,7 +54,8 @@ export function UploadOverlay({ photo }: { photo: PhotoItem }): ReactElement {
           className="m-1 self-start"
         />
       ) : (
-        <View className="flex-1 justify-center rounded-control bg-overlay/50 px-4">
+        <View className="flex-1 justify-center gap-2 rounded-control bg-overlay/70 px-2">
+          <OverlayLabel label="Uploading" />
           <ProgressBar
             label="Uploading"
             fraction={progress}

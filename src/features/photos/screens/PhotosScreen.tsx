@@ -25,6 +25,9 @@ import { KIND_OPTIONS, SOURCE_OPTIONS } from '../domain/photoText';
 import { useAddPhotos } from '../hooks/useAddPhotos';
 import { usePhotos } from '../hooks/usePhotos';
 
+/** About one row. Every mounted tile downloads its thumbnail. */
+const DRAW_DISTANCE = 120;
+
 const KIND_FILTERS = [{ value: 'all', label: 'All' }, ...KIND_OPTIONS] as const;
 const SOURCE_FILTERS = [
   { value: 'all', label: 'Anyone' },
@@ -113,6 +116,7 @@ export function PhotosScreen({
           hasFloatingButton
           isRefreshable
           data={rows}
+          drawDistance={DRAW_DISTANCE}
           keyExtractor={row => row.key}
           getItemType={row => row.type}
           renderItem={({ item }) => renderRow(item, filter)}
