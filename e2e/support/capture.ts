@@ -83,6 +83,8 @@ async function applyVariant(
 
 async function expectNoAxeViolations(page: Page, label: string): Promise<void> {
   const { violations } = await new AxeBuilder({ page })
+    // react-native-web removes the role of a modal that another modal covers.
+    .exclude('[aria-modal]:not([role])')
     .withTags(WCAG_TAGS)
     .analyze();
   const descriptions = violations.flatMap(({ id, nodes }) =>

@@ -11,7 +11,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { type ReactElement, useContext } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '../shared/ui/Icon';
 import { joinClasses } from '../shared/ui/joinClasses';
@@ -30,6 +30,7 @@ const TAB_ICONS: Record<keyof ProjectTabRoutes, LucideIcon> = {
 
 /** Seven labels fit in this width at the default text size. */
 const MIN_LABELLED_WIDTH = 360;
+const LABEL_STYLE = { fontSize: 10 };
 
 export function ProjectTabBar({
   state,
@@ -74,7 +75,7 @@ export function ProjectTabBar({
                 color={color}
                 numberOfLines={1}
                 maxFontSizeMultiplier={1.3}
-                style={styles.label}
+                style={LABEL_STYLE}
               >
                 {route.name}
               </Text>
@@ -85,5 +86,3 @@ export function ProjectTabBar({
     </View>
   );
 }
-
-const styles = StyleSheet.create({ label: { fontSize: 10 } });

@@ -1,3 +1,4 @@
+import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
 
 import { formatDateRange } from '../../../shared/domain/calendar/formatDate';
@@ -6,7 +7,8 @@ import type {
   ScheduledTask,
 } from '../../../shared/domain/schedule/calculateProjectSchedule';
 import { Badge } from '../../../shared/ui/Badge';
-import { CategoryIcon } from '../../../shared/ui/CategoryIcon';
+import { getCategoryIcon } from '../../../shared/ui/CategoryIcon';
+import { IconTile } from '../../../shared/ui/IconTile';
 import { ListCard } from '../../../shared/ui/ListCard';
 import { ListRow } from '../../../shared/ui/ListRow';
 import { SectionHeader } from '../../../shared/ui/SectionHeader';
@@ -64,7 +66,11 @@ export function ThisWeek({
             key={task.id}
             title={task.name}
             subtitle={formatDateRange(task.earlyStart, task.earlyFinish, today)}
-            leading={<CategoryIcon categoryId={task.categoryId} />}
+            leading={
+              <IconTile
+                icon={task.isHandover ? Flag : getCategoryIcon(task.categoryId)}
+              />
+            }
             trailing={<TaskBadge task={task} />}
             onPress={() => onOpenTask(task.id)}
           />
