@@ -1,9 +1,9 @@
-import { v5 as createUuidV5 } from 'uuid';
+import { parse as parseUuid, v5 as createUuidV5 } from 'uuid';
 
 import type { Benchmark } from '../../api/catalogue';
 import type { EstimateLine } from '../../api/records';
 
-const LINE_ID_NAMESPACE = '6f1c1d0e-8a54-4c53-9d0b-3b7a5e2f41c8';
+const LINE_ID_NAMESPACE = parseUuid('6f1c1d0e-8a54-4c53-9d0b-3b7a5e2f41c8');
 
 /** The fields of a benchmark that a saved line keeps a copy of. */
 export type BenchmarkCopy = Omit<Benchmark, 'id' | 'source'>;

@@ -1,5 +1,3 @@
-import Big from 'big.js';
-
 import type { EstimateLine, Project } from '../../api/records';
 import { CENTS_PER_DOLLAR } from '../money/cents';
 import { getAgeFactor } from './ageFactor';
@@ -29,20 +27,37 @@ const RATE_FIELDS = {
   premium: 'ratePremium',
 } as const;
 
+// Factors are BigInt counts of millionths, which is exact for up to 6 decimal
+// places. big.js is too slow here without a JIT: see benchmarks/estimate.bench.ts.
+const SCALE = 1_000_000;
+/** One dollar, as a product of four factors. */
+const SCALED_DOLLAR = BigInt(SCALE * SCALE) * BigInt(SCALE * SCALE);
+
+function toMillionths(value: number): bigint {
+  return BigInt(Math.round(value * SCALE));
+}
+
+/** Returns the two factors of the line's quantity. */
+function getQuantityFactors(record: EstimateLine, floorAreaSqm: number): [number, number] {
+  if (record.unit === 'lot') {
+    return [1, 1];
+  }
+  return record.quantityOverride === null ? [record.qtyPerSqm, floorAreaSqm] : [record.quantityOverride, 1];
+}
+
 /** Computes quantity × rate × age factor exactly, then rounds half up to dollars. */
-export function priceLine(
-  record: EstimateLine,
-  project: PricingInput,
-): PricedLine {
-  const quantity = calculateQuantity(record, project.floorAreaSqm);
-  const ageFactor =
-    record.rateOverride === null ? getAgeFactor(project.ageYears) : 1;
-  const multiplier = quantity.times(record.isExcluded ? 0 : ageFactor);
-  const getRate = (tier: Tier): number =>
-    record.rateOverride ?? record[RATE_FIELDS[tier]];
-  const calculateCents = (tier: Tier): number =>
-    multiplier.times(getRate(tier)).round(0, Big.roundHalfUp).toNumber() *
-    CENTS_PER_DOLLAR;
+export function priceLine(record: EstimateLine, project: PricingInput): PricedLine {
+  const [baseQuantity, multiplier] = getQuantityFactors(record, project.floorAreaSqm);
+  const scaledQuantity = toMillionths(baseQuantity) * toMillionths(multiplier);
+  const ageFactor = record.rateOverride === null ? getAgeFactor(project.ageYears) : 1;
+  const agedQuantity = record.isExcluded ? 0n : scaledQuantity * toMillionths(ageFactor);
+  const getRate = (tier: Tier): number => record.rateOverride ?? record[RATE_FIELDS[tier]];
+
+  function calculateCents(tier: Tier): number {
+    const scaledAmount = agedQuantity * toMillionths(getRate(tier));
+    const dollars = (scaledAmount + SCALED_DOLLAR / 2n) / SCALED_DOLLAR;
+    return Number(dollars) * CENTS_PER_DOLLAR;
+  }
 
   const tierAmountCents = {
     budget: calculateCents('budget'),
@@ -53,23 +68,12 @@ export function priceLine(
   return {
     id: record.id,
     record,
-    quantity: quantity.toNumber(),
+    quantity: Number(scaledQuantity) / (SCALE * SCALE),
     unitRate: getRate(project.tier),
     ageFactor,
     amountCents: tierAmountCents[project.tier],
     tierAmountCents,
     isCustom,
-    isOverridden:
-      !isCustom &&
-      (record.quantityOverride !== null || record.rateOverride !== null),
+    isOverridden: !isCustom && (record.quantityOverride !== null || record.rateOverride !== null),
   };
-}
-
-function calculateQuantity(record: EstimateLine, floorAreaSqm: number): Big {
-  if (record.unit === 'lot') {
-    return new Big(1);
-  }
-  return record.quantityOverride === null
-    ? new Big(record.qtyPerSqm).times(floorAreaSqm)
-    : new Big(record.quantityOverride);
 }

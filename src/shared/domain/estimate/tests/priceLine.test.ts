@@ -1,3 +1,6 @@
+import Big from 'big.js';
+import fc from 'fast-check';
+
 import type { EstimateLine } from '../../../api/records';
 import { getAgeFactor } from '../ageFactor';
 import { priceLine, type PricingInput } from '../priceLine';
@@ -70,5 +73,25 @@ describe('priceLine', () => {
 
   it('prices an excluded line at 0', () => {
     expect(priceVinyl({ isExcluded: true }).tierAmountCents).toEqual({ budget: 0, standard: 0, premium: 0 });
+  });
+
+  it('agrees with arbitrary-precision arithmetic', () => {
+    const anyFactors = fc.record({
+      qtyPerSqm: fc.nat(50_000).map(value => value / 10_000),
+      floorAreaSqm: fc.integer({ min: 1000, max: 100_000 }).map(value => value / 100),
+      rateStandard: fc.nat(1_000_000_000).map(value => value / 100),
+    });
+    fc.assert(
+      fc.property(anyFactors, ({ qtyPerSqm, floorAreaSqm, rateStandard }) => {
+        const quantity = new Big(qtyPerSqm).times(floorAreaSqm);
+        const dollars = quantity.times(rateStandard).times('1.05').round(0, Big.roundHalfUp);
+
+        expect(priceVinyl({ qtyPerSqm, rateStandard }, { floorAreaSqm, ageYears: 10 })).toMatchObject({
+          quantity: quantity.toNumber(),
+          amountCents: dollars.times(100).toNumber(),
+        });
+      }),
+      { seed: 2027, numRuns: 2000 },
+    );
   });
 });
