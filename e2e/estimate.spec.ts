@@ -1,7 +1,15 @@
 import type { Page } from '@playwright/test';
 
 import { catalogue } from '../test/factories';
-import { buildUniqueProject, expect, openProject, openTab, pressButton, signIn, test } from './support/fixtures';
+import {
+  buildUniqueProject,
+  expect,
+  openProject,
+  openTab,
+  pressButton,
+  signIn,
+  test,
+} from './support/fixtures';
 import { openScopeStep, toggleCategory } from './support/newProjectSteps';
 
 const CONDO = {
@@ -19,7 +27,10 @@ function parseDollars(text: string): number {
   return Number(text.replace(/[^\d.]/g, ''));
 }
 
-async function createProject(page: Page, overrides: { name?: string; ageYears?: string } = {}): Promise<void> {
+async function createProject(
+  page: Page,
+  overrides: { name?: string; ageYears?: string } = {},
+): Promise<void> {
   await openScopeStep(page, { ...CONDO, ...overrides });
   await toggleCategory(page, 'Flooring');
   await toggleCategory(page, 'Painting');
@@ -34,7 +45,8 @@ async function readTotal(page: Page): Promise<number> {
 
 const BENCHMARKS = catalogue.benchmarks.filter(
   ({ propertyTypeId, categoryId }) =>
-    propertyTypeId === CONDO.propertyTypeId && ['flooring', 'painting'].includes(categoryId),
+    propertyTypeId === CONDO.propertyTypeId &&
+    ['flooring', 'painting'].includes(categoryId),
 );
 
 /** Returns the displayed amount of each of `BENCHMARKS`. */
@@ -42,33 +54,48 @@ async function readLineAmounts(page: Page): Promise<number[]> {
   await expect(page.getByTestId('line-amount')).toHaveCount(BENCHMARKS.length);
   return Promise.all(
     BENCHMARKS.map(async ({ item }) => {
-      const row = page.getByRole('button', { name: item.replace(', per foot run', '') });
+      const row = page.getByRole('button', {
+        name: item.replace(', per foot run', ''),
+      });
       return parseDollars(await row.getByTestId('line-amount').innerText());
     }),
   );
 }
 
-test('check 1: a new account sees the empty state and New project', async ({ page, account }) => {
+test('check 1: a new account sees the empty state and New project', async ({
+  page,
+  account,
+}) => {
   await signIn(page, account.email);
 
   await expect(page.getByText('Start your first renovation')).toBeVisible();
   await expect(page.getByRole('button', { name: 'New project' })).toBeVisible();
 });
 
-test('check 2: the total is the sum of the lines, each quantity × standard rate', async ({ page, account }) => {
+test('check 2: the total is the sum of the lines, each quantity × standard rate', async ({
+  page,
+  account,
+}) => {
   await signIn(page, account.email);
 
   await createProject(page);
 
   const amounts = await readLineAmounts(page);
-  expect(await readTotal(page)).toBe(amounts.reduce((sum, amount) => sum + amount));
+  expect(await readTotal(page)).toBe(
+    amounts.reduce((sum, amount) => sum + amount),
+  );
   BENCHMARKS.forEach(({ unit, qtyPerSqm, rateStandard }, index) => {
     const quantity = unit === 'lot' ? 1 : qtyPerSqm * 100;
-    expect(Math.abs(amounts[index]! - quantity * rateStandard)).toBeLessThan(0.501);
+    expect(Math.abs(amounts[index]! - quantity * rateStandard)).toBeLessThan(
+      0.501,
+    );
   });
 });
 
-test('check 3: Premium raises the total, with low and high 10% from it', async ({ page, account }) => {
+test('check 3: Premium raises the total, with low and high 10% from it', async ({
+  page,
+  account,
+}) => {
   await account.saveRecords(buildUniqueProject({ name: 'Tampines flat' }));
   await signIn(page, account.email);
   await openProject(page, 'Tampines flat', 'Estimate');
@@ -78,11 +105,18 @@ test('check 3: Premium raises the total, with low and high 10% from it', async (
 
   await expect.poll(() => readTotal(page)).toBeGreaterThan(standardTotal);
   const total = await readTotal(page);
-  expect(parseDollars(await page.getByText(/^Low \$/).innerText())).toBe(Math.round((total * 9) / 10));
-  expect(parseDollars(await page.getByText(/^High \$/).innerText())).toBe(Math.round((total * 11) / 10));
+  expect(parseDollars(await page.getByText(/^Low \$/).innerText())).toBe(
+    Math.round((total * 9) / 10),
+  );
+  expect(parseDollars(await page.getByText(/^High \$/).innerText())).toBe(
+    Math.round((total * 11) / 10),
+  );
 });
 
-test('check 4: each amount at age 25 is 1.10 times that at age 5', async ({ page, account }) => {
+test('check 4: each amount at age 25 is 1.10 times that at age 5', async ({
+  page,
+  account,
+}) => {
   await signIn(page, account.email);
   await createProject(page);
   const newAmounts = await readLineAmounts(page);
@@ -95,17 +129,27 @@ test('check 4: each amount at age 25 is 1.10 times that at age 5', async ({ page
   });
 });
 
-test('check 5: step 2 refuses to continue without a category', async ({ page, account }) => {
+test('check 5: step 2 refuses to continue without a category', async ({
+  page,
+  account,
+}) => {
   await signIn(page, account.email);
   await openScopeStep(page, CONDO);
 
   await pressButton(page, 'Continue');
 
-  await expect(page.getByRole('alert')).toHaveText('Choose at least one category of work');
+  await expect(page.getByRole('alert')).toHaveText(
+    'Choose at least one category of work',
+  );
   await expect(page.getByText('Step 2 of 3')).toBeVisible();
 });
 
-test('a project created offline reaches a second device', async ({ page, context, secondDevice, account }) => {
+test('a project created offline reaches a second device', async ({
+  page,
+  context,
+  secondDevice,
+  account,
+}) => {
   await signIn(page, account.email);
   await expect(page.getByText('Start your first renovation')).toBeVisible();
   await context.setOffline(true);
@@ -119,10 +163,15 @@ test('a project created offline reaches a second device', async ({ page, context
   await openProject(secondDevice, CONDO.name, 'Estimate');
 
   expect(await readTotal(secondDevice)).toBe(total);
-  expect(await account.listRecords('estimateLine')).toHaveLength(BENCHMARKS.length);
+  expect(await account.listRecords('estimateLine')).toHaveLength(
+    BENCHMARKS.length,
+  );
 });
 
-test('the server accepts a rate override and a custom line', async ({ page, account }) => {
+test('the server accepts a rate override and a custom line', async ({
+  page,
+  account,
+}) => {
   await account.saveRecords(buildUniqueProject({ name: 'Tampines flat' }));
   await signIn(page, account.email);
   await openProject(page, 'Tampines flat', 'Estimate');
@@ -141,13 +190,24 @@ test('the server accepts a rate override and a custom line', async ({ page, acco
     .poll(() => account.listRecords('estimateLine'))
     .toEqual(
       expect.arrayContaining([
-        expect.objectContaining({ item: 'Vinyl flooring', rateOverride: 60.5, amount: 3025 }),
-        expect.objectContaining({ item: 'Platform bed base', benchmarkId: null, amount: 1200 }),
+        expect.objectContaining({
+          item: 'Vinyl flooring',
+          rateOverride: 60.5,
+          amount: 3025,
+        }),
+        expect.objectContaining({
+          item: 'Platform bed base',
+          benchmarkId: null,
+          amount: 1200,
+        }),
       ]),
     );
 });
 
-test('a project with unsaved settings can be deleted', async ({ page, account }) => {
+test('a project with unsaved settings can be deleted', async ({
+  page,
+  account,
+}) => {
   await account.saveRecords(buildUniqueProject({ name: 'Tampines flat' }));
   await signIn(page, account.email);
   await openProject(page, 'Tampines flat');

@@ -6,7 +6,13 @@ import { catalogue } from './factories';
 import { addCatalogueRoute } from './inMemoryApi/catalogueRoute';
 import type { InMemoryApi } from './inMemoryApi/InMemoryApi';
 
-type Item = [categoryId: string, item: string, unit: Benchmark['unit'], qtyPerSqm: number, rates: [number, number, number]];
+type Item = [
+  categoryId: string,
+  item: string,
+  unit: Benchmark['unit'],
+  qtyPerSqm: number,
+  rates: [number, number, number],
+];
 
 const ITEMS: Item[] = [
   ['flooring', 'Vinyl flooring', 'sqm', 0.6, [50, 70, 120]],
@@ -20,19 +26,31 @@ const ITEMS: Item[] = [
 export const smallCatalogue: Catalogue = {
   ...catalogue,
   benchmarks: catalogue.propertyTypes.flatMap(({ id: propertyTypeId }) =>
-    ITEMS.map(([categoryId, item, unit, qtyPerSqm, [rateBudget, rateStandard, ratePremium]], order) => ({
-      id: `${propertyTypeId}.item_${order}`,
-      propertyTypeId,
-      categoryId,
-      order,
-      item,
-      unit,
-      qtyPerSqm,
-      rateBudget,
-      rateStandard,
-      ratePremium,
-      source: categoryId === 'flooring' ? 'Flooring price list' : 'Model estimate',
-    })),
+    ITEMS.map(
+      (
+        [
+          categoryId,
+          item,
+          unit,
+          qtyPerSqm,
+          [rateBudget, rateStandard, ratePremium],
+        ],
+        order,
+      ) => ({
+        id: `${propertyTypeId}.item_${order}`,
+        propertyTypeId,
+        categoryId,
+        order,
+        item,
+        unit,
+        qtyPerSqm,
+        rateBudget,
+        rateStandard,
+        ratePremium,
+        source:
+          categoryId === 'flooring' ? 'Flooring price list' : 'Model estimate',
+      }),
+    ),
   ),
 };
 
@@ -45,11 +63,20 @@ export function serveSmallCatalogue({ api }: { api: InMemoryApi }): void {
  * A 100 m² flat priced from `smallCatalogue`. With no overrides its lines are
  * $4,200, $508, $2,200 and $300, and its total is $7,208.
  */
-export function buildSmallProject(overrides: Partial<Project> = {}, vinylOverrides: Partial<EstimateLine> = {}) {
+export function buildSmallProject(
+  overrides: Partial<Project> = {},
+  vinylOverrides: Partial<EstimateLine> = {},
+) {
   const records = buildPlannedProject({ floorAreaSqm: 100, ...overrides });
-  const { unsavedLines } = calculateEstimate({ project: records.project[0], lines: [], catalogue: smallCatalogue });
+  const { unsavedLines } = calculateEstimate({
+    project: records.project[0],
+    lines: [],
+    catalogue: smallCatalogue,
+  });
   return {
     ...records,
-    estimateLine: unsavedLines.map(line => (line.item === 'Vinyl flooring' ? { ...line, ...vinylOverrides } : line)),
+    estimateLine: unsavedLines.map(line =>
+      line.item === 'Vinyl flooring' ? { ...line, ...vinylOverrides } : line,
+    ),
   };
 }

@@ -1,15 +1,14 @@
-import type { Page } from '@playwright/test';
-
 import { getPresetCategoryIds } from '../../test/buildPlannedProject';
 import { buildEstimateLine } from '../../test/factories';
-import { capture } from '../support/capture';
-import { buildUniqueProject, expect, openProject, pressButton, signIn, test } from '../support/fixtures';
+import { captureWhenShown } from '../support/captureWhenShown';
+import {
+  buildUniqueProject,
+  openProject,
+  pressButton,
+  signIn,
+  test,
+} from '../support/fixtures';
 import { toggleCategory } from '../support/newProjectSteps';
-
-async function captureWhenShown(page: Page, text: string, name: string): Promise<void> {
-  await expect(page.getByText(text).last()).toBeVisible();
-  await capture(page, name);
-}
 
 test('Estimate', async ({ page, account }) => {
   const records = buildUniqueProject({
@@ -44,7 +43,7 @@ test('Estimate', async ({ page, account }) => {
   await toggleCategory(page, 'Hacking');
   await captureWhenShown(page, 'Estimate changes from', 'edit-scope');
   await pressButton(page, 'Save');
-  await captureWhenShown(page, 'already started', 'edit-scope-started');
+  await captureWhenShown(page, 'Already started', 'edit-scope-started');
   await pressButton(page, 'Keep on timeline');
 
   await pressButton(page, 'Where the rates come from');
@@ -61,7 +60,7 @@ test('Estimate with warnings and edits', async ({ page, account }) => {
   const [firstLine, secondLine, thirdLine] = records.estimateLine;
   Object.assign(firstLine!, { isExcluded: true });
   Object.assign(secondLine!, { rateOverride: 68 });
-  Object.assign(thirdLine!, { rateStandard: 3 });
+  Object.assign(thirdLine!, { rateStandard: thirdLine!.rateStandard - 1 });
   records.estimateLine.push(
     buildEstimateLine({
       projectId: records.project[0].id,
@@ -80,7 +79,7 @@ test('Estimate with warnings and edits', async ({ page, account }) => {
   await captureWhenShown(page, 'are kept', 'estimate-update-rates');
   await pressButton(page, 'Cancel');
 
-  await page.getByText('Including GST').scrollIntoViewIfNeeded();
+  await page.getByText('Our rates include GST').scrollIntoViewIfNeeded();
   await captureWhenShown(page, 'No benchmark', 'estimate-edited-lines');
 
   await pressButton(page, /^Solid teak/);
@@ -99,6 +98,10 @@ test('Estimate of the largest home', async ({ page, account }) => {
     }),
   );
   await signIn(page, account.email);
-  await openProject(page, 'Bukit Timah bungalow with the annexe and the garden pavilion', 'Estimate');
+  await openProject(
+    page,
+    'Bukit Timah bungalow with the annexe and the garden pavilion',
+    'Estimate',
+  );
   await captureWhenShown(page, 'Estimated total', 'estimate-largest');
 });

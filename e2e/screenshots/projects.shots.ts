@@ -1,20 +1,27 @@
-import type { Page } from '@playwright/test';
-
 import type { Project } from '../../src/shared/api/records';
 import { getPresetCategoryIds } from '../../test/buildPlannedProject';
 import { capture } from '../support/capture';
-import { buildUniqueProject, expect, getRelativeDate, openProject, pressButton, signIn, test } from '../support/fixtures';
+import { captureWhenShown } from '../support/captureWhenShown';
+import {
+  buildUniqueProject,
+  expect,
+  getRelativeDate,
+  openProject,
+  pressButton,
+  signIn,
+  test,
+} from '../support/fixtures';
 import { fillProperty } from '../support/newProjectSteps';
 
-async function captureWhenShown(page: Page, text: string, name: string): Promise<void> {
-  await expect(page.getByText(text).last()).toBeVisible();
-  await capture(page, name);
-}
-
-function buildStartedProject(overrides: Partial<Project>, doneTaskCount: number) {
+function buildStartedProject(
+  overrides: Partial<Project>,
+  doneTaskCount: number,
+) {
   const records = buildUniqueProject(overrides);
   const task = records.task.map((record, index) =>
-    index < doneTaskCount ? { ...record, status: 'done' as const, percentDone: 100 } : record,
+    index < doneTaskCount
+      ? { ...record, status: 'done' as const, percentDone: 100 }
+      : record,
   );
   return { ...records, task };
 }
@@ -108,7 +115,13 @@ test('Project settings', async ({ page, account }) => {
     buildUniqueProject({
       name: 'Tampines resale',
       categoryIds: getPresetCategoryIds('resale_full'),
-      noWorkPeriods: [{ name: 'Contractor’s annual break', startDate: getRelativeDate(24), endDate: getRelativeDate(33) }],
+      noWorkPeriods: [
+        {
+          name: 'Contractor’s annual break',
+          startDate: getRelativeDate(24),
+          endDate: getRelativeDate(33),
+        },
+      ],
     }),
   );
   await signIn(page, account.email);
@@ -117,7 +130,9 @@ test('Project settings', async ({ page, account }) => {
   await captureWhenShown(page, 'Typical for this type', 'settings');
 
   await page.getByLabel('Property type').selectOption('hdb_5_room');
-  await page.getByRole('button', { name: 'Delete project' }).scrollIntoViewIfNeeded();
+  await page
+    .getByRole('button', { name: 'Delete project' })
+    .scrollIntoViewIfNeeded();
   await captureWhenShown(page, 'Estimate changes from', 'settings-edited');
 
   await pressButton(page, 'Add no-work period');

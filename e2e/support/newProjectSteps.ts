@@ -10,7 +10,10 @@ interface PropertyDetails {
   ageYears: string;
 }
 
-export async function fillProperty(page: Page, property: PropertyDetails): Promise<void> {
+export async function fillProperty(
+  page: Page,
+  property: PropertyDetails,
+): Promise<void> {
   await page.getByLabel('Project name').fill(property.name);
   await page.getByRole('radio', { name: property.group }).click();
   await page.getByLabel('Property type').selectOption(property.propertyTypeId);
@@ -19,7 +22,10 @@ export async function fillProperty(page: Page, property: PropertyDetails): Promi
 }
 
 /** Goes from the Projects screen to step 2. */
-export async function openScopeStep(page: Page, property: PropertyDetails): Promise<void> {
+export async function openScopeStep(
+  page: Page,
+  property: PropertyDetails,
+): Promise<void> {
   await pressButton(page, 'New project');
   await fillProperty(page, property);
   await pressButton(page, 'Continue');

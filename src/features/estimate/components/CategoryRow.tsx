@@ -20,7 +20,13 @@ interface CategoryRowProps {
   onPress: () => void;
 }
 
-export function CategoryRow({ name, category, totalCents, isExpanded, onPress }: CategoryRowProps): ReactElement {
+export function CategoryRow({
+  name,
+  category,
+  totalCents,
+  isExpanded,
+  onPress,
+}: CategoryRowProps): ReactElement {
   const { categoryId, subtotalCents, hasBenchmark } = category;
   return (
     <Pressable
@@ -41,8 +47,17 @@ export function CategoryRow({ name, category, totalCents, isExpanded, onPress }:
         </View>
         {hasBenchmark ? (
           <View className="flex-row items-center gap-2">
-            <ProgressBar fraction={subtotalCents / totalCents} size="thin" className="flex-1" />
-            <Text variant="footnote" color="mutedForeground" isTabular className="min-w-8 text-right">
+            <ProgressBar
+              fraction={subtotalCents / totalCents}
+              size="thin"
+              className="flex-1"
+            />
+            <Text
+              variant="footnote"
+              color="mutedForeground"
+              isTabular
+              className="min-w-8 text-right"
+            >
               {formatShare(subtotalCents, totalCents)}
             </Text>
           </View>
@@ -50,7 +65,11 @@ export function CategoryRow({ name, category, totalCents, isExpanded, onPress }:
           <Badge label="No benchmark" tone="warning" className="self-start" />
         )}
       </View>
-      <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="mutedForeground" size={18} />
+      <Icon
+        icon={isExpanded ? ChevronUp : ChevronDown}
+        color="mutedForeground"
+        size={18}
+      />
     </Pressable>
   );
 }

@@ -18,7 +18,13 @@ interface ChangePreviewProps {
   nextHandoverDate: string;
 }
 
-function PreviewLine({ icon, text }: { icon: LucideIcon; text: string }): ReactElement {
+function PreviewLine({
+  icon,
+  text,
+}: {
+  icon: LucideIcon;
+  text: string;
+}): ReactElement {
   return (
     <View aria-live="polite" className="flex-row items-center gap-2">
       <Icon icon={icon} color="warning" size={16} />
@@ -30,7 +36,11 @@ function PreviewLine({ icon, text }: { icon: LucideIcon; text: string }): ReactE
 }
 
 /** Says how an unsaved edit moves the estimate total and Handover. Renders nothing if neither moves. */
-export function ChangePreview({ projectId, nextTotalCents, nextHandoverDate }: ChangePreviewProps): ReactElement | null {
+export function ChangePreview({
+  projectId,
+  nextTotalCents,
+  nextHandoverDate,
+}: ChangePreviewProps): ReactElement | null {
   const { totalCents } = useEstimate(projectId);
   const { handoverDate } = useSchedule(projectId);
   const today = useToday();
@@ -41,9 +51,17 @@ export function ChangePreview({ projectId, nextTotalCents, nextHandoverDate }: C
   }
   return (
     <View className="gap-1">
-      {isTotalChanged ? <PreviewLine icon={Calculator} text={describeTotalChange(totalCents, nextTotalCents)} /> : null}
+      {isTotalChanged ? (
+        <PreviewLine
+          icon={Calculator}
+          text={describeTotalChange(totalCents, nextTotalCents)}
+        />
+      ) : null}
       {isHandoverMoved ? (
-        <PreviewLine icon={CalendarClock} text={describeHandoverMove(handoverDate, nextHandoverDate, today)} />
+        <PreviewLine
+          icon={CalendarClock}
+          text={describeHandoverMove(handoverDate, nextHandoverDate, today)}
+        />
       ) : null}
     </View>
   );

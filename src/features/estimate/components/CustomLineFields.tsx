@@ -23,18 +23,47 @@ interface CustomLineFieldsProps {
   categoryOptions: Option[];
 }
 
-export function CustomLineFields({ control, categoryOptions }: CustomLineFieldsProps): ReactElement {
+export function CustomLineFields({
+  control,
+  categoryOptions,
+}: CustomLineFieldsProps): ReactElement {
   const isLot = useWatch({ control, name: 'unit' }) === 'lot';
   return (
     <>
-      <TextField control={control} name="item" label="Item" placeholder="e.g. Bay window seat" />
-      <SelectField control={control} name="categoryId" label="Category" options={categoryOptions} />
-      <SegmentedField control={control} name="unit" label="Priced as" options={UNIT_OPTIONS} />
+      <TextField
+        control={control}
+        name="item"
+        label="Item"
+        placeholder="e.g. Bay window seat"
+      />
+      <SelectField
+        control={control}
+        name="categoryId"
+        label="Category"
+        options={categoryOptions}
+      />
+      <SegmentedField
+        control={control}
+        name="unit"
+        label="Priced as"
+        options={UNIT_OPTIONS}
+      />
       <View className="flex-row gap-3">
         {isLot ? null : (
-          <NumberField control={control} name="quantityOverride" label="Quantity" hasDecimals className="flex-1" />
+          <NumberField
+            control={control}
+            name="quantityOverride"
+            label="Quantity"
+            hasDecimals
+            className="flex-1"
+          />
         )}
-        <AmountField control={control} name="rateOverride" label={isLot ? 'Price' : 'Rate'} className="flex-1" />
+        <AmountField
+          control={control}
+          name="rateOverride"
+          label={isLot ? 'Price' : 'Rate'}
+          className="flex-1"
+        />
       </View>
     </>
   );

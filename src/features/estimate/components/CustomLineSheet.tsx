@@ -13,7 +13,11 @@ import { FormSheet } from '../../../shared/ui/form/FormSheet';
 import { showNotice } from '../../../shared/ui/notices';
 import { useConfirm } from '../../../shared/ui/useConfirm';
 import { useWriteAction } from '../../../shared/ui/useWriteAction';
-import { createCustomLineSchema, toPriceValues, type CustomLine } from '../domain/lineSchemas';
+import {
+  createCustomLineSchema,
+  toPriceValues,
+  type CustomLine,
+} from '../domain/lineSchemas';
 import { CustomLineFields } from './CustomLineFields';
 import { LinePreview } from './LinePreview';
 
@@ -24,7 +28,11 @@ interface CustomLineSheetProps {
   onClosed: () => void;
 }
 
-export function CustomLineSheet({ record, isNew, onClosed }: CustomLineSheetProps): ReactElement {
+export function CustomLineSheet({
+  record,
+  isNew,
+  onClosed,
+}: CustomLineSheetProps): ReactElement {
   const { id, projectId, item, categoryId, unit, order } = record;
   const project = useProject(projectId);
   const catalogue = useCatalogue();
@@ -35,12 +43,20 @@ export function CustomLineSheet({ record, isNew, onClosed }: CustomLineSheetProp
     value: category.categoryId,
     label: getCategoryName(catalogue, category.categoryId),
   }));
-  const priceDraft = (fields: Partial<EstimateLine>) => priceLine({ ...record, ...fields }, project);
+  const priceDraft = (fields: Partial<EstimateLine>) =>
+    priceLine({ ...record, ...fields }, project);
   const schema = createCustomLineSchema(priceDraft);
 
   async function saveLine(fields: CustomLine, changes: Partial<CustomLine>) {
     if (isNew) {
-      await writer.write(projectId, [{ action: 'create', entity: 'estimateLine', id, fields: { ...fields, order } }]);
+      await writer.write(projectId, [
+        {
+          action: 'create',
+          entity: 'estimateLine',
+          id,
+          fields: { ...fields, order },
+        },
+      ]);
       showNotice(`Added to ${getCategoryName(catalogue, fields.categoryId)}`);
     } else {
       await writer.update('estimateLine', projectId, id, changes);
@@ -70,8 +86,15 @@ export function CustomLineSheet({ record, isNew, onClosed }: CustomLineSheetProp
     >
       {(form, close) => (
         <>
-          <CustomLineFields control={form.control} categoryOptions={categoryOptions} />
-          <LinePreview control={form.control} schema={schema} priceDraft={priceDraft} />
+          <CustomLineFields
+            control={form.control}
+            categoryOptions={categoryOptions}
+          />
+          <LinePreview
+            control={form.control}
+            schema={schema}
+            priceDraft={priceDraft}
+          />
           {isNew ? null : (
             <Button
               label="Delete item"

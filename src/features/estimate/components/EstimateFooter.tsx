@@ -16,13 +16,17 @@ interface EstimateFooterProps {
   onShowSources: () => void;
 }
 
-export function EstimateFooter({ totalCents, onAddItem, onShowSources }: EstimateFooterProps): ReactElement {
+export function EstimateFooter({
+  totalCents,
+  onAddItem,
+  onShowSources,
+}: EstimateFooterProps): ReactElement {
   return (
     <View className="gap-3">
       <ListCard>
         <ListRow
           title="Total"
-          subtitle="Including GST"
+          subtitle="Our rates include GST"
           trailing={
             <Text variant="figure" isTabular>
               {formatMoney(totalCents)}
@@ -31,7 +35,12 @@ export function EstimateFooter({ totalCents, onAddItem, onShowSources }: Estimat
         />
       </ListCard>
       <ListCard>
-        <ListRow leading={<IconTile icon={Plus} />} title="Add your own item" hasChevron onPress={onAddItem} />
+        <ListRow
+          leading={<IconTile icon={Plus} />}
+          title="Add your own item"
+          hasChevron
+          onPress={onAddItem}
+        />
         <ListRow
           leading={<IconTile icon={BookOpen} />}
           title="Where the rates come from"
@@ -40,8 +49,8 @@ export function EstimateFooter({ totalCents, onAddItem, onShowSources }: Estimat
         />
       </ListCard>
       <Text variant="footnote" color="mutedForeground" className="px-1">
-        The ±{ESTIMATE_RANGE_PERCENT}% range reflects typical market rates. A particular quote can fall outside it, so
-        compare two or three.
+        The ±{ESTIMATE_RANGE_PERCENT}% range reflects typical market rates. A
+        particular quote can fall outside it, so compare two or three.
       </Text>
     </View>
   );

@@ -3,7 +3,10 @@ import Target from 'lucide-react-native/icons/target';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { findPropertyType, getCategoryName } from '../../../shared/domain/estimate/catalogueLookup';
+import {
+  findPropertyType,
+  getCategoryName,
+} from '../../../shared/domain/estimate/catalogueLookup';
 import { useCatalogue } from '../../../shared/hooks/useCatalogue';
 import { useEstimate } from '../../../shared/hooks/useEstimate';
 import { useProject } from '../../../shared/hooks/useProject';
@@ -18,7 +21,11 @@ import { TierControl } from './TierControl';
 import { TotalCard } from './TotalCard';
 
 /** The total, the actions on the whole estimate, and what qualifies the total. */
-export function EstimateSummary({ projectId }: { projectId: string }): ReactElement {
+export function EstimateSummary({
+  projectId,
+}: {
+  projectId: string;
+}): ReactElement {
   const navigation = useRootNavigation();
   const project = useProject(projectId);
   const estimate = useEstimate(projectId);
@@ -36,7 +43,11 @@ export function EstimateSummary({ projectId }: { projectId: string }): ReactElem
       <TierControl
         tier={project.tier}
         totalCents={estimate.tierTotalCents}
-        onChange={tier => runWrite(() => writer.update('project', projectId, projectId, { tier }))}
+        onChange={tier =>
+          runWrite(() =>
+            writer.update('project', projectId, projectId, { tier }),
+          )
+        }
       />
       <View className="flex-row flex-wrap gap-2">
         <Button
@@ -47,7 +58,14 @@ export function EstimateSummary({ projectId }: { projectId: string }): ReactElem
           className="grow"
           onPress={() => navigation.navigate('EditScope', { projectId })}
         />
-        <Button label="Set as budget" icon={Target} variant="secondary" size="small" className="grow" onPress={setAsBudget} />
+        <Button
+          label="Set as budget"
+          icon={Target}
+          variant="secondary"
+          size="small"
+          className="grow"
+          onPress={setAsBudget}
+        />
       </View>
       <RateUpdateBanner projectId={projectId} />
       {unpricedNames.length > 0 ? (

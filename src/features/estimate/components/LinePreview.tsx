@@ -19,7 +19,10 @@ interface LinePreviewProps<Values extends FieldValues, Output> {
 }
 
 /** The amount that a line's form would save, with its exact arithmetic. */
-export function LinePreview<Values extends FieldValues, Output extends Partial<EstimateLine>>({
+export function LinePreview<
+  Values extends FieldValues,
+  Output extends Partial<EstimateLine>,
+>({
   control,
   schema,
   priceDraft,
@@ -27,12 +30,18 @@ export function LinePreview<Values extends FieldValues, Output extends Partial<E
   const fields = schema.safeParse(useWatch({ control })).data;
   const line = fields && priceDraft(fields);
   return (
-    <View accessible aria-live="polite" className="rounded-control bg-muted px-4 py-3">
+    <View
+      accessible
+      aria-live="polite"
+      className="rounded-control bg-muted px-4 py-3"
+    >
       <Text testID="line-preview" variant="figure" isTabular>
         {line ? formatMoney(line.amountCents) : '—'}
       </Text>
       <Text variant="footnote" color="mutedForeground">
-        {line ? describeArithmetic(line, EXACT_DECIMAL_PLACES) : 'Complete the details to see the amount'}
+        {line
+          ? describeArithmetic(line, EXACT_DECIMAL_PLACES)
+          : 'Complete the details to see the amount'}
       </Text>
     </View>
   );

@@ -5,7 +5,10 @@ import { View } from 'react-native';
 
 import type { EstimateLine } from '../../../shared/api/records';
 import { formatDecimal } from '../../../shared/domain/estimate/formatDecimal';
-import { priceLine, type PricedLine } from '../../../shared/domain/estimate/priceLine';
+import {
+  priceLine,
+  type PricedLine,
+} from '../../../shared/domain/estimate/priceLine';
 import { toCents } from '../../../shared/domain/money/cents';
 import { formatAmountInput } from '../../../shared/domain/money/formatMoney';
 import { useCatalogue } from '../../../shared/hooks/useCatalogue';
@@ -20,11 +23,20 @@ import { ListCard } from '../../../shared/ui/ListCard';
 import { Text } from '../../../shared/ui/Text';
 import { getItemName, getUnitNames } from '../domain/describeLine';
 import { toLineUpdateEdit } from '../domain/lineEdits';
-import { createOverrideSchema, toPriceValues, type LineOverrides, type OverrideValues } from '../domain/lineSchemas';
+import {
+  createOverrideSchema,
+  toPriceValues,
+  type LineOverrides,
+  type OverrideValues,
+} from '../domain/lineSchemas';
 import { useLineWriter } from '../hooks/useLineWriter';
 import { LinePreview } from './LinePreview';
 
-const NO_OVERRIDES: OverrideValues = { quantityOverride: '', rateOverride: '', isExcluded: false };
+const NO_OVERRIDES: OverrideValues = {
+  quantityOverride: '',
+  rateOverride: '',
+  isExcluded: false,
+};
 
 interface OverrideFieldsProps {
   form: SaveForm<OverrideValues, LineOverrides>;
@@ -32,7 +44,10 @@ interface OverrideFieldsProps {
   benchmarkLine: PricedLine;
 }
 
-function OverrideFields({ form, benchmarkLine }: OverrideFieldsProps): ReactElement {
+function OverrideFields({
+  form,
+  benchmarkLine,
+}: OverrideFieldsProps): ReactElement {
   const { control } = form;
   const { record, quantity, unitRate, ageFactor } = benchmarkLine;
   const { singular, plural } = getUnitNames(record);
@@ -64,11 +79,17 @@ function OverrideFields({ form, benchmarkLine }: OverrideFieldsProps): ReactElem
         </View>
         <Text variant="footnote" color="mutedForeground">
           Leave blank to use our figure. Yours is used in every tier
-          {ageFactor === 1 ? '.' : ', with nothing added to your rate for the age of the home.'}
+          {ageFactor === 1
+            ? '.'
+            : ', with nothing added to your rate for the age of the home.'}
         </Text>
       </View>
       <ListCard>
-        <SwitchField control={control} name="isExcluded" title="Leave out of the estimate" />
+        <SwitchField
+          control={control}
+          name="isExcluded"
+          title="Leave out of the estimate"
+        />
       </ListCard>
       {hasOverrides ? (
         <Button
@@ -89,11 +110,17 @@ interface OverrideSheetProps {
 }
 
 /** Edits the quantity, rate and exclusion of a benchmark line. */
-export function OverrideSheet({ record, onClosed }: OverrideSheetProps): ReactElement {
+export function OverrideSheet({
+  record,
+  onClosed,
+}: OverrideSheetProps): ReactElement {
   const project = useProject(record.projectId);
   const writeLines = useLineWriter(record.projectId);
-  const source = useCatalogue().benchmarks.find(({ id }) => id === record.benchmarkId)?.source;
-  const priceDraft = (fields: Partial<EstimateLine>) => priceLine({ ...record, ...fields }, project);
+  const source = useCatalogue().benchmarks.find(
+    ({ id }) => id === record.benchmarkId,
+  )?.source;
+  const priceDraft = (fields: Partial<EstimateLine>) =>
+    priceLine({ ...record, ...fields }, project);
   const schema = createOverrideSchema(priceDraft);
 
   return (
@@ -101,14 +128,29 @@ export function OverrideSheet({ record, onClosed }: OverrideSheetProps): ReactEl
       title={getItemName(record)}
       subtitle={source ? `Source: ${source}` : undefined}
       schema={schema}
-      defaultValues={{ ...toPriceValues(record), isExcluded: record.isExcluded }}
-      onSave={(_, changes) => writeLines([toLineUpdateEdit(record.id, changes)])}
+      defaultValues={{
+        ...toPriceValues(record),
+        isExcluded: record.isExcluded,
+      }}
+      onSave={(_, changes) =>
+        writeLines([toLineUpdateEdit(record.id, changes)])
+      }
       onClosed={onClosed}
     >
       {form => (
         <>
-          <LinePreview control={form.control} schema={schema} priceDraft={priceDraft} />
-          <OverrideFields form={form} benchmarkLine={priceDraft({ quantityOverride: null, rateOverride: null })} />
+          <LinePreview
+            control={form.control}
+            schema={schema}
+            priceDraft={priceDraft}
+          />
+          <OverrideFields
+            form={form}
+            benchmarkLine={priceDraft({
+              quantityOverride: null,
+              rateOverride: null,
+            })}
+          />
         </>
       )}
     </FormSheet>

@@ -2,7 +2,11 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useMemo, type ReactElement } from 'react';
 
 import { calculateEstimate } from '../../../shared/domain/estimate/calculateEstimate';
-import { applyRateUpdates, findRateUpdates, type RateUpdates } from '../../../shared/domain/estimate/findRateUpdates';
+import {
+  applyRateUpdates,
+  findRateUpdates,
+  type RateUpdates,
+} from '../../../shared/domain/estimate/findRateUpdates';
 import { useCatalogue } from '../../../shared/hooks/useCatalogue';
 import { useEstimate } from '../../../shared/hooks/useEstimate';
 import { useProject } from '../../../shared/hooks/useProject';
@@ -17,7 +21,11 @@ import { toGeneratedLineEdits, toLineUpdateEdit } from '../domain/lineEdits';
 import { useLineWriter } from '../hooks/useLineWriter';
 
 /** Offers the catalogue's latest rates when the saved lines differ from them. */
-export function RateUpdateBanner({ projectId }: { projectId: string }): ReactElement | null {
+export function RateUpdateBanner({
+  projectId,
+}: {
+  projectId: string;
+}): ReactElement | null {
   const project = useProject(projectId);
   const lines = useRecords('estimateLine', projectId);
   const catalogue = useCatalogue();
@@ -25,10 +33,17 @@ export function RateUpdateBanner({ projectId }: { projectId: string }): ReactEle
   const writeLines = useLineWriter(projectId);
   const confirm = useConfirm();
   const runWrite = useWriteAction();
-  const rateUpdates = useMemo(() => findRateUpdates(project, lines, catalogue.benchmarks), [project, lines, catalogue]);
+  const rateUpdates = useMemo(
+    () => findRateUpdates(project, lines, catalogue.benchmarks),
+    [project, lines, catalogue],
+  );
 
   async function updateRates(updates: RateUpdates) {
-    const nextEstimate = calculateEstimate({ project, lines: applyRateUpdates(lines, updates), catalogue });
+    const nextEstimate = calculateEstimate({
+      project,
+      lines: applyRateUpdates(lines, updates),
+      catalogue,
+    });
     const isConfirmed = await confirm({
       title: 'Update to latest rates?',
       message: `${describeTotalChange(totalCents, nextEstimate.totalCents)}. Your own rates, quantities and items are kept.`,
@@ -37,7 +52,9 @@ export function RateUpdateBanner({ projectId }: { projectId: string }): ReactEle
     if (isConfirmed) {
       await writeLines([
         ...toGeneratedLineEdits(updates.created),
-        ...updates.updated.map(({ id, fields }) => toLineUpdateEdit(id, fields)),
+        ...updates.updated.map(({ id, fields }) =>
+          toLineUpdateEdit(id, fields),
+        ),
       ]);
       showNotice('Rates updated');
     }

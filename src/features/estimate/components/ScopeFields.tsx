@@ -2,20 +2,15 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { ScopePreset } from '../../../shared/api/catalogue';
-import {
-  findPropertyType,
-  getCategoryName,
-} from '../../../shared/domain/estimate/catalogueLookup';
-import { formatMoney } from '../../../shared/domain/money/formatMoney';
+import { findPropertyType } from '../../../shared/domain/estimate/catalogueLookup';
 import { useCatalogue } from '../../../shared/hooks/useCatalogue';
-import { CategoryIcon } from '../../../shared/ui/CategoryIcon';
-import { CheckboxRow } from '../../../shared/ui/CheckboxRow';
 import { Chip } from '../../../shared/ui/Chip';
 import { ChipRow } from '../../../shared/ui/ChipRow';
 import { ListCard } from '../../../shared/ui/ListCard';
 import { Text } from '../../../shared/ui/Text';
 import { TIER_DESCRIPTIONS } from '../domain/tierDescriptions';
 import type { ScopeDraft } from '../hooks/useScopeDraft';
+import { ScopeRow } from './ScopeRow';
 import { TierControl } from './TierControl';
 
 interface ScopeFieldsProps {
@@ -66,38 +61,19 @@ export function ScopeFields({
         })}
       </ChipRow>
       <ListCard>
-        {draft.categories.map(({ categoryId, subtotalCents, lines }) => {
-          const isChecked = categoryIds.includes(categoryId);
-          const hasLines = lines.length > 0;
+        {draft.options.map(({ category, subtotalCents }) => {
+          const isChecked = categoryIds.includes(category.id);
           return (
-            <CheckboxRow
-              key={categoryId}
-              title={getCategoryName(catalogue, categoryId)}
-              subtitle={
-                catalogue.workCategories.find(({ id }) => id === categoryId)
-                  ?.description
-              }
-              leading={
-                <CategoryIcon
-                  categoryId={categoryId}
-                  tone={isChecked ? 'accent' : 'neutral'}
-                />
-              }
-              trailing={
-                <Text
-                  variant="footnote"
-                  color={isChecked && !hasLines ? 'warning' : 'mutedForeground'}
-                  isTabular
-                >
-                  {hasLines ? formatMoney(subtotalCents) : 'No benchmark'}
-                </Text>
-              }
+            <ScopeRow
+              key={category.id}
+              category={category}
+              subtotalCents={subtotalCents}
               isChecked={isChecked}
-              onChange={shouldAdd =>
+              onPress={() =>
                 setCategoryIds(
-                  shouldAdd
-                    ? [...categoryIds, categoryId]
-                    : categoryIds.filter(id => id !== categoryId),
+                  isChecked
+                    ? categoryIds.filter(id => id !== category.id)
+                    : [...categoryIds, category.id],
                 )
               }
             />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { formatCount } from '../../../shared/domain/formatCount';
 import { formatMoney } from '../../../shared/domain/money/formatMoney';
 import { Banner } from '../../../shared/ui/Banner';
 import { Button, type ButtonProps } from '../../../shared/ui/Button';
@@ -19,8 +20,12 @@ function describeScope(categoryCount: number, weekCount: number): string {
   if (categoryCount === 0) {
     return 'Nothing chosen yet';
   }
-  const weeks = weekCount === 1 ? '1 week' : `${weekCount} weeks`;
-  return `${formatCategoryCount(categoryCount)} · about ${weeks}`;
+  // No-break spaces keep the duration on one line on a narrow screen.
+  const duration = `about ${formatCount(weekCount, 'week')}`.replaceAll(
+    ' ',
+    '\u00a0',
+  );
+  return `${formatCategoryCount(categoryCount)} · ${duration}`;
 }
 
 /** The live total of a scope beside the form's main button. */

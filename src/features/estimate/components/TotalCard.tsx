@@ -1,12 +1,21 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { ESTIMATE_RANGE_PERCENT, type Estimate } from '../../../shared/domain/estimate/calculateEstimate';
+import {
+  ESTIMATE_RANGE_PERCENT,
+  type Estimate,
+} from '../../../shared/domain/estimate/calculateEstimate';
 import { formatMoney } from '../../../shared/domain/money/formatMoney';
 import { Card } from '../../../shared/ui/Card';
 import { Text } from '../../../shared/ui/Text';
 
-function RangeFigure({ label, cents }: { label: string; cents: number }): ReactElement {
+function RangeFigure({
+  label,
+  cents,
+}: {
+  label: string;
+  cents: number;
+}): ReactElement {
   return (
     <Text variant="footnote" color="primaryForeground">
       {label}{' '}
@@ -24,7 +33,12 @@ export function TotalCard({ estimate }: { estimate: Estimate }): ReactElement {
         <Text variant="overline" color="primaryForeground">
           Estimated total
         </Text>
-        <Text testID="estimate-total" variant="display" color="primaryForeground" isTabular>
+        <Text
+          testID="estimate-total"
+          variant="display"
+          color="primaryForeground"
+          isTabular
+        >
           {formatMoney(estimate.totalCents)}
         </Text>
       </View>

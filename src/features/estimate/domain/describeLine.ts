@@ -23,11 +23,17 @@ const FOOT_RUN_NAMES: UnitNames = { singular: 'ft run', plural: 'ft run' };
 const FOOT_RUN_SUFFIX = ', per foot run';
 
 function isFootRun(line: NamedLine): boolean {
-  return line.benchmarkId !== null && line.unit === 'unit' && line.item.endsWith(FOOT_RUN_SUFFIX);
+  return (
+    line.benchmarkId !== null &&
+    line.unit === 'unit' &&
+    line.item.endsWith(FOOT_RUN_SUFFIX)
+  );
 }
 
 export function getItemName(line: NamedLine): string {
-  return isFootRun(line) ? line.item.slice(0, -FOOT_RUN_SUFFIX.length) : line.item;
+  return isFootRun(line)
+    ? line.item.slice(0, -FOOT_RUN_SUFFIX.length)
+    : line.item;
 }
 
 export function getUnitNames(line: NamedLine): UnitNames {
@@ -35,17 +41,26 @@ export function getUnitNames(line: NamedLine): UnitNames {
 }
 
 /** "46.5 ft run". */
-export function describeQuantity(quantity: number, line: NamedLine, decimalPlaces?: number): string {
+export function describeQuantity(
+  quantity: number,
+  line: NamedLine,
+  decimalPlaces?: number,
+): string {
   const { singular, plural } = getUnitNames(line);
   const quantityText = formatDecimal(quantity, decimalPlaces);
   return `${quantityText} ${quantityText === '1' ? singular : plural}`;
 }
 
 /** "46.5 ft run × $140 × 1.10". An age factor of 1 is left out. */
-export function describeArithmetic(line: PricedLine, quantityDecimalPlaces?: number): string {
+export function describeArithmetic(
+  line: PricedLine,
+  quantityDecimalPlaces?: number,
+): string {
   const factors = [
     describeQuantity(line.quantity, line.record, quantityDecimalPlaces),
     formatMoney(toCents(line.unitRate)),
   ];
-  return (line.ageFactor === 1 ? factors : [...factors, line.ageFactor.toFixed(2)]).join(' × ');
+  return (
+    line.ageFactor === 1 ? factors : [...factors, line.ageFactor.toFixed(2)]
+  ).join(' × ');
 }

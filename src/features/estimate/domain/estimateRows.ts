@@ -1,29 +1,57 @@
-import type { Estimate, EstimateCategory } from '../../../shared/domain/estimate/calculateEstimate';
+import type {
+  Estimate,
+  EstimateCategory,
+} from '../../../shared/domain/estimate/calculateEstimate';
 import type { PricedLine } from '../../../shared/domain/estimate/priceLine';
-import { getRowPosition, type RowPosition } from '../../../shared/ui/rowPosition';
+import {
+  getRowPosition,
+  type RowPosition,
+} from '../../../shared/ui/rowPosition';
 
 type RowContent =
-  | { kind: 'category'; key: string; category: EstimateCategory; isExpanded: boolean }
+  | {
+      kind: 'category';
+      key: string;
+      category: EstimateCategory;
+      isExpanded: boolean;
+    }
   | { kind: 'line'; key: string; line: PricedLine }
   | { kind: 'noBenchmark'; key: string; categoryId: string };
 
 export type EstimateRow = RowContent & { position: RowPosition };
 
-function listCategoryBody({ categoryId, hasBenchmark, lines }: EstimateCategory): RowContent[] {
-  const lineRows = lines.map((line): RowContent => ({ kind: 'line', key: line.id, line }));
+function listCategoryBody({
+  categoryId,
+  hasBenchmark,
+  lines,
+}: EstimateCategory): RowContent[] {
+  const lineRows = lines.map((line): RowContent => ({
+    kind: 'line',
+    key: line.id,
+    line,
+  }));
   return hasBenchmark
     ? lineRows
-    : [...lineRows, { kind: 'noBenchmark', key: `${categoryId}:noBenchmark`, categoryId }];
+    : [
+        ...lineRows,
+        { kind: 'noBenchmark', key: `${categoryId}:noBenchmark`, categoryId },
+      ];
 }
 
 /** Flattens the categories into the rows of one virtualised list; each category is a card. */
-export function listEstimateRows(estimate: Estimate, collapsedIds: readonly string[]): EstimateRow[] {
+export function listEstimateRows(
+  estimate: Estimate,
+  collapsedIds: readonly string[],
+): EstimateRow[] {
   return estimate.categories.flatMap(category => {
     const isExpanded = !collapsedIds.includes(category.categoryId);
     const rows: RowContent[] = [
       { kind: 'category', key: category.categoryId, category, isExpanded },
       ...(isExpanded ? listCategoryBody(category) : []),
     ];
-    return rows.map((row, index) => ({ ...row, position: getRowPosition(index, rows.length) }));
+    return rows.map((row, index) => ({
+      ...row,
+      position: getRowPosition(index, rows.length),
+    }));
   });
 }

@@ -1,9 +1,11 @@
+import { formatCount } from '../../../shared/domain/formatCount';
+
 export function formatCategoryCount(count: number): string {
-  return count === 1 ? '1 category' : `${count} categories`;
+  return formatCount(count, 'category', 'categories');
 }
 
 export function formatItemCount(count: number): string {
-  return count === 1 ? '1 item' : `${count} items`;
+  return formatCount(count, 'item');
 }
 
 /** "32%" of `totalCents`. A share that would round to 0 reads "<1%". */

@@ -4,7 +4,10 @@ import type { RecordEdit } from '../../../shared/application/store/applyEdit';
 import { toTaskEdits } from '../../../shared/application/store/toTaskEdits';
 import { getSizeFactor } from '../../../shared/domain/estimate/catalogueLookup';
 import { selectLines } from '../../../shared/domain/estimate/selectLines';
-import { planScopeChange, type ScopeChanges } from '../../../shared/domain/schedule/generateTasks';
+import {
+  planScopeChange,
+  type ScopeChanges,
+} from '../../../shared/domain/schedule/generateTasks';
 import { toGeneratedLineEdits } from './lineEdits';
 import type { Scope } from './scopeSchema';
 
@@ -44,7 +47,15 @@ export function planScopeEdit(
   const nextProject = { ...project, ...changes };
   return [
     { action: 'update', entity: 'project', id: project.id, fields: changes },
-    ...toGeneratedLineEdits(selectLines(nextProject, lines, catalogue.benchmarks).unsavedLines),
-    ...toTaskEdits(planScopeTasks(context, nextProject.categoryIds, shouldDeleteStartedTasks)),
+    ...toGeneratedLineEdits(
+      selectLines(nextProject, lines, catalogue.benchmarks).unsavedLines,
+    ),
+    ...toTaskEdits(
+      planScopeTasks(
+        context,
+        nextProject.categoryIds,
+        shouldDeleteStartedTasks,
+      ),
+    ),
   ];
 }

@@ -8,8 +8,11 @@ import { toGeneratedLineEdits } from '../domain/lineEdits';
  * lines that still come from the catalogue: saving only the edited one would
  * hide the rest of its category.
  */
-export function useLineWriter(projectId: string): (edits: RecordEdit[]) => Promise<void> {
+export function useLineWriter(
+  projectId: string,
+): (edits: RecordEdit[]) => Promise<void> {
   const writer = useRecordWriter();
   const { unsavedLines } = useEstimate(projectId);
-  return edits => writer.write(projectId, [...toGeneratedLineEdits(unsavedLines), ...edits]);
+  return edits =>
+    writer.write(projectId, [...toGeneratedLineEdits(unsavedLines), ...edits]);
 }

@@ -1,24 +1,19 @@
 import { useMemo } from 'react';
 import { useController, type Control } from 'react-hook-form';
 
-import type { EstimateLine, Project } from '../../../shared/api/records';
-import {
-  calculateEstimate,
-  type EstimateCategory,
-} from '../../../shared/domain/estimate/calculateEstimate';
+import type { EstimateLine } from '../../../shared/api/records';
 import type { Tier } from '../../../shared/domain/estimate/tiers';
 import { sumCents } from '../../../shared/domain/money/cents';
 import { useCatalogue } from '../../../shared/hooks/useCatalogue';
+import {
+  listScopeOptions,
+  type ScopeOption,
+  type ScopeProperty,
+} from '../domain/listScopeOptions';
 import type { Scope } from '../domain/scopeSchema';
 
-export type ScopeProperty = Pick<
-  Project,
-  'id' | 'propertyTypeId' | 'ageYears' | 'floorAreaSqm'
->;
-
 export interface ScopeDraft extends Scope {
-  /** Every category that can be chosen, priced at `tier`. */
-  categories: EstimateCategory[];
+  options: ScopeOption[];
   /** The estimate total of `categoryIds`. */
   totalCents: number;
   error: string | undefined;
@@ -40,35 +35,26 @@ export function useScopeDraft(
   });
   const tier = tierField.value;
   const categoryIds = categoryField.value;
-
-  const { categories } = useMemo(() => {
-    const allIds = catalogue.workCategories
-      .filter(category => !category.isExpenseOnly)
-      .map(({ id }) => id);
-    return calculateEstimate({
-      project: { ...property, tier, categoryIds: allIds },
-      lines,
-      catalogue,
-    });
-  }, [catalogue, lines, property, tier]);
+  const options = useMemo(
+    () => listScopeOptions({ ...property, tier }, lines, catalogue),
+    [catalogue, lines, property, tier],
+  );
+  const filterOptions = (ids: string[]) =>
+    options.filter(({ category }) => ids.includes(category.id));
 
   return {
     tier,
     categoryIds,
-    categories,
+    options,
     totalCents: sumCents(
-      categories
-        .filter(({ categoryId }) => categoryIds.includes(categoryId))
-        .map(category => category.subtotalCents),
+      filterOptions(categoryIds).map(option => option.subtotalCents ?? 0),
     ),
     error: fieldState.error?.message,
     setTier: tierField.onChange,
     // Catalogue order makes equal selections equal arrays, so undoing a tick leaves no edit.
-    setCategoryIds: nextIds =>
+    setCategoryIds: ids =>
       categoryField.onChange(
-        categories
-          .map(({ categoryId }) => categoryId)
-          .filter(id => nextIds.includes(id)),
+        filterOptions(ids).map(({ category }) => category.id),
       ),
   };
 }

@@ -1,4 +1,8 @@
-import { MAX_AMOUNT_CENTS, toCents, toSgd } from '../../../shared/domain/money/cents';
+import {
+  MAX_AMOUNT_CENTS,
+  toCents,
+  toSgd,
+} from '../../../shared/domain/money/cents';
 import { formatMoney } from '../../../shared/domain/money/formatMoney';
 import { useEstimate } from '../../../shared/hooks/useEstimate';
 import { useProject } from '../../../shared/hooks/useProject';
@@ -17,7 +21,10 @@ export function useSetAsBudget(projectId: string): () => void {
 
   async function setAsBudget() {
     if (totalCents === 0 || totalCents > MAX_AMOUNT_CENTS) {
-      showNotice(`A budget must be above $0 and at most ${formatMoney(MAX_AMOUNT_CENTS)}`, 'error');
+      showNotice(
+        `A budget must be above $0 and at most ${formatMoney(MAX_AMOUNT_CENTS)}`,
+        'error',
+      );
       return;
     }
     const budgetCents = budgetSgd === null ? totalCents : toCents(budgetSgd);
@@ -29,7 +36,9 @@ export function useSetAsBudget(projectId: string): () => void {
         confirmLabel: 'Replace budget',
       }));
     if (shouldWrite) {
-      await writer.update('project', projectId, projectId, { budgetSgd: toSgd(totalCents) });
+      await writer.update('project', projectId, projectId, {
+        budgetSgd: toSgd(totalCents),
+      });
       showNotice(`Budget set to ${formatMoney(totalCents)}`);
     }
   }

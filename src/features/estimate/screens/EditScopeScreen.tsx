@@ -26,15 +26,18 @@ import { useScopeDraft } from '../hooks/useScopeDraft';
 function createStartedTasksQuestion(startedTasks: Task[]): ConfirmOptions {
   const names = startedTasks.map(task => task.name).join(', ');
   return {
-    title: 'This work has already started',
-    message: `It leaves your estimate. Should it leave your timeline too, with its progress? This affects: ${names}.`,
+    title: `Already started: ${names}`,
+    message:
+      'This work is leaving your estimate. Remove it from your timeline too, with its progress?',
     confirmLabel: 'Remove from timeline',
     cancelLabel: 'Keep on timeline',
     isDestructive: true,
   };
 }
 
-export function EditScopeScreen({ route }: RootScreenProps<'EditScope'>): ReactElement {
+export function EditScopeScreen({
+  route,
+}: RootScreenProps<'EditScope'>): ReactElement {
   const { projectId } = route.params;
   const project = useProject(projectId);
   const lines = useRecords('estimateLine', projectId);
@@ -44,12 +47,26 @@ export function EditScopeScreen({ route }: RootScreenProps<'EditScope'>): ReactE
   const today = useToday();
   const writer = useRecordWriter();
   const confirm = useConfirm();
-  const context = { project, lines, tasks: planInput.tasks, catalogue, createId };
+  const context = {
+    project,
+    lines,
+    tasks: planInput.tasks,
+    catalogue,
+    createId,
+  };
 
   async function saveScope(_: Scope, changes: Partial<Scope>) {
-    const { startedTasks } = planScopeTasks(context, changes.categoryIds ?? project.categoryIds);
-    const shouldDeleteStartedTasks = startedTasks.length > 0 && (await confirm(createStartedTasksQuestion(startedTasks)));
-    await writer.write(projectId, planScopeEdit(context, changes, shouldDeleteStartedTasks));
+    const { startedTasks } = planScopeTasks(
+      context,
+      changes.categoryIds ?? project.categoryIds,
+    );
+    const shouldDeleteStartedTasks =
+      startedTasks.length > 0 &&
+      (await confirm(createStartedTasksQuestion(startedTasks)));
+    await writer.write(
+      projectId,
+      planScopeEdit(context, changes, shouldDeleteStartedTasks),
+    );
   }
 
   const form = useScreenForm<Scope, Scope>({
@@ -58,8 +75,15 @@ export function EditScopeScreen({ route }: RootScreenProps<'EditScope'>): ReactE
     onSave: saveScope,
   });
   const draft = useScopeDraft(form.control, project, lines);
-  const tasks = applyTaskChanges(planInput.tasks, planScopeTasks(context, draft.categoryIds));
-  const { handoverDate, weekCount } = calculateProjectSchedule({ ...planInput, tasks, today });
+  const tasks = applyTaskChanges(
+    planInput.tasks,
+    planScopeTasks(context, draft.categoryIds),
+  );
+  const { handoverDate, weekCount } = calculateProjectSchedule({
+    ...planInput,
+    tasks,
+    today,
+  });
 
   return (
     <Screen
@@ -67,14 +91,24 @@ export function EditScopeScreen({ route }: RootScreenProps<'EditScope'>): ReactE
       subtitle={project.name}
       footer={
         <>
-          {form.saveError ? <Banner tone="destructive" message={form.saveError} /> : null}
+          {form.saveError ? (
+            <Banner tone="destructive" message={form.saveError} />
+          ) : null}
           {draft.categoryIds.length > 0 ? (
-            <ChangePreview projectId={projectId} nextTotalCents={draft.totalCents} nextHandoverDate={handoverDate} />
+            <ChangePreview
+              projectId={projectId}
+              nextTotalCents={draft.totalCents}
+              nextHandoverDate={handoverDate}
+            />
           ) : null}
           <ScopeFooter
             draft={draft}
             weekCount={weekCount}
-            action={{ label: 'Save', isLoading: form.isSaving, onPress: form.submit }}
+            action={{
+              label: 'Save',
+              isLoading: form.isSaving,
+              onPress: form.submit,
+            }}
           />
         </>
       }

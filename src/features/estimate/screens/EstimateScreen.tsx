@@ -3,7 +3,10 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { EstimateLine } from '../../../shared/api/records';
-import { describeLimit, RECORD_LIMITS } from '../../../shared/application/store/recordLimits';
+import {
+  describeLimit,
+  RECORD_LIMITS,
+} from '../../../shared/application/store/recordLimits';
 import { getCategoryName } from '../../../shared/domain/estimate/catalogueLookup';
 import { createCustomLine } from '../../../shared/domain/estimate/createLine';
 import { useCatalogue } from '../../../shared/hooks/useCatalogue';
@@ -34,7 +37,9 @@ interface LineEditor {
   isNew: boolean;
 }
 
-export function EstimateScreen({ projectId }: ProjectTabProps<'Estimate'>): ReactElement {
+export function EstimateScreen({
+  projectId,
+}: ProjectTabProps<'Estimate'>): ReactElement {
   const navigation = useRootNavigation();
   const { createId } = useServices();
   const project = useProject(projectId);
@@ -42,8 +47,13 @@ export function EstimateScreen({ projectId }: ProjectTabProps<'Estimate'>): Reac
   const catalogue = useCatalogue();
   const [collapsedIds, setCollapsedIds] = useState<string[]>([]);
   const [editor, setEditor] = useState<LineEditor | null>(null);
-  const rows = useMemo(() => listEstimateRows(estimate, collapsedIds), [estimate, collapsedIds]);
-  const isAllCollapsed = project.categoryIds.every(id => collapsedIds.includes(id));
+  const rows = useMemo(
+    () => listEstimateRows(estimate, collapsedIds),
+    [estimate, collapsedIds],
+  );
+  const isAllCollapsed = project.categoryIds.every(id =>
+    collapsedIds.includes(id),
+  );
   const closeEditor = () => setEditor(null);
 
   function addCustomLine(categoryId = '') {
@@ -51,8 +61,17 @@ export function EstimateScreen({ projectId }: ProjectTabProps<'Estimate'>): Reac
       showNotice(describeLimit('estimateLine'), 'info');
       return;
     }
-    const order = Math.max(0, ...estimate.lines.map(line => line.record.order)) + 1;
-    setEditor({ record: createCustomLine({ id: createId(), projectId, categoryId, order }), isNew: true });
+    const order =
+      Math.max(0, ...estimate.lines.map(line => line.record.order)) + 1;
+    setEditor({
+      record: createCustomLine({
+        id: createId(),
+        projectId,
+        categoryId,
+        order,
+      }),
+      isNew: true,
+    });
   }
 
   function renderContent(row: EstimateRow): ReactElement {
@@ -66,13 +85,22 @@ export function EstimateScreen({ projectId }: ProjectTabProps<'Estimate'>): Reac
             totalCents={estimate.totalCents}
             isExpanded={row.isExpanded}
             onPress={() =>
-              setCollapsedIds(ids => (row.isExpanded ? [...ids, categoryId] : ids.filter(id => id !== categoryId)))
+              setCollapsedIds(ids =>
+                row.isExpanded
+                  ? [...ids, categoryId]
+                  : ids.filter(id => id !== categoryId),
+              )
             }
           />
         );
       }
       case 'line':
-        return <LineRow line={row.line} onPress={() => setEditor({ record: row.line.record, isNew: false })} />;
+        return (
+          <LineRow
+            line={row.line}
+            onPress={() => setEditor({ record: row.line.record, isNew: false })}
+          />
+        );
       case 'noBenchmark':
         return (
           <ListRow
@@ -90,15 +118,35 @@ export function EstimateScreen({ projectId }: ProjectTabProps<'Estimate'>): Reac
     <Screen
       title="Estimate"
       subtitle={project.name}
-      actions={<><IconButton icon={Plus} label="Add item" onPress={() => addCustomLine()} /><ShareButton projectId={projectId} documents={['estimate', 'scope']} /></>}
+      actions={
+        <>
+          <IconButton
+            icon={Plus}
+            label="Add item"
+            onPress={() => addCustomLine()}
+          />
+          <ShareButton
+            projectId={projectId}
+            documents={['estimate', 'scope']}
+          />
+        </>
+      }
     >
       <ScreenList
         data={rows}
         keyExtractor={row => row.key}
         getItemType={row => row.kind}
         renderItem={({ item: row }) => (
-          <View className={row.position === 'last' || row.position === 'only' ? 'pb-3' : undefined}>
-            <ListCardItem position={row.position}>{renderContent(row)}</ListCardItem>
+          <View
+            className={
+              row.position === 'last' || row.position === 'only'
+                ? 'pb-3'
+                : undefined
+            }
+          >
+            <ListCardItem position={row.position}>
+              {renderContent(row)}
+            </ListCardItem>
           </View>
         )}
         ListHeaderComponent={
@@ -109,7 +157,8 @@ export function EstimateScreen({ projectId }: ProjectTabProps<'Estimate'>): Reac
               title={`${formatCategoryCount(estimate.categories.length)} · ${formatItemCount(estimate.lines.length)}`}
               action={{
                 label: isAllCollapsed ? 'Expand all' : 'Collapse all',
-                onPress: () => setCollapsedIds(isAllCollapsed ? [] : project.categoryIds),
+                onPress: () =>
+                  setCollapsedIds(isAllCollapsed ? [] : project.categoryIds),
               }}
             />
           </View>
@@ -118,13 +167,19 @@ export function EstimateScreen({ projectId }: ProjectTabProps<'Estimate'>): Reac
           <EstimateFooter
             totalCents={estimate.totalCents}
             onAddItem={() => addCustomLine()}
-            onShowSources={() => navigation.navigate('RateSources', { projectId })}
+            onShowSources={() =>
+              navigation.navigate('RateSources', { projectId })
+            }
           />
         }
         isRefreshable
       />
-      {editor?.record.benchmarkId === null ? <CustomLineSheet {...editor} onClosed={closeEditor} /> : null}
-      {editor?.record.benchmarkId ? <OverrideSheet record={editor.record} onClosed={closeEditor} /> : null}
+      {editor?.record.benchmarkId === null ? (
+        <CustomLineSheet {...editor} onClosed={closeEditor} />
+      ) : null}
+      {editor?.record.benchmarkId ? (
+        <OverrideSheet record={editor.record} onClosed={closeEditor} />
+      ) : null}
     </Screen>
   );
 }

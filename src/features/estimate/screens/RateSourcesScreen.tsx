@@ -23,7 +23,11 @@ import { formatItemCount, formatShare } from '../domain/formatCounts';
 import { summariseSources } from '../domain/summariseSources';
 import { TIER_DESCRIPTIONS } from '../domain/tierDescriptions';
 
-function FactorRow({ title, value, text }: Record<'title' | 'value' | 'text', string>): ReactElement {
+function FactorRow({
+  title,
+  value,
+  text,
+}: Record<'title' | 'value' | 'text', string>): ReactElement {
   return (
     <View className="gap-0.5 px-4 py-3">
       <View className="flex-row justify-between gap-3">
@@ -39,7 +43,9 @@ function FactorRow({ title, value, text }: Record<'title' | 'value' | 'text', st
   );
 }
 
-export function RateSourcesScreen({ route }: RootScreenProps<'RateSources'>): ReactElement {
+export function RateSourcesScreen({
+  route,
+}: RootScreenProps<'RateSources'>): ReactElement {
   const { projectId } = route.params;
   const project = useProject(projectId);
   const { lines, totalCents } = useEstimate(projectId);
@@ -76,7 +82,11 @@ export function RateSourcesScreen({ route }: RootScreenProps<'RateSources'>): Re
                   title={source}
                   subtitle={`${formatItemCount(lineCount)} · ${formatMoney(amountCents)} · ${formatShare(amountCents, totalCents)}`}
                 >
-                  <ProgressBar fraction={amountCents / totalCents} size="thin" className="mt-2" />
+                  <ProgressBar
+                    fraction={amountCents / totalCents}
+                    size="thin"
+                    className="mt-2"
+                  />
                 </ListRow>
               ))}
             </ListCard>

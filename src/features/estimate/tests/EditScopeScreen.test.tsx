@@ -20,7 +20,9 @@ describe('Edit scope', () => {
 
     await toggleCategory(/^Doors/);
 
-    expect(await screen.findByText('Estimate changes from $7,208 to $8,208')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Estimate changes from $7,208 to $8,208'),
+    ).toBeOnTheScreen();
   });
 
   it('adds the lines and the task of a new category', async () => {
@@ -29,8 +31,17 @@ describe('Edit scope', () => {
     await toggleCategory(/^Doors/);
     await pressButton('Save');
 
-    await waitFor(() => expect(getNames(listSynced('task'))).toEqual(['Doors', 'Flooring', 'Handover', 'Painting']));
-    expect(listSynced('estimateLine')).toContainEqual(expect.objectContaining({ item: 'Main door' }));
+    await waitFor(() =>
+      expect(getNames(listSynced('task'))).toEqual([
+        'Doors',
+        'Flooring',
+        'Handover',
+        'Painting',
+      ]),
+    );
+    expect(listSynced('estimateLine')).toContainEqual(
+      expect.objectContaining({ item: 'Main door' }),
+    );
   });
 
   it('deletes the task of a removed category without asking if it has not started', async () => {
@@ -39,28 +50,43 @@ describe('Edit scope', () => {
     await toggleCategory(/^Painting/);
     await pressButton('Save');
 
-    await waitFor(() => expect(getNames(listSynced('task'))).toEqual(['Flooring', 'Handover']));
+    await waitFor(() =>
+      expect(getNames(listSynced('task'))).toEqual(['Flooring', 'Handover']),
+    );
   });
 
   it.each([
     ['Keep on timeline', ['Flooring', 'Handover', 'Painting']],
     ['Remove from timeline', ['Flooring', 'Handover']],
-  ])('follows the answer %p about a task that has started', async (answer, taskNames) => {
-    const records = buildSmallProject();
-    const task = records.task.map(record => ({ ...record, status: 'in_progress' as const }));
-    const { listSynced } = await openEstimate({ ...records, task });
-    await toggleCategory(/^Painting/);
-    await pressButton('Save');
+  ])(
+    'follows the answer %p about a task that has started',
+    async (answer, taskNames) => {
+      const records = buildSmallProject();
+      const task = records.task.map(record => ({
+        ...record,
+        status: 'in_progress' as const,
+      }));
+      const { listSynced } = await openEstimate({ ...records, task });
+      await toggleCategory(/^Painting/);
+      await pressButton('Save');
 
-    await pressButton(answer);
+      await pressButton(answer);
 
-    await waitFor(() => expect(listSynced('project')).toMatchObject([{ categoryIds: ['flooring'] }]));
-    expect(getNames(listSynced('task'))).toEqual(taskNames);
-  });
+      await waitFor(() =>
+        expect(listSynced('project')).toMatchObject([
+          { categoryIds: ['flooring'] },
+        ]),
+      );
+      expect(getNames(listSynced('task'))).toEqual(taskNames);
+    },
+  );
 
   it("restores a category's overrides when it returns to the scope", async () => {
     const { estimateLine } = buildSmallProject({}, { rateOverride: 60 });
-    await openEstimate({ ...buildSmallProject({ categoryIds: ['painting'] }), estimateLine });
+    await openEstimate({
+      ...buildSmallProject({ categoryIds: ['painting'] }),
+      estimateLine,
+    });
 
     await toggleCategory(/^Flooring/);
     await pressButton('Save');
@@ -74,6 +100,8 @@ describe('Edit scope', () => {
     await toggleCategory(/^Painting/);
     await pressButton('Save');
 
-    expect(await screen.findByText('Choose at least one category of work')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Choose at least one category of work'),
+    ).toBeOnTheScreen();
   });
 });

@@ -9,7 +9,9 @@ describe('Estimate', () => {
   it("shows each category's subtotal and share", async () => {
     await openEstimate();
 
-    expect(await screen.findByRole('button', { name: /^Flooring/ })).toHaveTextContent('Flooring$4,70865%');
+    expect(
+      await screen.findByRole('button', { name: /^Flooring/ }),
+    ).toHaveTextContent('Flooring$4,70865%');
   });
 
   it('shows the age factor in the arithmetic of an older home', async () => {
@@ -23,25 +25,37 @@ describe('Estimate', () => {
 
     await pressButton(/^Flooring/);
 
-    await waitFor(() => expect(screen.queryByText('Vinyl flooring')).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByText('Vinyl flooring')).toBeNull(),
+    );
     expect(screen.getByText('Wall paint')).toBeOnTheScreen();
   });
 
   it('shows a category without a benchmark at $0, with a warning', async () => {
-    await openEstimate(buildSmallProject({ categoryIds: ['flooring', 'exterior'] }));
+    await openEstimate(
+      buildSmallProject({ categoryIds: ['flooring', 'exterior'] }),
+    );
 
-    expect(await screen.findByRole('button', { name: /^Roof and exterior/ })).toHaveTextContent(/\$0No benchmark/);
-    expect(screen.getByText('Some work is not in this total')).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: /^Roof and exterior/ }),
+    ).toHaveTextContent(/\$0No benchmark/);
+    expect(
+      screen.getByText('Some work is not in this total'),
+    ).toBeOnTheScreen();
   });
 
   it('says when the figures of a property type are extrapolated', async () => {
     await openEstimate(buildSmallProject({ propertyTypeId: 'shophouse' }));
 
-    expect(await screen.findByText(/figures are extrapolated/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/figures are extrapolated/),
+    ).toBeOnTheScreen();
   });
 
   it('mounts only a window of 500 lines', async () => {
-    const estimateLine = Array.from({ length: 496 }, () => buildEstimateLine({ rateOverride: 10 }));
+    const estimateLine = Array.from({ length: 496 }, () =>
+      buildEstimateLine({ rateOverride: 10 }),
+    );
 
     await openEstimate({ ...buildSmallProject(), estimateLine });
 
@@ -65,7 +79,9 @@ describe('Set as budget', () => {
 
     await pressButton('Set as budget');
 
-    await waitFor(() => expect(listSynced('project')).toMatchObject([{ budgetSgd: 7208 }]));
+    await waitFor(() =>
+      expect(listSynced('project')).toMatchObject([{ budgetSgd: 7208 }]),
+    );
   });
 
   it('asks before replacing another budget', async () => {
@@ -73,7 +89,9 @@ describe('Set as budget', () => {
 
     await pressButton('Set as budget');
 
-    expect(await screen.findByText('Your budget changes from $9,000 to $7,208.')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Your budget changes from $9,000 to $7,208.'),
+    ).toBeOnTheScreen();
   });
 
   it('refuses a total of $0', async () => {
@@ -81,7 +99,9 @@ describe('Set as budget', () => {
 
     await pressButton('Set as budget');
 
-    expect(await screen.findByText(/^A budget must be above \$0/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/^A budget must be above \$0/),
+    ).toBeOnTheScreen();
   });
 });
 

@@ -13,7 +13,9 @@ describe('a benchmark line', () => {
 
     await fillField('Your quantity', '50.5');
 
-    await waitFor(() => expect(screen.getByTestId('line-preview')).toHaveTextContent('$3,535'));
+    await waitFor(() =>
+      expect(screen.getByTestId('line-preview')).toHaveTextContent('$3,535'),
+    );
   });
 
   it("takes the user's rate", async () => {
@@ -40,14 +42,21 @@ describe('a benchmark line', () => {
     await openEstimate();
     await pressButton(/^Vinyl flooring/);
 
-    fireEvent.press(await screen.findByRole('switch', { name: 'Leave out of the estimate' }));
+    fireEvent.press(
+      await screen.findByRole('switch', { name: 'Leave out of the estimate' }),
+    );
     await pressButton('Save');
 
     await expectTotal('$3,008');
   });
 
   it('can be reset', async () => {
-    await openEstimate(buildSmallProject({}, { rateOverride: 10, quantityOverride: 5, isExcluded: true }));
+    await openEstimate(
+      buildSmallProject(
+        {},
+        { rateOverride: 10, quantityOverride: 5, isExcluded: true },
+      ),
+    );
     await pressButton(/^Vinyl flooring/);
 
     await pressButton('Reset to benchmark');
@@ -63,7 +72,9 @@ describe('a benchmark line', () => {
     await fillField('Your rate per m²', '200000');
     await pressButton('Save');
 
-    expect(await screen.findByText("An item can't come to more than $10,000,000")).toBeOnTheScreen();
+    expect(
+      await screen.findByText("An item can't come to more than $10,000,000"),
+    ).toBeOnTheScreen();
   });
 
   it('keeps the rest of its category when no line was saved before', async () => {
@@ -80,7 +91,13 @@ describe('a benchmark line', () => {
 describe('a custom line', () => {
   function buildProjectWithPlatform() {
     const records = buildSmallProject();
-    return { ...records, estimateLine: [...records.estimateLine, buildEstimateLine({ item: 'Platform', rateOverride: 900 })] };
+    return {
+      ...records,
+      estimateLine: [
+        ...records.estimateLine,
+        buildEstimateLine({ item: 'Platform', rateOverride: 900 }),
+      ],
+    };
   }
 
   it('is priced as quantity × rate, with no age factor', async () => {

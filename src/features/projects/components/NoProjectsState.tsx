@@ -1,11 +1,12 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { usePullToRefresh } from '../../../shared/hooks/usePullToRefresh';
 import { useSyncStatus } from '../../../shared/hooks/useSyncStatus';
 import { Button } from '../../../shared/ui/Button';
 import { EmptyState } from '../../../shared/ui/EmptyState';
-import { SkeletonState } from '../../../shared/ui/Skeleton';
+import { ProjectCardSkeleton } from './ProjectCardSkeleton';
 
 /** An empty store means "no projects" only once the device has pulled the account's records. */
 export function NoProjectsState({
@@ -27,7 +28,17 @@ export function NoProjectsState({
     );
   }
   if (isOnline && !hasFailed) {
-    return <SkeletonState hasHero rowCount={2} />;
+    return (
+      <View
+        accessible
+        role="progressbar"
+        aria-label="Loading"
+        className="gap-3"
+      >
+        <ProjectCardSkeleton />
+        <ProjectCardSkeleton />
+      </View>
+    );
   }
   return (
     <EmptyState

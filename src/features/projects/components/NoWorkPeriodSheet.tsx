@@ -15,7 +15,11 @@ interface NoWorkPeriodSheetProps {
   onClosed: () => void;
 }
 
-export function NoWorkPeriodSheet({ period, onDone, onClosed }: NoWorkPeriodSheetProps): ReactElement {
+export function NoWorkPeriodSheet({
+  period,
+  onDone,
+  onClosed,
+}: NoWorkPeriodSheetProps): ReactElement {
   return (
     <FormSheet
       title={period ? 'Edit no-work period' : 'Add no-work period'}
@@ -27,7 +31,12 @@ export function NoWorkPeriodSheet({ period, onDone, onClosed }: NoWorkPeriodShee
     >
       {({ control }) => (
         <>
-          <TextField control={control} name="name" label="Reason" placeholder="e.g. Chinese New Year shutdown" />
+          <TextField
+            control={control}
+            name="name"
+            label="Reason"
+            placeholder="e.g. Chinese New Year shutdown"
+          />
           <DateField control={control} name="startDate" label="First day" />
           <DateField control={control} name="endDate" label="Last day" />
         </>

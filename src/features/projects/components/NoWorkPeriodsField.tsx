@@ -18,19 +18,33 @@ import type { PropertyFormProps } from './propertyForm';
 
 export function NoWorkPeriodsField({ form }: PropertyFormProps): ReactElement {
   const today = useToday();
-  const { field } = useController({ control: form.control, name: 'noWorkPeriods' });
+  const { field } = useController({
+    control: form.control,
+    name: 'noWorkPeriods',
+  });
   const periods = field.value;
   /** The index of the period in the sheet; one past the end adds a period. */
-  const [editor, setEditor] = useState<{ index: number; period?: NoWorkPeriod } | null>(null);
-  const omitPeriod = (index: number) => periods.filter((_, otherIndex) => otherIndex !== index);
+  const [editor, setEditor] = useState<{
+    index: number;
+    period?: NoWorkPeriod;
+  } | null>(null);
+  const omitPeriod = (index: number) =>
+    periods.filter((_, otherIndex) => otherIndex !== index);
   const isFull = periods.length >= MAX_NO_WORK_PERIOD_COUNT;
 
   function replacePeriod(index: number, period: NoWorkPeriod) {
-    field.onChange([...omitPeriod(index), period].sort((a, b) => a.startDate.localeCompare(b.startDate)));
+    field.onChange(
+      [...omitPeriod(index), period].sort((a, b) =>
+        a.startDate.localeCompare(b.startDate),
+      ),
+    );
   }
 
   return (
-    <FieldFrame label="No-work periods" hint="The timeline pauses on these days, such as a contractor's year-end break.">
+    <FieldFrame
+      label="No-work periods"
+      hint="The timeline pauses on these days, such as a contractor's year-end break."
+    >
       <ListCard>
         {periods.map((period, index) => (
           <ListRow
@@ -53,7 +67,11 @@ export function NoWorkPeriodsField({ form }: PropertyFormProps): ReactElement {
           leading={<IconTile icon={Plus} />}
           title="Add no-work period"
           titleColor="primaryText"
-          subtitle={isFull ? `A project can have up to ${MAX_NO_WORK_PERIOD_COUNT}.` : undefined}
+          subtitle={
+            isFull
+              ? `A project can have up to ${MAX_NO_WORK_PERIOD_COUNT}.`
+              : undefined
+          }
           isDisabled={isFull}
           onPress={() => setEditor({ index: periods.length })}
         />

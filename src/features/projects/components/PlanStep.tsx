@@ -13,6 +13,7 @@ import {
   type SaveButtonProps,
 } from '../../../shared/ui/form/SaveButton';
 import { IconTile } from '../../../shared/ui/IconTile';
+import { Illustration } from '../../../shared/ui/illustrations/Illustration';
 import { ListCard } from '../../../shared/ui/ListCard';
 import { ListRow } from '../../../shared/ui/ListRow';
 import { formatCategoryCount } from '../../estimate';
@@ -42,6 +43,7 @@ export function PlanStep({
         />
       }
     >
+      <Illustration name="tasks" width={160} />
       <ListCard>
         <ListRow
           leading={<IconTile icon={Calculator} />}

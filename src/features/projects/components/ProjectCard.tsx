@@ -9,17 +9,18 @@ import {
   findPropertyType,
 } from '../../../shared/domain/estimate/catalogueLookup';
 import { formatMoney } from '../../../shared/domain/money/formatMoney';
+import { calculatePlan } from '../../../shared/domain/schedule/calculatePlan';
 import { useCatalogue } from '../../../shared/hooks/useCatalogue';
 import { Badge } from '../../../shared/ui/Badge';
 import { Card } from '../../../shared/ui/Card';
 import { IconTile } from '../../../shared/ui/IconTile';
 import { ProgressBar } from '../../../shared/ui/ProgressBar';
 import { useRootNavigation } from '../../../shared/ui/routes/useRootNavigation';
-import { Skeleton } from '../../../shared/ui/Skeleton';
 import { StatusStrip } from '../../../shared/ui/StatusStrip';
 import { Text } from '../../../shared/ui/Text';
 import { ProjectCover } from '../../photos';
 import { describeKeyDate, STATUS_BADGES } from '../domain/projectStatus';
+import { FiguresSkeleton } from './ProjectCardSkeleton';
 import { GROUP_ICONS } from './propertyGroups';
 
 interface ProjectCardProps {
@@ -63,6 +64,12 @@ export const ProjectCard = memo(function ProjectCard({
   const catalogue = useCatalogue();
   const group =
     findPropertyType(catalogue, project.propertyTypeId)?.group ?? 'other';
+  const { startDate: firstWorkingDate } = calculatePlan({
+    project,
+    tasks: [],
+    changeOrders: [],
+    publicHolidays: catalogue.publicHolidays,
+  });
   return (
     <Card
       variant="flush"
@@ -71,7 +78,9 @@ export const ProjectCard = memo(function ProjectCard({
       <ProjectCover projectId={project.id} />
       <View className="gap-3 p-4">
         <View className="flex-row items-center gap-3">
-          <IconTile icon={GROUP_ICONS[group]} />
+          <View className="max-[359px]:hidden">
+            <IconTile icon={GROUP_ICONS[group]} />
+          </View>
           <View className="flex-1">
             <Text variant="heading" weight="bold" numberOfLines={2}>
               {project.name}
@@ -82,16 +91,12 @@ export const ProjectCard = memo(function ProjectCard({
           </View>
           {summary ? <Badge {...STATUS_BADGES[summary.status]} /> : null}
         </View>
-        {summary ? (
-          <ProjectFigures summary={summary} />
-        ) : (
-          <Skeleton className="h-[62px] rounded-control" />
-        )}
+        {summary ? <ProjectFigures summary={summary} /> : <FiguresSkeleton />}
       </View>
       {summary ? (
         <StatusStrip
           icon={Flag}
-          {...describeKeyDate(project.startDate, summary, today)}
+          {...describeKeyDate(firstWorkingDate, summary, today)}
         />
       ) : null}
     </Card>

@@ -4,7 +4,10 @@ import { useWatch } from 'react-hook-form';
 import { calculatePlan } from '../../../shared/domain/schedule/calculatePlan';
 import { usePlanInput } from '../../../shared/hooks/useSchedule';
 import { ChangePreview } from '../../estimate';
-import { planPropertyEdit, type PropertyEditContext } from '../domain/planPropertyEdit';
+import {
+  planPropertyEdit,
+  type PropertyEditContext,
+} from '../domain/planPropertyEdit';
 import { PROPERTY_SCHEMA } from '../domain/propertySchema';
 import type { PropertyFormProps } from './propertyForm';
 
@@ -12,9 +15,14 @@ interface PropertyChangePreviewProps extends PropertyFormProps {
   context: PropertyEditContext;
 }
 
-export function PropertyChangePreview({ form, context }: PropertyChangePreviewProps): ReactElement | null {
+export function PropertyChangePreview({
+  form,
+  context,
+}: PropertyChangePreviewProps): ReactElement | null {
   const planInput = usePlanInput(context.project.id);
-  const property = PROPERTY_SCHEMA.safeParse(useWatch({ control: form.control })).data;
+  const property = PROPERTY_SCHEMA.safeParse(
+    useWatch({ control: form.control }),
+  ).data;
   if (property === undefined || !form.isDirty) {
     return null;
   }
@@ -23,7 +31,9 @@ export function PropertyChangePreview({ form, context }: PropertyChangePreviewPr
     <ChangePreview
       projectId={project.id}
       nextTotalCents={estimate.totalCents}
-      nextHandoverDate={calculatePlan({ ...planInput, project, tasks }).handoverDate}
+      nextHandoverDate={
+        calculatePlan({ ...planInput, project, tasks }).handoverDate
+      }
     />
   );
 }

@@ -43,7 +43,10 @@ export function generateProjectTasks(
   });
 }
 
-export function scheduleDraft(draft: ProjectDraft, context: PlanningContext): { tasks: Task[]; schedule: ProjectSchedule } {
+export function scheduleDraft(
+  draft: ProjectDraft,
+  context: PlanningContext,
+): { tasks: Task[]; schedule: ProjectSchedule } {
   const tasks = generateProjectTasks(draft, context);
   const schedule = calculateProjectSchedule({
     project: draft,

@@ -1,7 +1,15 @@
 import type { Catalogue } from '../../../shared/api/catalogue';
-import type { EstimateLine, Project, Quote, Task } from '../../../shared/api/records';
+import type {
+  EstimateLine,
+  Project,
+  Quote,
+  Task,
+} from '../../../shared/api/records';
 import type { RecordEdit } from '../../../shared/application/store/applyEdit';
-import { calculateEstimate, type Estimate } from '../../../shared/domain/estimate/calculateEstimate';
+import {
+  calculateEstimate,
+  type Estimate,
+} from '../../../shared/domain/estimate/calculateEstimate';
 import { hasTaskStarted } from '../../../shared/domain/schedule/taskProgress';
 import { toGeneratedLineEdits } from '../../estimate';
 import { generateProjectTasks } from './planNewProject';
@@ -28,38 +36,62 @@ export interface PropertyEdit {
  * Plans the effects of `changes`. A new property type brings its own lines; the
  * old type's lines are kept, hidden, so changing back restores their overrides.
  */
-export function planPropertyEdit(context: PropertyEditContext, changes: Partial<Property>): PropertyEdit {
+export function planPropertyEdit(
+  context: PropertyEditContext,
+  changes: Partial<Property>,
+): PropertyEdit {
   const { lines, catalogue } = context;
   const project = { ...context.project, ...changes };
   const estimate = calculateEstimate({ project, lines, catalogue });
-  const isTypeChanged = project.propertyTypeId !== context.project.propertyTypeId;
-  const durationById = isTypeChanged ? rescaleDurations(context, project) : new Map<string, number>();
+  const isTypeChanged =
+    project.propertyTypeId !== context.project.propertyTypeId;
+  const durationById = isTypeChanged
+    ? rescaleDurations(context, project)
+    : new Map<string, number>();
   return {
     project,
     estimate,
-    tasks: context.tasks.map(task => ({ ...task, durationDays: durationById.get(task.id) ?? task.durationDays })),
+    tasks: context.tasks.map(task => ({
+      ...task,
+      durationDays: durationById.get(task.id) ?? task.durationDays,
+    })),
     edits: [
       { action: 'update', entity: 'project', id: project.id, fields: changes },
       ...toGeneratedLineEdits(estimate.unsavedLines),
-      ...Array.from(
-        durationById,
-        ([id, durationDays]): RecordEdit => ({ action: 'update', entity: 'task', id, fields: { durationDays } }),
-      ),
-      ...(isTypeChanged ? context.quotes.flatMap(quote => extendCoverage(quote, lines, estimate)) : []),
+      ...Array.from(durationById, ([id, durationDays]): RecordEdit => ({
+        action: 'update',
+        entity: 'task',
+        id,
+        fields: { durationDays },
+      })),
+      ...(isTypeChanged
+        ? context.quotes.flatMap(quote =>
+            extendCoverage(quote, lines, estimate),
+          )
+        : []),
     ],
   };
 }
 
 /** Returns the new type's duration, by task id, for each task that is still as generated and has not started. */
-function rescaleDurations(context: PropertyEditContext, nextProject: Project): Map<string, number> {
+function rescaleDurations(
+  context: PropertyEditContext,
+  nextProject: Project,
+): Map<string, number> {
   const nextTasks = generateProjectTasks(nextProject, context);
   const durationById = new Map<string, number>();
   generateProjectTasks(context.project, context).forEach((generated, index) => {
     const task = context.tasks.find(
-      ({ categoryId, order }) => categoryId === generated.categoryId && order === generated.order,
+      ({ categoryId, order }) =>
+        categoryId === generated.categoryId && order === generated.order,
     );
-    const durationDays = nextTasks[index]?.durationDays ?? generated.durationDays;
-    if (task?.durationDays === generated.durationDays && !hasTaskStarted(task) && durationDays !== task.durationDays) {
+    const durationDays =
+      nextTasks[index]?.durationDays ?? generated.durationDays;
+    if (
+      task?.durationDays === generated.durationDays &&
+      !hasTaskStarted(task) &&
+      durationDays !== task.durationDays
+    ) {
       durationById.set(task.id, durationDays);
     }
   });
@@ -67,19 +99,35 @@ function rescaleDurations(context: PropertyEditContext, nextProject: Project): M
 }
 
 /** Line ids differ by property type, so a quote that covers chosen lines must also cover their counterparts. */
-function extendCoverage(quote: Quote, lines: readonly EstimateLine[], nextEstimate: Estimate): RecordEdit[] {
+function extendCoverage(
+  quote: Quote,
+  lines: readonly EstimateLine[],
+  nextEstimate: Estimate,
+): RecordEdit[] {
   const { id, coveredLineIds } = quote;
   if (coveredLineIds === null) {
     return [];
   }
-  const coveredLines = lines.filter(line => line.benchmarkId !== null && coveredLineIds.includes(line.id));
+  const coveredLines = lines.filter(
+    line => line.benchmarkId !== null && coveredLineIds.includes(line.id),
+  );
   const addedIds = nextEstimate.lines
     .filter(line => !line.isCustom && !coveredLineIds.includes(line.id))
     .filter(({ record }) =>
-      coveredLines.some(({ categoryId, item }) => categoryId === record.categoryId && item === record.item),
+      coveredLines.some(
+        ({ categoryId, item }) =>
+          categoryId === record.categoryId && item === record.item,
+      ),
     )
     .map(line => line.id);
   return addedIds.length === 0
     ? []
-    : [{ action: 'update', entity: 'quote', id, fields: { coveredLineIds: [...coveredLineIds, ...addedIds] } }];
+    : [
+        {
+          action: 'update',
+          entity: 'quote',
+          id,
+          fields: { coveredLineIds: [...coveredLineIds, ...addedIds] },
+        },
+      ];
 }

@@ -18,6 +18,7 @@ import {
 } from '../../../shared/ui/form/fieldRules';
 
 const MAX_PROJECT_NAME_LENGTH = 60;
+const DEFAULT_LEAD_DAYS = 28;
 
 /** The project fields that step 1 and the settings edit. */
 export type Property = Pick<
@@ -77,7 +78,7 @@ export const PROPERTY_SCHEMA: z.ZodType<Property, PropertyValues> = z
     floorAreaSqm: floorArea,
   }));
 
-/** The values of a new project, which starts on the Monday after `today`. */
+/** The values of a new project, which starts on the fourth Monday after `today`. */
 export function createBlankValues(today: string): PropertyValues {
   return {
     name: '',
@@ -85,7 +86,7 @@ export function createBlankValues(today: string): PropertyValues {
     areaUnit: 'sqm',
     floorArea: '',
     ageYears: '',
-    startDate: addCalendarDays(getWeek(today).endDate, 1),
+    startDate: addCalendarDays(getWeek(today).startDate, DEFAULT_LEAD_DAYS),
     shouldSkipPublicHolidays: false,
     noWorkPeriods: [],
   };

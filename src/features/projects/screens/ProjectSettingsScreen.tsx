@@ -22,7 +22,9 @@ import { PropertyFields } from '../components/PropertyFields';
 import { planPropertyEdit } from '../domain/planPropertyEdit';
 import { PROPERTY_SCHEMA, toPropertyValues } from '../domain/propertySchema';
 
-export function ProjectSettingsScreen({ route }: RootScreenProps<'ProjectSettings'>): ReactElement {
+export function ProjectSettingsScreen({
+  route,
+}: RootScreenProps<'ProjectSettings'>): ReactElement {
   const { projectId } = route.params;
   const navigation = useRootNavigation();
   const project = useProject(projectId);
@@ -40,7 +42,8 @@ export function ProjectSettingsScreen({ route }: RootScreenProps<'ProjectSetting
   const form = useScreenForm({
     schema: PROPERTY_SCHEMA,
     defaultValues: toPropertyValues(project),
-    onSave: (_, changes) => writer.write(projectId, planPropertyEdit(context, changes).edits),
+    onSave: (_, changes) =>
+      writer.write(projectId, planPropertyEdit(context, changes).edits),
   });
 
   async function deleteProject() {
@@ -72,7 +75,12 @@ export function ProjectSettingsScreen({ route }: RootScreenProps<'ProjectSetting
       <ScreenScroll spacing="form">
         <PropertyFields form={form} />
         <NoWorkPeriodsField form={form} />
-        <Button label="Delete project" icon={Trash2} variant="destructivePlain" onPress={() => runWrite(deleteProject)} />
+        <Button
+          label="Delete project"
+          icon={Trash2}
+          variant="destructivePlain"
+          onPress={() => runWrite(deleteProject)}
+        />
       </ScreenScroll>
     </Screen>
   );

@@ -1,8 +1,18 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { fillField, openTab, pressButton, renderApp } from '../../../../test/renderApp';
+import {
+  fillField,
+  openTab,
+  pressButton,
+  renderApp,
+} from '../../../../test/renderApp';
 import { serveSmallCatalogue } from '../../../../test/smallCatalogue';
-import { chooseCategories, continueToScope, createProject, fillProperty } from './newProjectSteps';
+import {
+  chooseCategories,
+  continueToScope,
+  createProject,
+  fillProperty,
+} from './newProjectSteps';
 
 describe('step 1', () => {
   it('names every missing field', async () => {
@@ -11,7 +21,9 @@ describe('step 1', () => {
 
     await pressButton('Continue');
 
-    expect((await screen.findAllByRole('alert')).map(error => error.props.children)).toEqual([
+    expect(
+      (await screen.findAllByRole('alert')).map(error => error.props.children),
+    ).toEqual([
       'Give your project a name',
       'Choose your property type',
       'Enter a number from 10 to 1,000',
@@ -25,7 +37,11 @@ describe('step 1', () => {
 
     await pressButton('m², switch to sq ft');
 
-    expect(await screen.findByText(/^About 100 m²\. Typical for this type: .* sq ft\.$/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(
+        /^About 100 m²\. Typical for this type: .* sq ft\.$/,
+      ),
+    ).toBeOnTheScreen();
   });
 
   it('explains the age factor of an older home', async () => {
@@ -33,7 +49,9 @@ describe('step 1', () => {
 
     await fillProperty({ ageYears: '24' });
 
-    expect(await screen.findByText('Homes 20 years or older cost about 10% more.')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Homes 20 years or older cost about 10% more.'),
+    ).toBeOnTheScreen();
   });
 
   it('asks before discarding what was typed', async () => {
@@ -67,8 +85,12 @@ describe('step 2', () => {
     await chooseCategories('Flooring', 'Painting');
     fireEvent.press(screen.getByRole('radio', { name: 'Budget' }));
 
-    await waitFor(() => expect(screen.getByTestId('scope-total')).toHaveTextContent('$4,990'));
-    expect(screen.getByText(/^2 categories · about \d weeks$/)).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(screen.getByTestId('scope-total')).toHaveTextContent('$4,990'),
+    );
+    expect(
+      screen.getByText(/^2 categories · about \d weeks$/),
+    ).toBeOnTheScreen();
   });
 
   it("ticks a preset's categories", async () => {
@@ -76,7 +98,9 @@ describe('step 2', () => {
 
     fireEvent.press(screen.getByRole('checkbox', { name: 'Cosmetic refresh' }));
 
-    expect(await screen.findByRole('checkbox', { name: /^Curtains/, checked: true })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('checkbox', { name: /^Curtains/, checked: true }),
+    ).toBeOnTheScreen();
   });
 
   it('keeps both steps when the user goes back and continues again', async () => {
@@ -97,15 +121,25 @@ describe('step 3', () => {
 
     await createProject();
 
-    await waitFor(() => expect(api.listRecords(userId, 'task')).toHaveLength(3));
+    await waitFor(() =>
+      expect(api.listRecords(userId, 'task')).toHaveLength(3),
+    );
     expect(api.listRecords(userId, 'estimateLine')).toHaveLength(4);
     expect(api.listRecords(userId, 'project')).toMatchObject([
-      { name: 'Marina condo', floorAreaSqm: 100, ageYears: 5, startDate: '2027-03-08', budgetSgd: null },
+      {
+        name: 'Marina condo',
+        floorAreaSqm: 100,
+        ageYears: 5,
+        startDate: '2027-03-29',
+        budgetSgd: null,
+      },
     ]);
   });
 
   it('opens the Dashboard offline and syncs after reconnecting', async () => {
-    const { api, userId, setOnline } = await renderApp({ prepare: serveSmallCatalogue });
+    const { api, userId, setOnline } = await renderApp({
+      prepare: serveSmallCatalogue,
+    });
     await screen.findByText('Start your first renovation');
     act(() => setOnline(false));
     await createProject();
@@ -113,7 +147,9 @@ describe('step 3', () => {
 
     act(() => setOnline(true));
 
-    await waitFor(() => expect(api.listRecords(userId, 'project')).toHaveLength(1));
+    await waitFor(() =>
+      expect(api.listRecords(userId, 'project')).toHaveLength(1),
+    );
   });
 
   it('keeps the plan after a storage failure and saves it on Retry', async () => {
@@ -121,7 +157,9 @@ describe('step 3', () => {
     await fillProperty();
     await continueToScope();
     await chooseCategories('Flooring');
-    const setMany = jest.spyOn(services.keyValueStore, 'setMany').mockRejectedValue(new Error('Disk full'));
+    const setMany = jest
+      .spyOn(services.keyValueStore, 'setMany')
+      .mockRejectedValue(new Error('Disk full'));
     await pressButton('Continue');
     await screen.findByText(/^Couldn't save on this phone/);
     setMany.mockRestore();
@@ -129,6 +167,8 @@ describe('step 3', () => {
     await pressButton('Retry');
 
     await openTab('Estimate');
-    expect(await screen.findByTestId('estimate-total')).toHaveTextContent('$4,708');
+    expect(await screen.findByTestId('estimate-total')).toHaveTextContent(
+      '$4,708',
+    );
   });
 });

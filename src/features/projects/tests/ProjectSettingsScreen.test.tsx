@@ -1,8 +1,15 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Project } from '../../../shared/api/records';
-import { fillField, pressButton, renderProject } from '../../../../test/renderApp';
-import { buildSmallProject, serveSmallCatalogue } from '../../../../test/smallCatalogue';
+import {
+  fillField,
+  pressButton,
+  renderProject,
+} from '../../../../test/renderApp';
+import {
+  buildSmallProject,
+  serveSmallCatalogue,
+} from '../../../../test/smallCatalogue';
 
 async function openSettings(overrides?: Partial<Project>) {
   const { api, userId } = await renderProject('Overview', {
@@ -12,7 +19,9 @@ async function openSettings(overrides?: Partial<Project>) {
   await pressButton('Project settings');
   return {
     expectProjects: (expected: Partial<Project>[]) =>
-      waitFor(() => expect(api.listRecords(userId, 'project')).toMatchObject(expected)),
+      waitFor(() =>
+        expect(api.listRecords(userId, 'project')).toMatchObject(expected),
+      ),
   };
 }
 
@@ -32,17 +41,23 @@ describe('project settings', () => {
 
     await fillField('Property age', '25');
 
-    expect(await screen.findByText('Estimate changes from $7,208 to $7,928')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Estimate changes from $7,208 to $7,928'),
+    ).toBeOnTheScreen();
   });
 
   it('save the name and the public holiday switch', async () => {
     const { expectProjects } = await openSettings();
 
     await fillField('Project name', '淡滨尼 🏠');
-    fireEvent.press(screen.getByRole('switch', { name: 'Skip public holidays' }));
+    fireEvent.press(
+      screen.getByRole('switch', { name: 'Skip public holidays' }),
+    );
     await pressButton('Save');
 
-    await expectProjects([{ name: '淡滨尼 🏠', shouldSkipPublicHolidays: true }]);
+    await expectProjects([
+      { name: '淡滨尼 🏠', shouldSkipPublicHolidays: true },
+    ]);
   });
 
   it('save a no-work period after previewing its effect on Handover', async () => {
@@ -52,7 +67,13 @@ describe('project settings', () => {
 
     await pressButton('Save');
 
-    await expectProjects([{ noWorkPeriods: [{ name: 'Shutdown', startDate: '2027-03-02', endDate: '2027-03-04' }] }]);
+    await expectProjects([
+      {
+        noWorkPeriods: [
+          { name: 'Shutdown', startDate: '2027-03-02', endDate: '2027-03-04' },
+        ],
+      },
+    ]);
   });
 
   it('refuse a no-work period that ends before it starts', async () => {
@@ -60,12 +81,16 @@ describe('project settings', () => {
 
     await fillPeriod('2027-03-04', '2027-03-02');
 
-    expect(await screen.findByText("The last day can't be before the first day")).toBeOnTheScreen();
+    expect(
+      await screen.findByText("The last day can't be before the first day"),
+    ).toBeOnTheScreen();
   });
 
   it('remove a no-work period', async () => {
     const { expectProjects } = await openSettings({
-      noWorkPeriods: [{ name: 'Shutdown', startDate: '2027-03-02', endDate: '2027-03-04' }],
+      noWorkPeriods: [
+        { name: 'Shutdown', startDate: '2027-03-02', endDate: '2027-03-04' },
+      ],
     });
 
     await pressButton('Remove Shutdown');
@@ -80,7 +105,9 @@ describe('project settings', () => {
     await pressButton('Delete project');
     await pressButton('Delete');
 
-    expect(await screen.findByText('Start your first renovation')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Start your first renovation'),
+    ).toBeOnTheScreen();
     await expectProjects([]);
   });
 });

@@ -1,17 +1,33 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { openTab, pressButton, renderApp, renderProject } from '../../../../test/renderApp';
-import { buildSmallProject, serveSmallCatalogue } from '../../../../test/smallCatalogue';
-import { continueToScope, createProject, fillProperty } from './newProjectSteps';
+import {
+  openTab,
+  pressButton,
+  renderApp,
+  renderProject,
+} from '../../../../test/renderApp';
+import {
+  buildSmallProject,
+  serveSmallCatalogue,
+} from '../../../../test/smallCatalogue';
+import {
+  continueToScope,
+  createProject,
+  fillProperty,
+} from './newProjectSteps';
 
 async function findLineAmounts(): Promise<string[]> {
-  return (await screen.findAllByTestId('line-amount')).map(amount => amount.props.children);
+  return (await screen.findAllByTestId('line-amount')).map(
+    amount => amount.props.children,
+  );
 }
 
 test('check 1: a new account sees the empty state and New project', async () => {
   await renderApp();
 
-  expect(await screen.findByText('Start your first renovation')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Start your first renovation'),
+  ).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'New project' })).toBeOnTheScreen();
 });
 
@@ -32,9 +48,14 @@ test('check 2: the total is the sum of the lines, each quantity × standard rate
 });
 
 test('check 3: Premium raises the total, with low and high 10% from it', async () => {
-  await renderProject('Estimate', { records: buildSmallProject(), prepare: serveSmallCatalogue });
+  await renderProject('Estimate', {
+    records: buildSmallProject(),
+    prepare: serveSmallCatalogue,
+  });
 
-  fireEvent.press(await screen.findByRole('radio', { name: 'Premium, $11,520' }));
+  fireEvent.press(
+    await screen.findByRole('radio', { name: 'Premium, $11,520' }),
+  );
 
   expect(await screen.findByText('Low $10,368')).toBeOnTheScreen();
   expect(screen.getByText('High $12,672')).toBeOnTheScreen();
@@ -57,6 +78,8 @@ test('check 5: step 2 refuses to continue without a category', async () => {
 
   await pressButton('Continue');
 
-  expect(await screen.findByText('Choose at least one category of work')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Choose at least one category of work'),
+  ).toBeOnTheScreen();
   expect(screen.getByText('Step 2 of 3')).toBeOnTheScreen();
 });

@@ -25,7 +25,9 @@ export async function chooseCategories(...names: string[]) {
 }
 
 /** Goes through steps 1 and 2 with Flooring and Painting, which starts step 3. */
-export async function createProject(property?: Parameters<typeof fillProperty>[0]) {
+export async function createProject(
+  property?: Parameters<typeof fillProperty>[0],
+) {
   await fillProperty(property);
   await continueToScope();
   await chooseCategories('Flooring', 'Painting');

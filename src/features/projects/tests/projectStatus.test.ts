@@ -8,6 +8,12 @@ describe('describeKeyDate for a plan from 1 March to 8 May', () => {
     ['in_progress', '2027-05-09', 'Handover was due Sat 8 May', 'warning'],
     ['completed', '2027-06-01', 'Handed over', 'success'],
   ] as const)('with status %s on %s reads %p', (status, today, label, tone) => {
-    expect(describeKeyDate('2027-03-01', { status, handoverDate: '2027-05-08' }, today)).toEqual({ label, tone });
+    expect(
+      describeKeyDate(
+        '2027-03-01',
+        { status, handoverDate: '2027-05-08' },
+        today,
+      ),
+    ).toEqual({ label, tone });
   });
 });

@@ -1,4 +1,8 @@
-import { createBlankValues, PROPERTY_SCHEMA, type PropertyValues } from '../domain/propertySchema';
+import {
+  createBlankValues,
+  PROPERTY_SCHEMA,
+  type PropertyValues,
+} from '../domain/propertySchema';
 
 function parseProperty(overrides: Partial<PropertyValues>) {
   return PROPERTY_SCHEMA.safeParse({
@@ -29,7 +33,10 @@ describe('PROPERTY_SCHEMA', () => {
     [{ name: 'a'.repeat(61) }, 'Use at most 60 characters'],
     [{ floorArea: '9.99' }, 'Enter a number from 10 to 1,000'],
     [{ floorArea: '1001' }, 'Enter a number from 10 to 1,000'],
-    [{ floorArea: '93', areaUnit: 'sqft' }, 'Enter a number from 108 to 10,764'],
+    [
+      { floorArea: '93', areaUnit: 'sqft' },
+      'Enter a number from 108 to 10,764',
+    ],
     [{ ageYears: '100' }, 'Enter a whole number from 0 to 99'],
     [{ ageYears: '2.5' }, 'Enter a whole number from 0 to 99'],
   ])('refuses %j', (overrides, message) => {
@@ -37,12 +44,17 @@ describe('PROPERTY_SCHEMA', () => {
   });
 
   it('stores square feet as square metres', () => {
-    expect(parseProperty({ floorArea: '1001', areaUnit: 'sqft' }).data?.floorAreaSqm).toBe(93);
+    expect(
+      parseProperty({ floorArea: '1001', areaUnit: 'sqft' }).data?.floorAreaSqm,
+    ).toBe(93);
   });
 });
 
 describe('createBlankValues', () => {
-  it.each(['2027-03-01', '2027-03-07'])('starts on the Monday after %s', today => {
-    expect(createBlankValues(today).startDate).toBe('2027-03-08');
-  });
+  it.each(['2027-03-01', '2027-03-07'])(
+    'starts on the fourth Monday after %s',
+    today => {
+      expect(createBlankValues(today).startDate).toBe('2027-03-29');
+    },
+  );
 });

@@ -21,9 +21,9 @@ export function toSquareMetres(value: number, unit: AreaUnit): number {
     : new Big(value).times(SQM_PER_SQFT).round(1, Big.roundHalfUp).toNumber();
 }
 
-/** "93 m²" or "1,001 sq ft". */
+/** "93 m²" or "1,001 sq ft", with a no-break space after the number. */
 export function formatArea(areaSqm: number, unit: AreaUnit = 'sqm'): string {
-  return `${formatAreaValue(areaSqm, unit)} ${AREA_UNIT_NAMES[unit]}`;
+  return `${formatAreaValue(areaSqm, unit)}\u00a0${AREA_UNIT_NAMES[unit]}`;
 }
 
 /** "85–105 m²" or "915–1,130 sq ft". */

@@ -38,20 +38,35 @@ function toMillionths(value: number): bigint {
 }
 
 /** Returns the two factors of the line's quantity. */
-function getQuantityFactors(record: EstimateLine, floorAreaSqm: number): [number, number] {
+function getQuantityFactors(
+  record: EstimateLine,
+  floorAreaSqm: number,
+): [number, number] {
   if (record.unit === 'lot') {
     return [1, 1];
   }
-  return record.quantityOverride === null ? [record.qtyPerSqm, floorAreaSqm] : [record.quantityOverride, 1];
+  return record.quantityOverride === null
+    ? [record.qtyPerSqm, floorAreaSqm]
+    : [record.quantityOverride, 1];
 }
 
 /** Computes quantity × rate × age factor exactly, then rounds half up to dollars. */
-export function priceLine(record: EstimateLine, project: PricingInput): PricedLine {
-  const [baseQuantity, multiplier] = getQuantityFactors(record, project.floorAreaSqm);
+export function priceLine(
+  record: EstimateLine,
+  project: PricingInput,
+): PricedLine {
+  const [baseQuantity, multiplier] = getQuantityFactors(
+    record,
+    project.floorAreaSqm,
+  );
   const scaledQuantity = toMillionths(baseQuantity) * toMillionths(multiplier);
-  const ageFactor = record.rateOverride === null ? getAgeFactor(project.ageYears) : 1;
-  const agedQuantity = record.isExcluded ? 0n : scaledQuantity * toMillionths(ageFactor);
-  const getRate = (tier: Tier): number => record.rateOverride ?? record[RATE_FIELDS[tier]];
+  const ageFactor =
+    record.rateOverride === null ? getAgeFactor(project.ageYears) : 1;
+  const agedQuantity = record.isExcluded
+    ? 0n
+    : scaledQuantity * toMillionths(ageFactor);
+  const getRate = (tier: Tier): number =>
+    record.rateOverride ?? record[RATE_FIELDS[tier]];
 
   function calculateCents(tier: Tier): number {
     const scaledAmount = agedQuantity * toMillionths(getRate(tier));
@@ -74,6 +89,8 @@ export function priceLine(record: EstimateLine, project: PricingInput): PricedLi
     amountCents: tierAmountCents[project.tier],
     tierAmountCents,
     isCustom,
-    isOverridden: !isCustom && (record.quantityOverride !== null || record.rateOverride !== null),
+    isOverridden:
+      !isCustom &&
+      (record.quantityOverride !== null || record.rateOverride !== null),
   };
 }

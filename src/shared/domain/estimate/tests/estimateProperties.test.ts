@@ -10,12 +10,20 @@ const OPTIONS = { seed: 2027, numRuns: 100 };
 
 const anyProject = fc
   .record({
-    propertyTypeId: fc.constantFrom(...catalogue.propertyTypes.map(({ id }) => id)),
+    propertyTypeId: fc.constantFrom(
+      ...catalogue.propertyTypes.map(({ id }) => id),
+    ),
     ageYears: fc.integer({ min: 0, max: 99 }),
-    floorAreaSqm: fc.integer({ min: 1000, max: 100_000 }).map(area => area / 100),
+    floorAreaSqm: fc
+      .integer({ min: 1000, max: 100_000 })
+      .map(area => area / 100),
     tier: fc.constantFrom(...TIERS),
     categoryIds: fc
-      .subarray(catalogue.workCategories.filter(({ id, isExpenseOnly }) => !isExpenseOnly && id !== 'painting'))
+      .subarray(
+        catalogue.workCategories.filter(
+          ({ id, isExpenseOnly }) => !isExpenseOnly && id !== 'painting',
+        ),
+      )
       .map(categories => ['painting', ...categories.map(({ id }) => id)]),
   })
   .map(buildProject);
@@ -31,7 +39,9 @@ describe('for any project in the catalogue', () => {
         const { lines, categories, totalCents } = estimateProject(project);
 
         expect(sumCents(lines.map(line => line.amountCents))).toBe(totalCents);
-        expect(sumCents(categories.map(category => category.subtotalCents))).toBe(totalCents);
+        expect(
+          sumCents(categories.map(category => category.subtotalCents)),
+        ).toBe(totalCents);
       }),
       OPTIONS,
     );
@@ -40,7 +50,11 @@ describe('for any project in the catalogue', () => {
   it('every amount is whole dollars', () => {
     fc.assert(
       fc.property(anyProject, project => {
-        expect(estimateProject(project).lines.filter(line => line.amountCents % 100 !== 0)).toEqual([]);
+        expect(
+          estimateProject(project).lines.filter(
+            line => line.amountCents % 100 !== 0,
+          ),
+        ).toEqual([]);
       }),
       OPTIONS,
     );
@@ -49,7 +63,8 @@ describe('for any project in the catalogue', () => {
   it('the total rises with the tier', () => {
     fc.assert(
       fc.property(anyProject, project => {
-        const { budget, standard, premium } = estimateProject(project).tierTotalCents;
+        const { budget, standard, premium } =
+          estimateProject(project).tierTotalCents;
 
         expect(budget).toBeLessThan(standard);
         expect(standard).toBeLessThan(premium);
@@ -65,7 +80,9 @@ describe('for any project in the catalogue', () => {
         const oldLines = estimateProject({ ...project, ageYears: 25 }).lines;
 
         oldLines.forEach((line, index) => {
-          expect(Math.abs(line.amountCents - newLines[index]!.amountCents * 1.1)).toBeLessThan(106);
+          expect(
+            Math.abs(line.amountCents - newLines[index]!.amountCents * 1.1),
+          ).toBeLessThan(106);
         });
       }),
       OPTIONS,
@@ -77,7 +94,10 @@ describe('for any project in the catalogue', () => {
       fc.property(anyProject, project => {
         const unsaved = estimateProject(project);
 
-        const saved = estimateProject(project, [...unsaved.unsavedLines].reverse());
+        const saved = estimateProject(
+          project,
+          [...unsaved.unsavedLines].reverse(),
+        );
 
         expect(saved).toEqual({ ...unsaved, unsavedLines: [] });
       }),

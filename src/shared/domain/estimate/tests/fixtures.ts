@@ -22,7 +22,10 @@ export function buildBenchmark(overrides: Partial<Benchmark> = {}): Benchmark {
   };
 }
 
-export function buildSavedLine(benchmark: Benchmark, overrides: Partial<EstimateLine> = {}): EstimateLine {
+export function buildSavedLine(
+  benchmark: Benchmark,
+  overrides: Partial<EstimateLine> = {},
+): EstimateLine {
   return { ...createBenchmarkLine(buildProject().id, benchmark), ...overrides };
 }
 
@@ -33,6 +36,14 @@ interface EstimateOptions {
 }
 
 /** Estimates a 5-year-old, 90 m² 4-room flat at Standard, with Flooring and Painting in scope. */
-export function estimateFlat({ project, lines = [], benchmarks = [] }: EstimateOptions): Estimate {
-  return calculateEstimate({ project: buildProject(project), lines, catalogue: { ...catalogue, benchmarks } });
+export function estimateFlat({
+  project,
+  lines = [],
+  benchmarks = [],
+}: EstimateOptions): Estimate {
+  return calculateEstimate({
+    project: buildProject(project),
+    lines,
+    catalogue: { ...catalogue, benchmarks },
+  });
 }

@@ -16,16 +16,16 @@ describe('toSquareMetres', () => {
 
 describe('formatArea', () => {
   it('keeps the decimals of square metres', () => {
-    expect(formatArea(92.9)).toBe('92.9 m²');
+    expect(formatArea(92.9)).toBe('92.9\u00a0m²');
   });
 
   it('rounds square feet to a whole number', () => {
-    expect(formatArea(93, 'sqft')).toBe('1,001 sq ft');
+    expect(formatArea(93, 'sqft')).toBe('1,001\u00a0sq ft');
   });
 });
 
 describe('formatAreaRange', () => {
   it('names the unit once', () => {
-    expect(formatAreaRange(85, 105, 'sqft')).toBe('915–1,130 sq ft');
+    expect(formatAreaRange(85, 105, 'sqft')).toBe('915–1,130\u00a0sq ft');
   });
 });

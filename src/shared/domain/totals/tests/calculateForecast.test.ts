@@ -1,4 +1,8 @@
-import { buildChangeOrder, buildExpense, buildQuote } from '../../../../../test/factories';
+import {
+  buildChangeOrder,
+  buildExpense,
+  buildQuote,
+} from '../../../../../test/factories';
 import type { TotalsInput } from '../calculateTotals';
 import { TILES, totalProject, VINYL } from './fixtures';
 
@@ -8,22 +12,41 @@ function forecastCents(input: Partial<TotalsInput>): number {
 
 describe('the forecast of a $32,000 estimate', () => {
   it('adds approved change orders, whatever their sign', () => {
-    const changeOrders = [2000, -450.5].map(costDelta => buildChangeOrder({ costDelta, status: 'approved' }));
+    const changeOrders = [2000, -450.5].map(costDelta =>
+      buildChangeOrder({ costDelta, status: 'approved' }),
+    );
 
     expect(forecastCents({ changeOrders })).toBe(3354950);
   });
 
-  it.each(['proposed', 'rejected'] as const)('ignores a %s change order', status => {
-    expect(forecastCents({ changeOrders: [buildChangeOrder({ status })] })).toBe(3200000);
-  });
+  it.each(['proposed', 'rejected'] as const)(
+    'ignores a %s change order',
+    status => {
+      expect(
+        forecastCents({ changeOrders: [buildChangeOrder({ status })] }),
+      ).toBe(3200000);
+    },
+  );
 
-  it.each(['flooring', 'main_contract'])('is not changed by paying for %s', categoryId => {
-    expect(forecastCents({ expenses: [buildExpense({ categoryId, paid: true })] })).toBe(3200000);
-  });
+  it.each(['flooring', 'main_contract'])(
+    'is not changed by paying for %s',
+    categoryId => {
+      expect(
+        forecastCents({ expenses: [buildExpense({ categoryId, paid: true })] }),
+      ).toBe(3200000);
+    },
+  );
 
-  it.each(['appliances', 'furniture', 'fees', 'other'])('adds a purchase under %s', categoryId => {
-    expect(forecastCents({ expenses: [buildExpense({ categoryId, amount: 600 })] })).toBe(3260000);
-  });
+  it.each(['appliances', 'furniture', 'fees', 'other'])(
+    'adds a purchase under %s',
+    categoryId => {
+      expect(
+        forecastCents({
+          expenses: [buildExpense({ categoryId, amount: 600 })],
+        }),
+      ).toBe(3260000);
+    },
+  );
 
   it('nets a refund from the purchases', () => {
     const expenses = [
@@ -36,20 +59,36 @@ describe('the forecast of a $32,000 estimate', () => {
 
   it('counts a purchase under an approved change order once', () => {
     const order = buildChangeOrder({ costDelta: 2000, status: 'approved' });
-    const expense = buildExpense({ categoryId: 'other', amount: 2000, changeOrderId: order.id });
+    const expense = buildExpense({
+      categoryId: 'other',
+      amount: 2000,
+      changeOrderId: order.id,
+    });
 
-    expect(forecastCents({ changeOrders: [order], expenses: [expense] })).toBe(3400000);
+    expect(forecastCents({ changeOrders: [order], expenses: [expense] })).toBe(
+      3400000,
+    );
   });
 
   it('counts a purchase whose change order was reversed', () => {
     const order = buildChangeOrder({ costDelta: 2000, status: 'rejected' });
-    const expense = buildExpense({ categoryId: 'other', amount: 500, changeOrderId: order.id });
+    const expense = buildExpense({
+      categoryId: 'other',
+      amount: 500,
+      changeOrderId: order.id,
+    });
 
-    expect(forecastCents({ changeOrders: [order], expenses: [expense] })).toBe(3250000);
+    expect(forecastCents({ changeOrders: [order], expenses: [expense] })).toBe(
+      3250000,
+    );
   });
 
   it("replaces an accepted quote's categories with its total", () => {
-    const quote = buildQuote({ status: 'accepted', items: [{ categoryId: 'flooring', amount: 20_000 }], gst: 'added' });
+    const quote = buildQuote({
+      status: 'accepted',
+      items: [{ categoryId: 'flooring', amount: 20_000 }],
+      gst: 'added',
+    });
 
     expect(totalProject({ quotes: [quote] }).forecast).toEqual({
       estimateCents: 3200000,
@@ -67,13 +106,19 @@ describe('the forecast of a $32,000 estimate', () => {
   });
 
   it('replaces only the chosen lines of a partial quote', () => {
-    const quote = buildQuote({ status: 'accepted', coveredLineIds: [VINYL.id] });
+    const quote = buildQuote({
+      status: 'accepted',
+      coveredLineIds: [VINYL.id],
+    });
 
     expect(forecastCents({ quotes: [quote] })).toBe(2700000);
   });
 
   it('removes a line once when two accepted quotes cover it', () => {
-    const quotes = [buildQuote({ status: 'accepted' }), buildQuote({ status: 'accepted', coveredLineIds: [TILES.id] })];
+    const quotes = [
+      buildQuote({ status: 'accepted' }),
+      buildQuote({ status: 'accepted', coveredLineIds: [TILES.id] }),
+    ];
 
     expect(forecastCents({ quotes })).toBe(1800000);
   });

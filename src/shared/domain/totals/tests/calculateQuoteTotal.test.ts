@@ -8,11 +8,15 @@ describe('calculateQuoteTotal', () => {
       { categoryId: 'painting', amount: null },
     ];
 
-    expect(calculateQuoteTotal(buildQuote({ items, lumpSum: 1200.2 })).totalCents).toBe(620030);
+    expect(
+      calculateQuoteTotal(buildQuote({ items, lumpSum: 1200.2 })).totalCents,
+    ).toBe(620030);
   });
 
   it('adds 9% GST after the discount', () => {
-    expect(calculateQuoteTotal(buildQuote({ discount: 1000, gst: 'added' }))).toEqual({
+    expect(
+      calculateQuoteTotal(buildQuote({ discount: 1000, gst: 'added' })),
+    ).toEqual({
       subtotalCents: 500000,
       discountCents: 100000,
       addedGstCents: 36000,
@@ -21,7 +25,11 @@ describe('calculateQuoteTotal', () => {
   });
 
   it('rounds half a cent of GST up', () => {
-    expect(calculateQuoteTotal(buildQuote({ items: [], lumpSum: 100.5, gst: 'added' })).addedGstCents).toBe(905);
+    expect(
+      calculateQuoteTotal(
+        buildQuote({ items: [], lumpSum: 100.5, gst: 'added' }),
+      ).addedGstCents,
+    ).toBe(905);
   });
 
   it.each(['included', 'none'] as const)('adds nothing when gst is %p', gst => {
@@ -29,6 +37,8 @@ describe('calculateQuoteTotal', () => {
   });
 
   it('limits the discount to the subtotal', () => {
-    expect(calculateQuoteTotal(buildQuote({ discount: 6000 })).totalCents).toBe(0);
+    expect(calculateQuoteTotal(buildQuote({ discount: 6000 })).totalCents).toBe(
+      0,
+    );
   });
 });
