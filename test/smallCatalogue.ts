@@ -1,10 +1,10 @@
-import type { Benchmark, Catalogue } from '../src/shared/api/catalogue';
-import type { EstimateLine, Project } from '../src/shared/api/records';
-import { calculateEstimate } from '../src/shared/domain/estimate/calculateEstimate';
 import { buildPlannedProject } from './buildPlannedProject';
 import { catalogue } from './factories';
 import { addCatalogueRoute } from './inMemoryApi/catalogueRoute';
 import type { InMemoryApi } from './inMemoryApi/InMemoryApi';
+import type { Benchmark, Catalogue } from '../src/shared/api/catalogue';
+import type { EstimateLine, Project } from '../src/shared/api/records';
+import { calculateEstimate } from '../src/shared/domain/estimate/calculateEstimate';
 
 type Item = [
   categoryId: string,

@@ -1,13 +1,13 @@
+import { createSharedSelector } from './createSharedSelector';
+import { useCatalogue } from './useCatalogue';
+import { useProject } from './useProject';
+import { useRecords } from './useRecords';
 import type { Catalogue } from '../api/catalogue';
 import type { EstimateLine, Project } from '../api/records';
 import {
   calculateEstimate,
   type Estimate,
 } from '../domain/estimate/calculateEstimate';
-import { createSharedSelector } from './createSharedSelector';
-import { useCatalogue } from './useCatalogue';
-import { useProject } from './useProject';
-import { useRecords } from './useRecords';
 
 const selectEstimate = createSharedSelector(
   (lines: EstimateLine[], project: Project, catalogue: Catalogue) =>

@@ -1,10 +1,10 @@
-import type { ChangeOrder, Expense, Quote, Vendor } from '../api/records';
-import type { Estimate } from '../domain/estimate/calculateEstimate';
-import { calculateTotals, type Totals } from '../domain/totals/calculateTotals';
 import { createSharedSelector } from './createSharedSelector';
 import { useEstimate } from './useEstimate';
 import { useProject } from './useProject';
 import { useRecords } from './useRecords';
+import type { ChangeOrder, Expense, Quote, Vendor } from '../api/records';
+import type { Estimate } from '../domain/estimate/calculateEstimate';
+import { calculateTotals, type Totals } from '../domain/totals/calculateTotals';
 
 const selectTotals = createSharedSelector(
   (

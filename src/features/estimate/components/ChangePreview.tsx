@@ -1,6 +1,6 @@
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import Calculator from 'lucide-react-native/icons/calculator';
 import type { LucideIcon } from 'lucide-react-native';
+import Calculator from 'lucide-react-native/icons/calculator';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 

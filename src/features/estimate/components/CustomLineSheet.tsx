@@ -1,6 +1,8 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 
+import { CustomLineFields } from './CustomLineFields';
+import { LinePreview } from './LinePreview';
 import type { EstimateLine } from '../../../shared/api/records';
 import { getCategoryName } from '../../../shared/domain/estimate/catalogueLookup';
 import { priceLine } from '../../../shared/domain/estimate/priceLine';
@@ -18,8 +20,6 @@ import {
   toPriceValues,
   type CustomLine,
 } from '../domain/lineSchemas';
-import { CustomLineFields } from './CustomLineFields';
-import { LinePreview } from './LinePreview';
 
 interface CustomLineSheetProps {
   /** A saved custom line, or a blank one from `createCustomLine`. */

@@ -3,6 +3,9 @@ import Target from 'lucide-react-native/icons/target';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { RateUpdateBanner } from './RateUpdateBanner';
+import { TierControl } from './TierControl';
+import { TotalCard } from './TotalCard';
 import {
   findPropertyType,
   getCategoryName,
@@ -16,9 +19,6 @@ import { Button } from '../../../shared/ui/Button';
 import { useRootNavigation } from '../../../shared/ui/routes/useRootNavigation';
 import { useWriteAction } from '../../../shared/ui/useWriteAction';
 import { useSetAsBudget } from '../hooks/useSetAsBudget';
-import { RateUpdateBanner } from './RateUpdateBanner';
-import { TierControl } from './TierControl';
-import { TotalCard } from './TotalCard';
 
 /** The total, the actions on the whole estimate, and what qualifies the total. */
 export function EstimateSummary({

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
+import { LinePreview } from './LinePreview';
 import type { EstimateLine } from '../../../shared/api/records';
 import { formatDecimal } from '../../../shared/domain/estimate/formatDecimal';
 import {
@@ -30,7 +31,6 @@ import {
   type OverrideValues,
 } from '../domain/lineSchemas';
 import { useLineWriter } from '../hooks/useLineWriter';
-import { LinePreview } from './LinePreview';
 
 const NO_OVERRIDES: OverrideValues = {
   quantityOverride: '',

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { ScopeRow } from './ScopeRow';
+import { TierControl } from './TierControl';
 import type { ScopePreset } from '../../../shared/api/catalogue';
 import { findPropertyType } from '../../../shared/domain/estimate/catalogueLookup';
 import { useCatalogue } from '../../../shared/hooks/useCatalogue';
@@ -10,8 +12,6 @@ import { ListCard } from '../../../shared/ui/ListCard';
 import { Text } from '../../../shared/ui/Text';
 import { TIER_DESCRIPTIONS } from '../domain/tierDescriptions';
 import type { ScopeDraft } from '../hooks/useScopeDraft';
-import { ScopeRow } from './ScopeRow';
-import { TierControl } from './TierControl';
 
 interface ScopeFieldsProps {
   draft: ScopeDraft;

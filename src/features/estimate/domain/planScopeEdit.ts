@@ -1,3 +1,5 @@
+import { toGeneratedLineEdits } from './lineEdits';
+import type { Scope } from './scopeSchema';
 import type { Catalogue } from '../../../shared/api/catalogue';
 import type { EstimateLine, Project, Task } from '../../../shared/api/records';
 import type { RecordEdit } from '../../../shared/application/store/applyEdit';
@@ -8,8 +10,6 @@ import {
   planScopeChange,
   type ScopeChanges,
 } from '../../../shared/domain/schedule/generateTasks';
-import { toGeneratedLineEdits } from './lineEdits';
-import type { Scope } from './scopeSchema';
 
 export interface ScopeEditContext {
   project: Project;

@@ -1,9 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { expectTotal, openEstimate } from './openEstimate';
 import { pressButton } from '../../../../test/renderApp';
 import { buildSmallProject } from '../../../../test/smallCatalogue';
 import type { Task } from '../../../shared/api/records';
-import { expectTotal, openEstimate } from './openEstimate';
 
 async function toggleCategory(name: RegExp) {
   await pressButton('Edit scope');

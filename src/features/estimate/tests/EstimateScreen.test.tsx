@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { expectTotal, openEstimate } from './openEstimate';
 import { buildEstimateLine } from '../../../../test/factories';
 import { pressButton } from '../../../../test/renderApp';
 import { buildSmallProject } from '../../../../test/smallCatalogue';
-import { expectTotal, openEstimate } from './openEstimate';
 
 describe('Estimate', () => {
   it("shows each category's subtotal and share", async () => {

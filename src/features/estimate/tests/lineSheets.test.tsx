@@ -1,10 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { expectTotal, openEstimate } from './openEstimate';
 import { buildEstimateLine } from '../../../../test/factories';
 import { fillField, pressButton } from '../../../../test/renderApp';
 import { selectOption } from '../../../../test/selectOption';
 import { buildSmallProject } from '../../../../test/smallCatalogue';
-import { expectTotal, openEstimate } from './openEstimate';
 
 describe('a benchmark line', () => {
   it('previews the amount of a typed quantity', async () => {

@@ -2,11 +2,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { ProjectCardSkeleton } from './ProjectCardSkeleton';
 import { usePullToRefresh } from '../../../shared/hooks/usePullToRefresh';
 import { useSyncStatus } from '../../../shared/hooks/useSyncStatus';
 import { Button } from '../../../shared/ui/Button';
 import { EmptyState } from '../../../shared/ui/EmptyState';
-import { ProjectCardSkeleton } from './ProjectCardSkeleton';
 
 /** An empty store means "no projects" only once the device has pulled the account's records. */
 export function NoProjectsState({
@@ -15,7 +15,7 @@ export function NoProjectsState({
   onCreate: () => void;
 }): ReactElement {
   const { lastSyncedAt, hasFailed, isOnline } = useSyncStatus();
-  const { refreshing, onRefresh } = usePullToRefresh();
+  const refresh = usePullToRefresh();
 
   if (lastSyncedAt !== null) {
     return (
@@ -45,7 +45,11 @@ export function NoProjectsState({
       illustration="error"
       title="Can't load your projects"
       message="Check your connection and try again. You can start a new project in the meantime."
-      action={{ label: 'Retry', isLoading: refreshing, onPress: onRefresh }}
+      action={{
+        label: 'Retry',
+        isLoading: refresh.refreshing,
+        onPress: refresh.onRefresh,
+      }}
     >
       <Button
         label="New project"

@@ -4,6 +4,8 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
+import { NoWorkPeriodSheet } from './NoWorkPeriodSheet';
+import type { PropertyFormProps } from './propertyForm';
 import type { NoWorkPeriod } from '../../../shared/api/records';
 import { formatDateRange } from '../../../shared/domain/calendar/formatDate';
 import { useToday } from '../../../shared/hooks/useToday';
@@ -13,8 +15,6 @@ import { IconTile } from '../../../shared/ui/IconTile';
 import { ListCard } from '../../../shared/ui/ListCard';
 import { ListRow } from '../../../shared/ui/ListRow';
 import { MAX_NO_WORK_PERIOD_COUNT } from '../domain/noWorkPeriodSchema';
-import { NoWorkPeriodSheet } from './NoWorkPeriodSheet';
-import type { PropertyFormProps } from './propertyForm';
 
 export function NoWorkPeriodsField({ form }: PropertyFormProps): ReactElement {
   const today = useToday();

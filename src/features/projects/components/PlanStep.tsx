@@ -2,6 +2,7 @@ import Calculator from 'lucide-react-native/icons/calculator';
 import ChartGantt from 'lucide-react-native/icons/chart-gantt';
 import type { ReactElement } from 'react';
 
+import { StepScreen } from './StepScreen';
 import {
   formatDate,
   formatDayCount,
@@ -18,7 +19,6 @@ import { ListCard } from '../../../shared/ui/ListCard';
 import { ListRow } from '../../../shared/ui/ListRow';
 import { formatCategoryCount } from '../../estimate';
 import type { NewProjectPlan } from '../domain/planNewProject';
-import { StepScreen } from './StepScreen';
 
 interface PlanStepProps {
   plan: NewProjectPlan;

@@ -2,6 +2,8 @@ import Flag from 'lucide-react-native/icons/flag';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { FiguresSkeleton } from './ProjectCardSkeleton';
+import { GROUP_ICONS } from './propertyGroups';
 import type { Project } from '../../../shared/api/records';
 import type { ProjectSummary } from '../../../shared/application/store/manifest';
 import {
@@ -20,8 +22,6 @@ import { StatusStrip } from '../../../shared/ui/StatusStrip';
 import { Text } from '../../../shared/ui/Text';
 import { ProjectCover } from '../../photos';
 import { describeKeyDate, STATUS_BADGES } from '../domain/projectStatus';
-import { FiguresSkeleton } from './ProjectCardSkeleton';
-import { GROUP_ICONS } from './propertyGroups';
 
 interface ProjectCardProps {
   project: Project;

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
+import type { PropertyFormProps } from './propertyForm';
 import { calculatePlan } from '../../../shared/domain/schedule/calculatePlan';
 import { usePlanInput } from '../../../shared/hooks/useSchedule';
 import { ChangePreview } from '../../estimate';
@@ -9,7 +10,6 @@ import {
   type PropertyEditContext,
 } from '../domain/planPropertyEdit';
 import { PROPERTY_SCHEMA } from '../domain/propertySchema';
-import type { PropertyFormProps } from './propertyForm';
 
 interface PropertyChangePreviewProps extends PropertyFormProps {
   context: PropertyEditContext;

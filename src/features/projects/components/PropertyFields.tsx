@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
+import type { PropertyFormProps } from './propertyForm';
+import { PropertyTypeField } from './PropertyTypeField';
+import { SizeAndAgeFields } from './SizeAndAgeFields';
 import { DateField } from '../../../shared/ui/form/DateField';
 import { SwitchField } from '../../../shared/ui/form/SwitchField';
 import { TextField } from '../../../shared/ui/form/TextField';
 import { ListCard } from '../../../shared/ui/ListCard';
-import type { PropertyFormProps } from './propertyForm';
-import { PropertyTypeField } from './PropertyTypeField';
-import { SizeAndAgeFields } from './SizeAndAgeFields';
 
 /** The fields that step 1 and the project settings share. */
 export function PropertyFields({ form }: PropertyFormProps): ReactElement {

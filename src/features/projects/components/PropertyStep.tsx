@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '../../../shared/ui/Button';
 import { PropertyFields } from './PropertyFields';
 import type { PropertyFormProps } from './propertyForm';
 import { StepScreen } from './StepScreen';
+import { Button } from '../../../shared/ui/Button';
 
 export function PropertyStep({ form }: PropertyFormProps): ReactElement {
   return (

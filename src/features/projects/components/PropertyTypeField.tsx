@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
+import type { PropertyFormProps } from './propertyForm';
+import { GROUP_ICONS, GROUP_OPTIONS } from './propertyGroups';
 import type { PropertyGroup } from '../../../shared/api/catalogue';
 import { findPropertyType } from '../../../shared/domain/estimate/catalogueLookup';
 import { useCatalogue } from '../../../shared/hooks/useCatalogue';
 import { FieldFrame } from '../../../shared/ui/FieldFrame';
 import { SegmentedControl } from '../../../shared/ui/SegmentedControl';
 import { Select } from '../../../shared/ui/Select';
-import type { PropertyFormProps } from './propertyForm';
-import { GROUP_ICONS, GROUP_OPTIONS } from './propertyGroups';
 
 /** A group control that narrows the picker of property types. */
 export function PropertyTypeField({ form }: PropertyFormProps): ReactElement {

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { StepScreen } from './StepScreen';
 import type { EstimateLine } from '../../../shared/api/records';
 import type { SaveForm } from '../../../shared/ui/form/useSaveForm';
 import {
@@ -11,7 +12,6 @@ import {
 import { scheduleDraft } from '../domain/planNewProject';
 import type { Property } from '../domain/propertySchema';
 import { usePlanningContext } from '../hooks/usePlanningContext';
-import { StepScreen } from './StepScreen';
 
 const NO_SAVED_LINES: EstimateLine[] = [];
 

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Pressable, View } from 'react-native';
 
+import type { PropertyFormProps } from './propertyForm';
 import { findPropertyType } from '../../../shared/domain/estimate/catalogueLookup';
 import { AREA_UNIT_NAMES } from '../../../shared/domain/estimate/floorArea';
 import { useCatalogue } from '../../../shared/hooks/useCatalogue';
@@ -15,7 +16,6 @@ import {
   describeArea,
   getOtherUnit,
 } from '../domain/propertyHints';
-import type { PropertyFormProps } from './propertyForm';
 
 export function SizeAndAgeFields({ form }: PropertyFormProps): ReactElement {
   const { control } = form;

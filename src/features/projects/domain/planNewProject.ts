@@ -1,3 +1,4 @@
+import type { Property } from './propertySchema';
 import type { Catalogue } from '../../../shared/api/catalogue';
 import type { Task } from '../../../shared/api/records';
 import type { RecordEdit } from '../../../shared/application/store/applyEdit';
@@ -13,7 +14,6 @@ import {
 } from '../../../shared/domain/schedule/calculateProjectSchedule';
 import { generateTasks } from '../../../shared/domain/schedule/generateTasks';
 import { toGeneratedLineEdits, type Scope } from '../../estimate';
-import type { Property } from './propertySchema';
 
 export type ProjectDraft = Property & Scope & { id: string };
 

@@ -1,3 +1,5 @@
+import { generateProjectTasks } from './planNewProject';
+import type { Property } from './propertySchema';
 import type { Catalogue } from '../../../shared/api/catalogue';
 import type {
   EstimateLine,
@@ -12,8 +14,6 @@ import {
 } from '../../../shared/domain/estimate/calculateEstimate';
 import { hasTaskStarted } from '../../../shared/domain/schedule/taskProgress';
 import { toGeneratedLineEdits } from '../../estimate';
-import { generateProjectTasks } from './planNewProject';
-import type { Property } from './propertySchema';
 
 export interface PropertyEditContext {
   project: Project;

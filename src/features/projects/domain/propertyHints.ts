@@ -1,3 +1,4 @@
+import { AGE_RULE, AREA_RULES } from './propertySchema';
 import type { PropertyType } from '../../../shared/api/catalogue';
 import { findAgeBand } from '../../../shared/domain/estimate/ageFactor';
 import {
@@ -5,7 +6,6 @@ import {
   formatAreaRange,
   type AreaUnit,
 } from '../../../shared/domain/estimate/floorArea';
-import { AGE_RULE, AREA_RULES } from './propertySchema';
 
 export function getOtherUnit(unit: AreaUnit): AreaUnit {
   return unit === 'sqm' ? 'sqft' : 'sqm';

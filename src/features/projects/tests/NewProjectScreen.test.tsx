@@ -1,18 +1,18 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
+  chooseCategories,
+  continueToScope,
+  createProject,
+  fillProperty,
+} from './newProjectSteps';
+import {
   fillField,
   openTab,
   pressButton,
   renderApp,
 } from '../../../../test/renderApp';
 import { serveSmallCatalogue } from '../../../../test/smallCatalogue';
-import {
-  chooseCategories,
-  continueToScope,
-  createProject,
-  fillProperty,
-} from './newProjectSteps';
 
 describe('step 1', () => {
   it('names every missing field', async () => {

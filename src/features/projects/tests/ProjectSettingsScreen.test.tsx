@@ -1,6 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import type { Project } from '../../../shared/api/records';
 import {
   fillField,
   pressButton,
@@ -10,6 +9,7 @@ import {
   buildSmallProject,
   serveSmallCatalogue,
 } from '../../../../test/smallCatalogue';
+import type { Project } from '../../../shared/api/records';
 
 async function openSettings(overrides?: Partial<Project>) {
   const { api, userId } = await renderProject('Overview', {

@@ -1,6 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
+  continueToScope,
+  createProject,
+  fillProperty,
+} from './newProjectSteps';
+import {
   openTab,
   pressButton,
   renderApp,
@@ -10,11 +15,6 @@ import {
   buildSmallProject,
   serveSmallCatalogue,
 } from '../../../../test/smallCatalogue';
-import {
-  continueToScope,
-  createProject,
-  fillProperty,
-} from './newProjectSteps';
 
 async function findLineAmounts(): Promise<string[]> {
   return (await screen.findAllByTestId('line-amount')).map(

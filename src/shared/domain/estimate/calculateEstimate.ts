@@ -1,9 +1,9 @@
-import type { Catalogue } from '../../api/catalogue';
-import type { EstimateLine } from '../../api/records';
-import { CENTS_PER_DOLLAR, sumCents } from '../money/cents';
 import { priceLine, type PricedLine, type PricingInput } from './priceLine';
 import { selectLines, type ProjectScope } from './selectLines';
 import type { Tier } from './tiers';
+import type { Catalogue } from '../../api/catalogue';
+import type { EstimateLine } from '../../api/records';
+import { CENTS_PER_DOLLAR, sumCents } from '../money/cents';
 
 export const ESTIMATE_RANGE_PERCENT = 10;
 

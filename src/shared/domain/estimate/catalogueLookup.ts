@@ -1,6 +1,6 @@
+import { formatArea } from './floorArea';
 import type { Catalogue, PropertyType } from '../../api/catalogue';
 import type { Project } from '../../api/records';
-import { formatArea } from './floorArea';
 
 // The operator can remove a catalogue entry that a saved project still refers to.
 

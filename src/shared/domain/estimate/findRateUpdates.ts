@@ -1,5 +1,3 @@
-import type { Benchmark } from '../../api/catalogue';
-import type { EstimateLine } from '../../api/records';
 import {
   copyBenchmark,
   createBenchmarkLine,
@@ -10,6 +8,8 @@ import {
   selectLines,
   type ProjectScope,
 } from './selectLines';
+import type { Benchmark } from '../../api/catalogue';
+import type { EstimateLine } from '../../api/records';
 
 export interface LineUpdate {
   id: string;

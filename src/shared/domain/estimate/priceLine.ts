@@ -1,7 +1,7 @@
-import type { EstimateLine, Project } from '../../api/records';
-import { CENTS_PER_DOLLAR } from '../money/cents';
 import { getAgeFactor } from './ageFactor';
 import type { Tier } from './tiers';
+import type { EstimateLine, Project } from '../../api/records';
+import { CENTS_PER_DOLLAR } from '../money/cents';
 
 export type PricingInput = Pick<Project, 'ageYears' | 'floorAreaSqm' | 'tier'>;
 

@@ -1,6 +1,6 @@
+import { createBenchmarkLine } from './createLine';
 import type { Benchmark } from '../../api/catalogue';
 import type { EstimateLine, Project } from '../../api/records';
-import { createBenchmarkLine } from './createLine';
 
 export type ProjectScope = Pick<
   Project,

@@ -1,7 +1,7 @@
-import type { Expense, Quote } from '../../api/records';
-import type { Estimate } from '../estimate/calculateEstimate';
 import { getExpenseCents } from './expenseCents';
 import { splitAcrossQuote } from './quoteCoverage';
+import type { Expense, Quote } from '../../api/records';
+import type { Estimate } from '../estimate/calculateEstimate';
 
 export interface CategoryTotal {
   categoryId: string;

@@ -1,9 +1,9 @@
-import type { ChangeOrder, Expense, Quote } from '../../api/records';
-import type { Estimate } from '../estimate/calculateEstimate';
-import { sumCents, toCents } from '../money/cents';
 import { calculateQuoteTotal } from './calculateQuoteTotal';
 import { sumExpenseCents } from './expenseCents';
 import { getCoveredLines } from './quoteCoverage';
+import type { ChangeOrder, Expense, Quote } from '../../api/records';
+import type { Estimate } from '../estimate/calculateEstimate';
+import { sumCents, toCents } from '../money/cents';
 
 /** Expense categories that no estimate line prices. */
 const PURCHASE_CATEGORY_IDS = new Set([

@@ -1,5 +1,3 @@
-import type { Vendor } from '../../api/records';
-import { sumCents, toCents } from '../money/cents';
 import {
   calculateCategoryTotals,
   type CategoryTotal,
@@ -13,6 +11,8 @@ import {
   calculateVendorTotals,
   type VendorTotal,
 } from './calculateVendorTotals';
+import type { Vendor } from '../../api/records';
+import { sumCents, toCents } from '../money/cents';
 
 export interface TotalsInput extends ForecastInput {
   budgetSgd: number | null;

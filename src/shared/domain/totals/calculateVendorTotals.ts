@@ -1,5 +1,5 @@
-import type { Expense, Vendor } from '../../api/records';
 import { getExpenseCents } from './expenseCents';
+import type { Expense, Vendor } from '../../api/records';
 
 export interface VendorTotal {
   /** Null stands for expenses with no vendor, or a deleted one. */

@@ -1,5 +1,5 @@
-import { buildEstimateLine } from '../../../../../test/factories';
 import { buildBenchmark, buildSavedLine, estimateFlat } from './fixtures';
+import { buildEstimateLine } from '../../../../../test/factories';
 
 const VINYL = buildBenchmark();
 const SKIRTING = buildBenchmark({
