@@ -1,14 +1,14 @@
 import { useState } from 'react';
 
+import { useRecords } from './useRecords';
+import { useRecordWriter } from './useRecordWriter';
+import { useServices } from './useServices';
 import type { EntityRecord } from '../api/records';
 import type { RecordEdit } from '../application/store/applyEdit';
 import type {
   CreateFields,
   UpdateFields,
 } from '../application/store/entityRules';
-import { useRecords } from './useRecords';
-import { useRecordWriter } from './useRecordWriter';
-import { useServices } from './useServices';
 
 type EditedEntity = 'expense' | 'vendor' | 'changeOrder' | 'defect';
 

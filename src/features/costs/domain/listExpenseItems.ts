@@ -1,10 +1,3 @@
-import type { Expense } from '../../../shared/api/records';
-import {
-  getDueDate,
-  type TaskLookup,
-} from '../../../shared/domain/payments/stages';
-import { sumExpenseCents } from '../../../shared/domain/totals/expenseCents';
-import { getRowPosition } from '../../../shared/ui/rowPosition';
 import { isScheduledStage } from './expenseForm';
 import {
   compareNewestFirst,
@@ -12,6 +5,13 @@ import {
   type ExpenseItem,
   type MonthItem,
 } from './groupExpenses';
+import type { Expense } from '../../../shared/api/records';
+import {
+  getDueDate,
+  type TaskLookup,
+} from '../../../shared/domain/payments/stages';
+import { sumExpenseCents } from '../../../shared/domain/totals/expenseCents';
+import { getRowPosition } from '../../../shared/ui/rowPosition';
 
 export const COLLAPSED_UPCOMING_COUNT = 2;
 

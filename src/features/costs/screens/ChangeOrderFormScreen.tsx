@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { ChangeOrder } from '../../../shared/api/records';
+import { useRecordEditor } from '../../../shared/hooks/useRecordEditor';
 import { AmountField } from '../../../shared/ui/form/AmountField';
 import { SaveButton } from '../../../shared/ui/form/SaveButton';
 import { SegmentedField } from '../../../shared/ui/form/SegmentedField';
@@ -21,7 +22,6 @@ import {
   MAX_DAYS_ADDED,
 } from '../domain/changeOrderForm';
 import { useChangeDecision } from '../hooks/useChangeDecision';
-import { useRecordEditor } from '../../../shared/hooks/useRecordEditor';
 
 const DIRECTIONS = [
   { value: 'adds', label: 'Adds' },

@@ -2,6 +2,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 
 import type { Expense } from '../../../shared/api/records';
+import { useRecordEditor } from '../../../shared/hooks/useRecordEditor';
 import { useRecords } from '../../../shared/hooks/useRecords';
 import { useRecordWriter } from '../../../shared/hooks/useRecordWriter';
 import { useToday } from '../../../shared/hooks/useToday';
@@ -25,7 +26,6 @@ import {
   isScheduledStage,
   type ExpenseFormOutput,
 } from '../domain/expenseForm';
-import { useRecordEditor } from '../../../shared/hooks/useRecordEditor';
 
 export function ExpenseFormScreen({
   route,

@@ -2,6 +2,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 
 import type { Vendor } from '../../../shared/api/records';
+import { useRecordEditor } from '../../../shared/hooks/useRecordEditor';
 import { useRecordWriter } from '../../../shared/hooks/useRecordWriter';
 import { SaveButton } from '../../../shared/ui/form/SaveButton';
 import { useScreenForm } from '../../../shared/ui/form/useScreenForm';
@@ -15,7 +16,6 @@ import { useWriteAction } from '../../../shared/ui/useWriteAction';
 import { VendorInputs } from '../components/VendorInputs';
 import { getVendorFormValues, VENDOR_SCHEMA } from '../domain/vendorForm';
 import { NO_VENDOR_NAME } from '../domain/vendors';
-import { useRecordEditor } from '../../../shared/hooks/useRecordEditor';
 
 export function VendorFormScreen({
   route,

@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
+import { buildFlooringProject, renderCosts } from './renderCosts';
 import { buildChangeOrder, buildExpense } from '../../../../test/factories';
 import { fillField, pressButton } from '../../../../test/renderApp';
-import { buildFlooringProject, renderCosts } from './renderCosts';
 
 function renderBudget(
   budgetSgd: number | null,
@@ -48,9 +48,12 @@ test('breaks the forecast down into its terms', async () => {
 
   await pressButton(/^Forecast \$40,000/);
 
-  expect(await screen.findByText('$32,000')).toBeOnTheScreen();
-  expect(screen.getByText('+$2,000')).toBeOnTheScreen();
-  expect(screen.getByText('+$6,000')).toBeOnTheScreen();
+  const sheet = within(
+    await screen.findByLabelText('How the forecast adds up'),
+  );
+  expect(sheet.getByText('$32,000')).toBeOnTheScreen();
+  expect(sheet.getByText('+$2,000')).toBeOnTheScreen();
+  expect(sheet.getByText('+$6,000')).toBeOnTheScreen();
 });
 
 test('sets the budget from a suggestion', async () => {

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { chooseSegment, renderCosts } from './renderCosts';
 import { buildChangeOrder, buildExpense } from '../../../../test/factories';
 import { fillField, pressButton } from '../../../../test/renderApp';
-import { chooseSegment, renderCosts } from './renderCosts';
 
 async function renderChanges(records: Parameters<typeof renderCosts>[0]) {
   const app = await renderCosts(records);

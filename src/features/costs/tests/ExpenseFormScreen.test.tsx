@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { chooseSegment, renderCosts } from './renderCosts';
 import { buildExpense, buildQuote } from '../../../../test/factories';
 import { fillField, pressButton } from '../../../../test/renderApp';
-import { chooseSegment, renderCosts } from './renderCosts';
 
 async function startExpense(amount: string) {
   const app = await renderCosts();

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { chooseSegment, renderCosts } from './renderCosts';
 import {
   buildExpense,
   buildQuote,
@@ -7,7 +8,6 @@ import {
   buildVendor,
 } from '../../../../test/factories';
 import { fillField, pressButton } from '../../../../test/renderApp';
-import { chooseSegment, renderCosts } from './renderCosts';
 
 const tiler = buildVendor({ name: 'Ah Seng Tiling' });
 const records = {

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { chooseSegment, renderCosts } from './renderCosts';
 import { buildExpense, buildVendor } from '../../../../test/factories';
 import { fillField, pressButton } from '../../../../test/renderApp';
-import { chooseSegment, renderCosts } from './renderCosts';
 
 const tiler = buildVendor({ name: 'Ah Seng Tiling', phone: '+65 9123 4567' });
 

@@ -1,5 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 
+import { chooseSegment, renderCosts } from './renderCosts';
 import { buildChangeOrder } from '../../../../test/factories';
 import {
   fillField,
@@ -10,7 +11,6 @@ import {
 import { selectOption } from '../../../../test/selectOption';
 import { TestDevice } from '../../../../test/TestDevice';
 import { THEME_COLORS } from '../../../shared/ui/theme/colors';
-import { chooseSegment, renderCosts } from './renderCosts';
 
 async function addExpense(amount: string, note: string) {
   await pressButton('Add expense');
