@@ -39,7 +39,11 @@ async def answer_question(
         raise UnavailableError("The assistant is unavailable: LLM_BASE_URL is not set.")
     now = services.get_time()
     today = get_singapore_date(now)
+    # These reads come first, because create_record locks the user's row until the commit.
+    summary = await summarise_project(session, project, today)
+    articles = await find_articles(session, request.text, summary.property_group)
     history = await list_history(session, project.id, request.id)
+
     created_at = calculate_creation_time(history, now)
     fields = {"role": "user", "text": request.text, "createdAt": created_at.isoformat()}
     question = await create_record(
@@ -51,10 +55,8 @@ async def answer_question(
         return replay_reply(question, reply)
 
     await consume_question(session, project.owner_id, today)
-    summary = await summarise_project(session, project, today)
-    articles = await find_articles(session, question.text, summary.property_group)
-    prompt = Prompt(summary, articles, messages=[*history, question])
     await session.commit()
+    prompt = Prompt(summary, articles, messages=[*history, question])
     stream = ReplyStream(session_factory, services, project.owner_id, question, prompt)
     return stream.generate_events(services.language_model)
 
