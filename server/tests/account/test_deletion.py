@@ -5,6 +5,7 @@ import psycopg
 import pytest
 from psycopg import sql
 
+from renokira.records.sync_state import reset_sync
 from tests.fakes.authenticator import SoftwareAuthenticator, register_passkey
 from tests.fixtures.application import SIGN_IN_CODE
 from tests.fixtures.auth import EMAIL, OTHER_EMAIL
@@ -95,6 +96,18 @@ async def test_second_device_is_told_that_the_account_was_deleted(client, create
     response = await second_device.post("/sync", json={"cursor": 0, "changes": []})
 
     assert (response.status_code, response.json()["code"]) == (401, "account_deleted")
+
+
+async def test_user_missing_after_a_restore_is_not_reported_as_deleted(
+    client, session_factory, clock
+):
+    await client.delete("/me")
+    async with session_factory() as session:
+        await reset_sync(session, clock.now)
+
+    response = await client.get("/me")
+
+    assert (response.status_code, response.json()["code"]) == (401, "unauthorized")
 
 
 async def test_queue_of_a_second_device_restores_nothing(client, create_client, project):

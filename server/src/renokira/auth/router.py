@@ -45,7 +45,7 @@ async def verify_code(
     now = services.get_time()
     await redeem_code(session, settings, email=body.email, code=body.code, now=now)
     user = await get_or_create_user(session, body.email, now)
-    result = start_session(session, settings, user, now)
+    result = await start_session(session, settings, user, now)
     await session.commit()
     return result
 

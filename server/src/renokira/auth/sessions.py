@@ -12,6 +12,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from renokira.auth.models import UserSession
 from renokira.auth.schemas import Account, SignInResult
 from renokira.errors import UnauthorizedError
+from renokira.records.models import SyncEpochRow
 from renokira.records.user import User
 from renokira.settings import Settings
 
@@ -29,6 +30,8 @@ class AccountDeletedError(UnauthorizedError):
 class TokenClaims:
     user_id: UUID
     session_id: UUID
+    # The sync epoch at sign-in, which identifies the database until its next restore.
+    epoch: UUID
 
 
 def load_signing_key(settings: Settings) -> jwt.Key:
@@ -46,12 +49,21 @@ async def get_or_create_user(session: AsyncSession, email: str, now: datetime) -
     return (await session.scalars(statement)).one()
 
 
-def start_session(
+async def get_epoch(session: AsyncSession) -> UUID:
+    return (await session.scalars(select(SyncEpochRow.id))).one()
+
+
+async def start_session(
     session: AsyncSession, settings: Settings, user: User, now: datetime
 ) -> SignInResult:
     row = UserSession(id=uuid4(), user_id=user.id, expires_at=now + SESSION_LIFETIME)
     session.add(row)
-    claims = {"sub": str(user.id), "jti": str(row.id), "exp": row.expires_at}
+    claims = {
+        "sub": str(user.id),
+        "jti": str(row.id),
+        "exp": row.expires_at,
+        "epoch": str(await get_epoch(session)),
+    }
     token = jwt.encode(claims, load_signing_key(settings), algorithm=TOKEN_ALGORITHM)
     return SignInResult(token=token, user=Account.model_validate(user))
 
@@ -63,11 +75,13 @@ def decode_token(token: str, settings: Settings) -> TokenClaims:
             load_signing_key(settings),
             algorithms=[TOKEN_ALGORITHM],
             # check_session checks the expiry, against the session row.
-            options={"require": ["exp", "jti", "sub"], "verify_exp": False},
+            options={"require": ["epoch", "exp", "jti", "sub"], "verify_exp": False},
         )
     except jwt.InvalidTokenError:
         raise UnauthorizedError("The bearer token is invalid.") from None
-    return TokenClaims(user_id=UUID(claims["sub"]), session_id=UUID(claims["jti"]))
+    return TokenClaims(
+        user_id=UUID(claims["sub"]), session_id=UUID(claims["jti"]), epoch=UUID(claims["epoch"])
+    )
 
 
 async def get_user(session: AsyncSession, user_id: UUID) -> User:
@@ -81,10 +95,13 @@ async def check_session(session: AsyncSession, claims: TokenClaims, now: datetim
     expires_at = await session.scalar(
         select(UserSession.expires_at).where(UserSession.id == claims.session_id)
     )
-    if expires_at is None or expires_at <= now:
-        # Raises the more specific error if the account is gone too.
-        await get_user(session, claims.user_id)
-        raise UnauthorizedError("The session has expired or was revoked.")
+    if expires_at is not None and now < expires_at:
+        return
+    # A restored or wrong database also lacks users, and their devices hold the only copy.
+    is_same_database = claims.epoch == await get_epoch(session)
+    if is_same_database and await session.get(User, claims.user_id) is None:
+        raise AccountDeletedError("The account was deleted.")
+    raise UnauthorizedError("The session has expired or was revoked.")
 
 
 async def revoke_session(session: AsyncSession, session_id: UUID) -> None:

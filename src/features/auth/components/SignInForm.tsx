@@ -2,6 +2,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { SignInFailureBanner } from './SignInFailureBanner';
 import { Button } from '../../../shared/ui/Button';
 import { TextField } from '../../../shared/ui/form/TextField';
 import { useSaveForm } from '../../../shared/ui/form/useSaveForm';
@@ -11,7 +12,6 @@ import { getFailureCode } from '../domain/failures';
 import { useCanUsePasskeys } from '../hooks/useCanUsePasskeys';
 import { useRequestCode } from '../hooks/useCodeSignIn';
 import { usePasskeySignIn } from '../hooks/usePasskeySignIn';
-import { SignInFailureBanner } from './SignInFailureBanner';
 
 interface SignInFormProps {
   initialEmail: string;

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { countCodeRequests, openCodeScreen, requestCode } from './signInSteps';
 import { SIGN_IN_CODE } from '../../../../test/inMemoryApi/accountRoutes';
 import { HttpError } from '../../../../test/inMemoryApi/http';
 import type { InMemoryApi } from '../../../../test/inMemoryApi/InMemoryApi';
@@ -9,7 +10,6 @@ import {
   renderApp,
   USER_EMAIL,
 } from '../../../../test/renderApp';
-import { countCodeRequests, openCodeScreen, requestCode } from './signInSteps';
 
 const UNAVAILABLE = "Can't sign in right now";
 

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { pressButton, USER_EMAIL } from '../../../../test/renderApp';
 import { countCodeRequests, openCodeScreen, requestCode } from './signInSteps';
+import { pressButton, USER_EMAIL } from '../../../../test/renderApp';
 
 jest.useFakeTimers();
 

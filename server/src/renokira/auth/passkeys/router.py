@@ -76,7 +76,7 @@ async def sign_in_with_passkey(
 ) -> SignInResult:
     now = services.get_time()
     user = await service.verify_login(session, relying_party, body, now)
-    result = start_session(session, settings, user, now)
+    result = await start_session(session, settings, user, now)
     await session.commit()
     return result
 
