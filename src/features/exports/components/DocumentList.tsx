@@ -106,7 +106,7 @@ export function DocumentList({
         <Banner
           tone="destructive"
           title="Couldn't prepare the file"
-          message="Your project is unchanged."
+          message="Check your connection."
           action={{ label: 'Retry', onPress: () => shareDocument(chosenKind) }}
         />
       ) : null}

@@ -1,10 +1,10 @@
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 
+import { DocumentList } from './DocumentList';
 import { IconButton } from '../../../shared/ui/IconButton';
 import { Sheet } from '../../../shared/ui/Sheet';
 import type { DocumentKind } from '../domain/documents';
-import { DocumentList } from './DocumentList';
 
 interface ShareButtonProps {
   projectId: string;

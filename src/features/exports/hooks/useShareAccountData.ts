@@ -1,8 +1,8 @@
+import { useShareFile } from './useShareFile';
 import { useUserSession } from '../../../shared/hooks/useSession';
 import { useSyncStatus } from '../../../shared/hooks/useSyncStatus';
 import { showNotice } from '../../../shared/ui/notices';
 import { ACCOUNT_DATA_FILE } from '../domain/documents';
-import { useShareFile } from './useShareFile';
 
 interface AccountDataSharing {
   /** Reports a failure, or that the device is offline, with a notice. */

@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 
 import { ApiError } from '../../../shared/application/api/ApiError';
@@ -17,7 +17,7 @@ interface ShareRequest {
 }
 
 /** Syncs, downloads a file and opens the share sheet, unless the component has unmounted. */
-export function useShareFile() {
+export function useShareFile(): UseMutationResult<void, Error, ShareRequest> {
   const { apiBaseUrl, fileStore, fileTransfer, shareSheet } = useServices();
   const { user, token, reportUnauthorized, syncProject } = useUserSession();
   const isMountedRef = useRef(false);

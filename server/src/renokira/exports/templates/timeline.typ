@@ -16,7 +16,7 @@
 
 #let describe-task(task) = {
   let marks = if task.isDone { " · Done" } else if task.isCritical { " · Critical" }
-  stack(spacing: 5pt, text(size: 9pt, task.name), text(size: 7.5pt, fill: muted, task.dates + marks))
+  stack(spacing: 4pt, text(size: 8.5pt, task.name), text(size: 7pt, fill: muted, task.dates + marks))
 }
 
 #let timeline-section(timeline) = if timeline != none {
@@ -34,7 +34,8 @@
   let widths = edges.windows(2).map(((start, end)) => (end - start) * 1fr)
   table(
     columns: (58mm, ..widths),
-    inset: (x, _) => if x == 0 { (right: 8pt, y: 6pt) } else { (y: 6pt) },
+    // A plan of every work category fits on one page.
+    inset: (x, _) => (right: if x == 0 { 8pt } else { 0pt }, left: 0pt, y: 4.2pt),
     stroke: (x, _) => (bottom: hairline, left: if x > 0 { hairline }),
     align: horizon,
     table.header(
