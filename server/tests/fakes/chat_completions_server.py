@@ -35,7 +35,7 @@ class ChatCompletionsServer:
         length = int(re.search(r"content-length: (\d+)", head, re.IGNORECASE)[1])
         self.requests.append((head, json.loads(await reader.readexactly(length))))
         self.request_received.set()
-        with suppress(ConnectionError):
+        with suppress(ConnectionError, asyncio.CancelledError):
             await self.write_response(writer)
             await reader.read()
         self.disconnected.set()
