@@ -9,11 +9,17 @@ import type { SignInResult } from '../src/shared/application/session/UserSession
 
 const systemClock = { getTime: () => Date.now() };
 
+/** The server closes an idle connection after 5 s, which races with its reuse in a busy process. */
+function fetchOnNewConnection(request: Request): Promise<Response> {
+  request.headers.set('Connection', 'close');
+  return fetch(request);
+}
+
 /** By default, the server that the `server` Jest project starts. */
 export function createRealBackend(
   apiBaseUrl = process.env.TEST_API_URL ?? '',
 ): Backend {
-  return { apiBaseUrl, clock: systemClock, fetch: request => fetch(request) };
+  return { apiBaseUrl, clock: systemClock, fetch: fetchOnNewConnection };
 }
 
 export function createInMemoryBackend(

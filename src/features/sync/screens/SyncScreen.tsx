@@ -96,7 +96,7 @@ export function SyncScreen(): ReactElement {
         size="compact"
         illustration="homes"
         title="No changes waiting"
-        message="Anything you change without a signal is listed here until it syncs."
+        message="Edits made without a signal wait here. New photos show their upload progress in Photos."
       />
     ),
   };

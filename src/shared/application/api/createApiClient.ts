@@ -1,8 +1,8 @@
 import createClient, { type Client } from 'openapi-fetch';
 
+import { ApiError } from './ApiError';
 import type { paths } from '../../api/schema.generated';
 import type { Services } from '../ports/Services';
-import { ApiError } from './ApiError';
 
 export type ApiClient = Client<paths>;
 

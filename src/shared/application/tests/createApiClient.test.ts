@@ -12,7 +12,7 @@ function waitForAbort(request: Request): Promise<Response> {
 }
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+afterEach(() => jest.useRealTimers().restoreAllMocks());
 
 describe('createApiClient', () => {
   test.each([
@@ -44,6 +44,26 @@ describe('createApiClient', () => {
     });
 
     const [request] = fetch.mock.calls[0]!;
+    expect(request.headers.get('Authorization')).toBe('Bearer token');
+    expect(await request.json()).toEqual({ cursor: 7 });
+  });
+
+  test("keeps the body and the token with React Native's Request, which has no body stream", async () => {
+    const { Headers, Request } = jest.requireActual('whatwg-fetch');
+    jest
+      .spyOn(globalThis, 'Headers')
+      .mockImplementation(init => new Headers(init));
+    jest
+      .spyOn(globalThis, 'Request')
+      .mockImplementation((input, init) => new Request(input, init));
+    const fetch = jest.fn(async (_request: Request) => new Response('{}'));
+
+    await createApiClient({ apiBaseUrl, fetch }, credentials).POST('/sync', {
+      body: { cursor: 7 },
+    });
+
+    const [request] = fetch.mock.calls[0]!;
+    expect(request).toBeInstanceOf(Request);
     expect(request.headers.get('Authorization')).toBe('Bearer token');
     expect(await request.json()).toEqual({ cursor: 7 });
   });
