@@ -28,7 +28,7 @@ async function requestJson<Body>(
   });
   const text = await response.text();
   expect(response.ok, `POST ${path}: ${text}`).toBe(true);
-  return text ? JSON.parse(text) : undefined;
+  return JSON.parse(text || 'null');
 }
 
 /** A user of the real server, for arranging and inspecting records without the app. */
