@@ -3,11 +3,11 @@ import { promisify } from 'node:util';
 
 import type { Page } from '@playwright/test';
 
-import { CAMERA_PERMISSION_KEY } from '../../dev/standIns/localStoragePermissions';
-import type { Photo } from '../../src/shared/api/records';
 import { API_URL } from './environment';
 import { expect, pressButton } from './fixtures';
 import type { TestAccount } from './TestAccount';
+import { CAMERA_PERMISSION_KEY } from '../../dev/standIns/localStoragePermissions';
+import type { Photo } from '../../src/shared/api/records';
 
 export interface DemoPhoto extends Pick<Photo, 'caption' | 'kind' | 'source'> {
   /** A JPEG in base64. */

@@ -43,8 +43,8 @@ def draw_rewiring() -> RoomCanvas:
         room.draw_line(route, "#e2702f", 0.028)
         room.draw_panel((x - 0.08, x + 0.08), (y - 0.06, y + 0.06), BACK, "#3c6ea8", 0.01)
     room.draw_box((1.2, 1.7), (1.85, 2.45), (4.88, BACK), "#eceef0")
-    for x in split_span((1.26, 1.62), 0.06):
-        room.draw_panel((x[0], x[1] - 0.02), (2.1, 2.22), 4.88, CHARCOAL, 0)
+    for left, right in split_span((1.26, 1.62), 0.06):
+        room.draw_panel((left, right - 0.02), (2.1, 2.22), 4.88, CHARCOAL, 0)
     fittings.draw_bucket(room, 0.6, 3.6, "#e2702f")
     return room
 
@@ -54,8 +54,8 @@ def draw_floor_tiling() -> RoomCanvas:
     for x, _ in split_span((LEFT, RIGHT), 0.04):
         room.draw_line([(x, 0, 2.9), (x, 0, 3.8)], "#75716c", 0.012)
     fittings.draw_floor(room, "#e6dfd2", LARGE_TILE, (3.8, BACK))
-    for x in ((-1.9, -1.3), (-1.3, -0.7), (-0.7, -0.1)):
-        room.draw_tile(create_level_quad(x, (3.2, 3.8)), "#e6dfd2", "#b8b2a8")
+    for tile_x in ((-1.9, -1.3), (-1.3, -0.7), (-0.7, -0.1)):
+        room.draw_tile(create_level_quad(tile_x, (3.2, 3.8)), "#e6dfd2", "#b8b2a8")
     fittings.draw_window(room, (-1.2, 1.2))
     fittings.draw_stack(room, 0.9, 4.1, "#c79c66", 4)
     fittings.draw_bucket(room, 0.25, 3.3, "#2f6fc0")

@@ -1,6 +1,6 @@
 """Upload and download. The other photo routes are the CRUD routes of the projects package."""
 
-from typing import Annotated
+from typing import Annotated, Any
 from uuid import UUID
 
 from fastapi import APIRouter, Depends, Form, Response
@@ -16,6 +16,11 @@ from renokira.records.schemas import Photo
 from renokira.services import ServicesDependency
 
 MAX_UPLOAD_BYTES = 10 * 1024 * 1024
+
+# With JpegResponse as the response class, OpenAPI would describe the errors as JPEG too.
+JPEG_RESPONSES: dict[int | str, dict[str, Any]] = {
+    200: {"content": {"image/jpeg": {"schema": {"type": "string", "format": "binary"}}}}
+}
 
 router = APIRouter(
     prefix="/projects/{project_id}/photos", tags=["photos"], responses=declare_errors(401, 403, 404)
@@ -46,14 +51,14 @@ async def upload_photo(
     return await create_photo(session, services, user_id, project_id, upload)
 
 
-@router.get("/{record_id}/file", response_class=JpegResponse)
+@router.get("/{record_id}/file", response_class=Response, responses=JPEG_RESPONSES)
 async def get_photo_file(
     key: PhotoKeyDependency, session: SessionDependency, services: ServicesDependency
 ) -> JpegResponse:
     return JpegResponse(await read_photo_file(session, services.media_store, key, "image"))
 
 
-@router.get("/{record_id}/thumbnail", response_class=JpegResponse)
+@router.get("/{record_id}/thumbnail", response_class=Response, responses=JPEG_RESPONSES)
 async def get_photo_thumbnail(
     key: PhotoKeyDependency, session: SessionDependency, services: ServicesDependency
 ) -> JpegResponse:

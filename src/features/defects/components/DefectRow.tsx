@@ -1,5 +1,5 @@
-import Check from 'lucide-react-native/icons/check';
 import CheckCheck from 'lucide-react-native/icons/check-check';
+import Circle from 'lucide-react-native/icons/circle';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -65,8 +65,8 @@ export function DefectRow({
       accessory={
         nextStatus ? (
           <IconButton
-            icon={nextStatus === 'fixed' ? Check : CheckCheck}
-            variant="tonal"
+            icon={status === 'open' ? Circle : CheckCheck}
+            variant={status === 'open' ? 'muted' : 'tonal'}
             label={`Mark as ${nextStatus}: ${description}`}
             onPress={() => runWrite(() => saveStatus(nextStatus))}
           />

@@ -147,6 +147,9 @@ export class PhotoLibrary {
   }
 
   async completeUpload(record: Photo): Promise<void> {
+    // A pull brings the record with its timestamps, which an edit has to exceed. The response
+    // has none, so it is stored only if the pull fails.
+    await this.session.syncEngine.syncNow().catch(() => undefined);
     await this.session.writer.insertServerRecord('photo', record);
     await this.reconcileProject(record.projectId);
   }

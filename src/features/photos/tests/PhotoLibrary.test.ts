@@ -1,9 +1,9 @@
+import { advanceTime, openPhotoDevice, type PhotoDevice } from './photoDevice';
 import {
   buildExpense,
   buildPhoto,
   PROJECT_ID,
 } from '../../../../test/factories';
-import { advanceTime, openPhotoDevice, type PhotoDevice } from './photoDevice';
 
 let phone: PhotoDevice;
 

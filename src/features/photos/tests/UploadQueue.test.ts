@@ -1,5 +1,5 @@
-import { buildTask } from '../../../../test/factories';
 import { advanceTime, openPhotoDevice, type PhotoDevice } from './photoDevice';
+import { buildTask } from '../../../../test/factories';
 
 let phone: PhotoDevice;
 
