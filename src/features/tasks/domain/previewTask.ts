@@ -19,7 +19,7 @@ export function previewTask(input: PlanInput, task: Task): TaskPreview {
   const plan = calculatePlan({ ...input, tasks: [...otherTasks, task] });
   return {
     hasCycle: false,
-    task: plan.tasks.find(({ id }) => id === task.id)!,
+    task: { ...task, ...plan.schedule.tasks.at(-1)! },
     handoverDate: plan.handoverDate,
   };
 }

@@ -1,19 +1,20 @@
-import type { Plan, PlannedTask } from './calculatePlan';
-import { calculateSchedule } from './calculateSchedule';
+import type { Plan } from './calculatePlan';
+import { type Activity, calculateCriticalPath } from './criticalPath';
+import type { Task } from '../../api/records';
 
 export interface Delay {
   /** Never earlier than the planned handover date. */
   projectedHandoverDate: string;
   /** Working days by which Handover is late; 0 when it is on time. */
   lateDayCount: number;
-  /** The task that should be under way and holds up Handover, when it is late. */
-  causingTask: PlannedTask | null;
-  /** Has an entry for every task that is not done. */
-  projectedFinishById: ReadonlyMap<string, string>;
+  /** The tasks that should be under way and hold up Handover, when it is late. */
+  causingTaskIds: ReadonlySet<string>;
+  /** In the order of the tasks. A done task has its planned finish date. */
+  projectedFinishes: string[];
 }
 
 function countRemainingDays(
-  { durationDays, percentDone, status }: PlannedTask,
+  { durationDays, percentDone, status }: Task,
   plannedDaysLeft: number,
 ): number {
   // "In progress" at 0% gives no figure, so the task is assumed to keep pace.
@@ -28,47 +29,51 @@ function countRemainingDays(
  * Schedules the remaining work from `today`, with no task finishing before its
  * planned date. Handover's planned date includes the days of approved change
  * orders, so an overrun uses up those days before it counts as delay.
+ * `tasks` is the list that `plan` was calculated from.
  */
-export function calculateDelay(plan: Plan, today: string): Delay {
-  const { calendar } = plan;
+export function calculateDelay(
+  { schedule, handoverDate }: Plan,
+  tasks: readonly Task[],
+  today: string,
+): Delay {
+  const { calendar, graph } = schedule;
   const todayIndex = Math.max(calendar.toIndex(today), 0);
-  const firstWorkingDate = calendar.toDate(todayIndex);
-  const openTasks = plan.tasks.filter(task => task.status !== 'done');
-
-  const projection = calculateSchedule({
-    startDate: firstWorkingDate,
-    nonWorkingPeriods: plan.nonWorkingPeriods,
-    tasks: openTasks.map(task => {
-      const plannedEndIndex = calendar.toIndex(task.earlyFinish) + 1;
-      const dayCount = countRemainingDays(task, plannedEndIndex - todayIndex);
-      return {
-        id: task.id,
-        isHandover: task.isHandover,
-        predecessorIds: task.linkedPredecessorIds,
-        durationDays: dayCount,
-        earliestStartDate: calendar.toDate(plannedEndIndex - dayCount),
-      };
-    }),
+  const openNodes = graph.nodes.filter(
+    node => tasks[node.index]!.status !== 'done',
+  );
+  const activities = tasks.map((task, index): Activity => {
+    const plannedFinish = schedule.earlyFinishes[index]!;
+    const durationDays = countRemainingDays(task, plannedFinish - todayIndex);
+    const minStartIndex = Math.max(plannedFinish - durationDays, todayIndex);
+    return { durationDays, minStartIndex };
+  });
+  const { earlyFinishes, lateFinishes, totalDayCount } = calculateCriticalPath({
+    nodes: openNodes,
+    activities,
+    handoverLagDays: 0,
   });
 
-  const isHandedOver =
-    openTasks.length === 0 ||
-    plan.tasks.some(task => task.isHandover && task.status === 'done');
-  const overrunDayCount =
-    todayIndex + projection.totalDayCount - plan.workingDayCount;
+  const isHandedOver = tasks.some(
+    task => task.isHandover && task.status === 'done',
+  );
+  const overrunDayCount = totalDayCount - schedule.totalDayCount;
   const isLate = !isHandedOver && overrunDayCount > 0;
-  const causeIndex = projection.tasks.findIndex(
-    timing => timing.critical && timing.earlyStart === firstWorkingDate,
+  const causingNodes = openNodes.filter(
+    ({ index }) =>
+      isLate &&
+      lateFinishes[index]! - activities[index]!.durationDays === todayIndex,
   );
 
   return {
     projectedHandoverDate: isLate
-      ? projection.calendar.toDate(projection.totalDayCount - 1)
-      : plan.handoverDate,
+      ? calendar.toDate(totalDayCount - 1)
+      : handoverDate,
     lateDayCount: isLate ? overrunDayCount : 0,
-    causingTask: isLate ? (openTasks[causeIndex] ?? null) : null,
-    projectedFinishById: new Map(
-      projection.tasks.map(timing => [timing.id, timing.earlyFinish]),
+    causingTaskIds: new Set(causingNodes.map(node => node.task.id)),
+    projectedFinishes: tasks.map((task, index) =>
+      task.status === 'done'
+        ? schedule.tasks[index]!.earlyFinish
+        : calendar.toDate(earlyFinishes[index]! - 1),
     ),
   };
 }

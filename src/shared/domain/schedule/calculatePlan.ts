@@ -1,5 +1,9 @@
-import { calculateSchedule, type TaskTiming } from './calculateSchedule';
-import { compareIds, type TaskLink } from './taskGraph';
+import {
+  calculateSchedule,
+  type Schedule,
+  type TaskTiming,
+} from './calculateSchedule';
+import type { TaskLink } from './taskGraph';
 import type { PublicHoliday } from '../../api/catalogue';
 import type { ChangeOrder, Project, Task } from '../../api/records';
 import type { DateRange } from '../calendar/calendarDate';
@@ -16,11 +20,7 @@ export interface PlanInput {
 }
 
 /** A task record whose derived fields hold the values computed here. */
-export type PlannedTask = Omit<Task, keyof TaskTiming> &
-  TaskTiming & {
-    /** `predecessorIds` without deleted tasks and ignored links. */
-    linkedPredecessorIds: string[];
-  };
+export type PlannedTask = Omit<Task, keyof TaskTiming> & TaskTiming;
 
 export interface NonWorkingPeriod extends DateRange {
   name: string;
@@ -32,8 +32,7 @@ export interface HandoverLag extends DateRange {
 
 /** The planned dates, which depend neither on progress nor on today's date. */
 export interface Plan {
-  /** In schedule order: by start date, with Handover last. */
-  tasks: PlannedTask[];
+  schedule: Schedule;
   /** The first working day. */
   startDate: string;
   /** The last day of the schedule. */
@@ -46,16 +45,6 @@ export interface Plan {
   /** The links that the scheduler ignores because each closes a cycle. */
   ignoredLinks: TaskLink[];
   calendar: WorkingCalendar;
-}
-
-function compareScheduleOrder(first: PlannedTask, second: PlannedTask): number {
-  if (first.isHandover !== second.isHandover) {
-    return first.isHandover ? 1 : -1;
-  }
-  if (first.earlyStart !== second.earlyStart) {
-    return first.earlyStart < second.earlyStart ? -1 : 1;
-  }
-  return first.order - second.order || compareIds(first, second);
 }
 
 function listNonWorkingPeriods({
@@ -89,22 +78,10 @@ export function calculatePlan(input: PlanInput): Plan {
     nonWorkingPeriods,
   });
   const { calendar, graph, workDayCount, totalDayCount } = schedule;
-  const linkedIds = new Map(
-    graph.nodes.map(({ task, predecessors }) => [
-      task.id,
-      predecessors.map(predecessor => predecessor.task.id),
-    ]),
-  );
   const hasLag = handoverLagDays > 0 && tasks.some(task => task.isHandover);
 
   return {
-    tasks: tasks
-      .map((task, index) => ({
-        ...task,
-        ...schedule.tasks[index]!,
-        linkedPredecessorIds: linkedIds.get(task.id) ?? [],
-      }))
-      .sort(compareScheduleOrder),
+    schedule,
     startDate: calendar.toDate(0),
     handoverDate: calendar.toDate(Math.max(totalDayCount - 1, 0)),
     workingDayCount: totalDayCount,

@@ -5,6 +5,8 @@ import {
   type PlanInput,
   type PlannedTask,
 } from './calculatePlan';
+import type { Schedule } from './calculateSchedule';
+import { compareIds } from './taskGraph';
 import {
   calculatePercentComplete,
   countTasksByStatus,
@@ -27,6 +29,8 @@ export interface ProjectScheduleInput extends PlanInput {
 }
 
 export type ScheduledTask = PlannedTask & {
+  /** `predecessorIds` without deleted tasks and ignored links. */
+  linkedPredecessorIds: string[];
   /** The finish date at the current pace; `earlyFinish` for a done task. */
   projectedFinish: string;
   /** Not done, and its planned finish date has passed. */
@@ -34,10 +38,14 @@ export type ScheduledTask = PlannedTask & {
 };
 
 export interface ProjectSchedule
-  extends Omit<Plan, 'tasks'>, Omit<Delay, 'projectedFinishById'> {
+  extends
+    Omit<Plan, 'schedule'>,
+    Pick<Delay, 'projectedHandoverDate' | 'lateDayCount'> {
   /** In schedule order: by start date, with Handover last. */
   tasks: ScheduledTask[];
   taskById: ReadonlyMap<string, ScheduledTask>;
+  /** The first task that holds up Handover, when it is late. */
+  causingTask: ScheduledTask | null;
   percentComplete: number;
   status: ProjectStatus;
   taskCountByStatus: Record<TaskStatus, number>;
@@ -51,6 +59,53 @@ export interface ProjectSchedule
   /** "Week 5 of 10". `weekNumber` is null before the start and after Handover. */
   weekNumber: number | null;
   weekCount: number;
+}
+
+function compareScheduleOrder(first: PlannedTask, second: PlannedTask): number {
+  if (first.isHandover !== second.isHandover) {
+    return first.isHandover ? 1 : -1;
+  }
+  if (first.earlyStart !== second.earlyStart) {
+    return first.earlyStart < second.earlyStart ? -1 : 1;
+  }
+  return first.order - second.order || compareIds(first, second);
+}
+
+function listScheduledTasks(
+  { tasks, today }: ProjectScheduleInput,
+  schedule: Schedule,
+  { projectedFinishes }: Delay,
+): ScheduledTask[] {
+  return schedule.graph.nodes
+    .map(({ index, predecessors }): ScheduledTask => {
+      const task = tasks[index]!;
+      const timing = schedule.tasks[index]!;
+      // Object spread takes several times as long as this literal in an interpreter.
+      return {
+        id: task.id,
+        projectId: task.projectId,
+        name: task.name,
+        order: task.order,
+        categoryId: task.categoryId,
+        durationDays: task.durationDays,
+        predecessorIds: task.predecessorIds,
+        status: task.status,
+        percentDone: task.percentDone,
+        isMilestone: task.isMilestone,
+        isHandover: task.isHandover,
+        milestoneName: task.milestoneName,
+        earliestStartDate: task.earliestStartDate,
+        earlyStart: timing.earlyStart,
+        earlyFinish: timing.earlyFinish,
+        lateFinish: timing.lateFinish,
+        slackDays: timing.slackDays,
+        critical: timing.critical,
+        linkedPredecessorIds: predecessors.map(node => node.task.id),
+        projectedFinish: projectedFinishes[index]!,
+        isOverdue: task.status !== 'done' && timing.earlyFinish < today,
+      };
+    })
+    .sort(compareScheduleOrder);
 }
 
 function findNextMilestone(openTasks: ScheduledTask[]): ScheduledTask | null {
@@ -75,13 +130,8 @@ export function calculateProjectSchedule(
   const { publicHolidays, today } = input;
   const plan = calculatePlan(input);
   const { startDate, handoverDate } = plan;
-  const { projectedFinishById, ...delay } = calculateDelay(plan, today);
-
-  const tasks = plan.tasks.map(task => ({
-    ...task,
-    projectedFinish: projectedFinishById.get(task.id) ?? task.earlyFinish,
-    isOverdue: task.status !== 'done' && task.earlyFinish < today,
-  }));
+  const delay = calculateDelay(plan, input.tasks, today);
+  const tasks = listScheduledTasks(input, plan.schedule, delay);
   const openTasks = tasks.filter(task => task.status !== 'done');
   const thisSunday = getWeek(today).endDate;
   const isInSchedule = (date: string): boolean =>
@@ -89,7 +139,10 @@ export function calculateProjectSchedule(
 
   return {
     ...plan,
-    ...delay,
+    projectedHandoverDate: delay.projectedHandoverDate,
+    lateDayCount: delay.lateDayCount,
+    causingTask:
+      openTasks.find(({ id }) => delay.causingTaskIds.has(id)) ?? null,
     tasks,
     taskById: new Map(tasks.map(task => [task.id, task])),
     percentComplete: calculatePercentComplete(tasks),

@@ -1,9 +1,5 @@
-import {
-  buildTaskGraph,
-  type LinkedTask,
-  type TaskGraph,
-  type TaskNode,
-} from './taskGraph';
+import { calculateCriticalPath, type CriticalPath } from './criticalPath';
+import { buildTaskGraph, type LinkedTask, type TaskGraph } from './taskGraph';
 import type { DateRange } from '../calendar/calendarDate';
 import {
   createWorkingCalendar,
@@ -37,85 +33,14 @@ export interface TaskTiming {
   critical: boolean;
 }
 
-export interface Schedule {
+export interface Schedule extends CriticalPath {
   /** In the order of the input. */
   tasks: TaskTiming[];
   graph: TaskGraph<ScheduleInputTask>;
   calendar: WorkingCalendar;
-  /** Working days from the start to the end of the last task but Handover. */
-  workDayCount: number;
-  /** Working days from the start to the end of the schedule. */
-  totalDayCount: number;
 }
 
-type Node = TaskNode<ScheduleInputTask>;
-
-/** Returns each task's early finish as an exclusive working-day index. */
-function runForwardPass(
-  nodes: Node[],
-  calendar: WorkingCalendar,
-  handoverLagDays: number,
-): { earlyFinishes: number[]; workDayCount: number; totalDayCount: number } {
-  const earlyFinishes = new Array<number>(nodes.length);
-
-  function scheduleTask(node: Node, minStart: number): number {
-    const { durationDays, earliestStartDate } = node.task;
-    let start = earliestStartDate
-      ? Math.max(minStart, calendar.toIndex(earliestStartDate))
-      : minStart;
-    for (const predecessor of node.predecessors) {
-      start = Math.max(start, earlyFinishes[predecessor.index]!);
-    }
-    earlyFinishes[node.index] = start + durationDays;
-    return start + durationDays;
-  }
-
-  const workDayCount = nodes
-    .filter(node => !node.task.isHandover)
-    .reduce((end, node) => Math.max(end, scheduleTask(node, 0)), 0);
-  const handoverStart = workDayCount + handoverLagDays;
-  const totalDayCount = nodes
-    .filter(node => node.task.isHandover)
-    .reduce(
-      (end, node) => Math.max(end, scheduleTask(node, handoverStart)),
-      workDayCount,
-    );
-  return { earlyFinishes, workDayCount, totalDayCount };
-}
-
-/** Returns each task's late finish as an exclusive working-day index. */
-function runBackwardPass(
-  nodes: Node[],
-  totalDayCount: number,
-  handoverLagDays: number,
-): number[] {
-  const workDeadline = nodes
-    .filter(node => node.task.isHandover)
-    .reduce(
-      (deadline, { task }) =>
-        Math.min(deadline, totalDayCount - task.durationDays - handoverLagDays),
-      totalDayCount,
-    );
-  const lateFinishes = new Array<number>(nodes.length).fill(workDeadline);
-
-  for (const { task, index, predecessors } of [...nodes].reverse()) {
-    if (task.isHandover) {
-      lateFinishes[index] = totalDayCount;
-    }
-    const lateStart = lateFinishes[index]! - task.durationDays;
-    for (const { index: predecessorIndex } of predecessors) {
-      if (lateStart < lateFinishes[predecessorIndex]!) {
-        lateFinishes[predecessorIndex] = lateStart;
-      }
-    }
-  }
-  return lateFinishes;
-}
-
-/**
- * The critical path method over finish-to-start links, in time linear in the
- * number of tasks and links. Handover follows every other task without links.
- */
+/** The critical path method over finish-to-start links, in calendar dates. */
 export function calculateSchedule({
   startDate,
   tasks,
@@ -128,13 +53,17 @@ export function calculateSchedule({
     ...nonWorkingPeriods,
   ]);
   const graph = buildTaskGraph(tasks);
-  const { nodes } = graph;
-  const { earlyFinishes, workDayCount, totalDayCount } = runForwardPass(
-    nodes,
-    calendar,
+  const criticalPath = calculateCriticalPath({
+    nodes: graph.nodes,
+    activities: tasks.map(({ durationDays, earliestStartDate }) => ({
+      durationDays,
+      minStartIndex: earliestStartDate
+        ? calendar.toIndex(earliestStartDate)
+        : 0,
+    })),
     handoverLagDays,
-  );
-  const lateFinishes = runBackwardPass(nodes, totalDayCount, handoverLagDays);
+  });
+  const { earlyFinishes, lateFinishes } = criticalPath;
 
   const timings = tasks.map(({ id, durationDays }, index): TaskTiming => {
     const earlyFinish = earlyFinishes[index]!;
@@ -150,5 +79,5 @@ export function calculateSchedule({
       critical: slackDays === 0,
     };
   });
-  return { tasks: timings, graph, calendar, workDayCount, totalDayCount };
+  return { ...criticalPath, tasks: timings, graph, calendar };
 }
