@@ -1,17 +1,15 @@
-import {
-  FlashList,
-  type FlashListProps,
-  type FlashListRef,
-} from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
+import { FlatList, type FlatListProps } from 'react-native';
 
 import { useBodyProps, type BodyOptions } from './useBodyProps';
 
-/** FlashList would keep the first visible row in position, and so hide a row added above it. */
-const UNANCHORED = { disabled: true };
+/** Enough rows to fill a tall phone in the first render. */
+const INITIAL_ROW_COUNT = 12;
+/** The visible viewport and two more on each side stay mounted. */
+const MOUNTED_VIEWPORT_COUNT = 5;
 
-type ScreenListProps<Item> = FlashListProps<Item> &
-  BodyOptions & { ref?: Ref<FlashListRef<Item>> };
+type ScreenListProps<Item> = FlatListProps<Item> &
+  BodyOptions & { ref?: Ref<FlatList<Item>> };
 
 /** The virtualised body of a `Screen`, with its gutter. */
 export function ScreenList<Item>({
@@ -20,8 +18,9 @@ export function ScreenList<Item>({
   ...listProps
 }: ScreenListProps<Item>): ReactElement {
   return (
-    <FlashList
-      maintainVisibleContentPosition={UNANCHORED}
+    <FlatList
+      initialNumToRender={INITIAL_ROW_COUNT}
+      windowSize={MOUNTED_VIEWPORT_COUNT}
       {...useBodyProps({ hasFloatingButton, isRefreshable })}
       {...listProps}
     />

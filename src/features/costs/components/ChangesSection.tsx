@@ -79,7 +79,6 @@ export function ChangesSection({
         hasFloatingButton
         data={sortedOrders}
         keyExtractor={order => order.id}
-        getItemType={order => order.status}
         ListHeaderComponent={<ChangesSummary projectId={projectId} />}
         renderItem={({ item: order }) => (
           <ChangeOrderCard

@@ -1,4 +1,3 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import {
   useMemo,
   useState,
@@ -6,7 +5,7 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { View } from 'react-native';
+import { View, type FlatList } from 'react-native';
 
 import { MonthHeader, UpcomingHeader } from './ExpenseGroupHeader';
 import { ExpenseRow } from './ExpenseRow';
@@ -35,13 +34,6 @@ function getItemKey(item: ExpenseListItem): string {
   }
 }
 
-/** Paid and unpaid rows differ in structure, so each kind is recycled separately. */
-function getItemType(item: ExpenseListItem): string {
-  return item.type === 'expense' && item.expense.paid
-    ? 'paidExpense'
-    : item.type;
-}
-
 interface ExpenseListProps {
   projectId: string;
   expenses: readonly Expense[];
@@ -49,7 +41,7 @@ interface ExpenseListProps {
   isFiltered?: boolean;
   header: ReactNode;
   emptyState: ReactElement;
-  ref?: Ref<FlashListRef<ExpenseListItem>>;
+  ref?: Ref<FlatList<ExpenseListItem>>;
 }
 
 /** A virtualised list of `expenses`, with room for a floating button. */
@@ -113,7 +105,6 @@ export function ExpenseList({
       hasFloatingButton
       data={items}
       keyExtractor={getItemKey}
-      getItemType={getItemType}
       renderItem={renderItem}
       ListHeaderComponent={<View className="gap-3">{header}</View>}
       ListEmptyComponent={emptyState}

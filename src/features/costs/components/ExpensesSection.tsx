@@ -1,4 +1,3 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import {
   useDeferredValue,
@@ -7,6 +6,7 @@ import {
   useState,
   type ReactElement,
 } from 'react';
+import type { FlatList } from 'react-native';
 
 import { ExpenseList } from './ExpenseList';
 import { SpendSummary } from './SpendSummary';
@@ -41,7 +41,7 @@ export function ExpensesSection({
   const navigation = useRootNavigation();
   const expenses = useRecords('expense', projectId);
   const names = useNameLookup(projectId);
-  const listRef = useRef<FlashListRef<ExpenseListItem>>(null);
+  const listRef = useRef<FlatList<ExpenseListItem>>(null);
   const [filter, setFilter] = useState(NO_FILTER);
   const deferredFilter = useDeferredValue(filter);
   const matchingExpenses = useMemo(
