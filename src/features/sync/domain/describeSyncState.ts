@@ -3,6 +3,8 @@ import { format } from 'date-fns/format';
 import type { SyncStatus } from '../../../shared/application/sync/SyncEngine';
 import { toCalendarDate } from '../../../shared/domain/calendar/calendarDate';
 import { formatDate } from '../../../shared/domain/calendar/formatDate';
+import { describeUnsyncedWork } from '../../../shared/domain/describeUnsyncedWork';
+import { formatCount } from '../../../shared/domain/formatCount';
 
 export interface SyncStateText {
   state: 'offline' | 'failed' | 'syncing' | 'rejected' | 'synced';
@@ -10,24 +12,27 @@ export interface SyncStateText {
   message: string;
 }
 
-function describeQueue(pendingCount: number, condition: string): string {
-  if (pendingCount === 0) {
+function describeQueue(
+  { pendingCount, pendingPhotoCount }: SyncStatus,
+  condition: string,
+): string {
+  const unsyncedWork = describeUnsyncedWork(pendingCount, pendingPhotoCount);
+  if (!unsyncedWork) {
     return `You can keep working. Changes will sync ${condition}.`;
   }
-  const subject =
-    pendingCount === 1 ? '1 change is' : `${pendingCount} changes are`;
-  return `${subject} saved on this phone and will sync ${condition}.`;
+  const verb = pendingCount + pendingPhotoCount === 1 ? 'is' : 'are';
+  return `${unsyncedWork} ${verb} saved on this phone and will sync ${condition}.`;
 }
 
 export function describeSyncState(status: SyncStatus): SyncStateText {
   const { hasFailed, isOnline, lastSyncedAt, pendingCount, rejectedCount } =
     status;
   if (!isOnline) {
-    const message = describeQueue(pendingCount, "when you're back online");
+    const message = describeQueue(status, "when you're back online");
     return { state: 'offline', title: "You're offline", message };
   }
   if (hasFailed) {
-    const message = describeQueue(pendingCount, 'as soon as possible');
+    const message = describeQueue(status, 'as soon as possible');
     return { state: 'failed', title: "Can't sync right now", message };
   }
   if (pendingCount > 0 || lastSyncedAt === null) {
@@ -37,6 +42,15 @@ export function describeSyncState(status: SyncStatus): SyncStateText {
   if (rejectedCount > 0) {
     const message = 'Edit or discard what needs attention to finish.';
     return { state: 'rejected', title: 'Almost everything is synced', message };
+  }
+  if (status.pendingPhotoCount > 0) {
+    const photos = formatCount(
+      status.pendingPhotoCount,
+      'photo is',
+      'photos are',
+    );
+    const message = `${photos} only on this phone. Open Photos to check the upload.`;
+    return { state: 'syncing', title: 'Almost everything is synced', message };
   }
   const message = 'Your projects are saved on this phone and in your account.';
   return { state: 'synced', title: 'Everything is synced', message };

@@ -110,7 +110,6 @@ export function SyncScreen(): ReactElement {
         isRefreshable
         data={data ? buildRows(data) : []}
         keyExtractor={({ key }) => key}
-        getItemType={({ type }) => type}
         renderItem={renderRow}
         ListHeaderComponent={
           <View className="pb-4">

@@ -11,6 +11,8 @@ export interface SyncStatus {
   hasFailed: boolean;
   /** Records with edits that the server has not received. */
   pendingCount: number;
+  /** Photos that exist only on this device. */
+  pendingPhotoCount: number;
   /** Records that the server refused, which the user must edit or discard. */
   rejectedCount: number;
   /** Null until this device has pulled all of the user's records once. */
@@ -42,6 +44,7 @@ export class SyncEngine {
   private nextSync: Promise<void> | null = null;
   private isSyncing = false;
   private failureCount = 0;
+  private pendingPhotoCount = 0;
   private settledRejectedCount: number;
 
   readonly subscribe = this.statusChanges.subscribe;
@@ -77,12 +80,19 @@ export class SyncEngine {
       isSyncing: this.isSyncing,
       hasFailed: this.failureCount > 0,
       pendingCount: this.store.countRecords('edited'),
+      pendingPhotoCount: this.pendingPhotoCount,
       // A running sync often settles a new rejection by retrying it.
       rejectedCount: this.isSyncing
         ? Math.min(rejectedCount, this.settledRejectedCount)
         : rejectedCount,
       lastSyncedAt: this.store.getSyncState().lastSyncedAt,
     };
+  }
+
+  /** Photo files have their own upload queue, which reports its length here. */
+  setPendingPhotoCount(photoCount: number): void {
+    this.pendingPhotoCount = photoCount;
+    this.statusChanges.emit();
   }
 
   /** Resolves after a complete sync that started after this call. Rejects if that sync fails. */
