@@ -21,7 +21,7 @@ async function captureWhenShown(
   text: string,
   name: string,
 ): Promise<void> {
-  await expect(page.getByText(text).last()).toBeVisible();
+  await expect(page.getByText(text).first()).toBeVisible();
   await capture(page, name);
 }
 

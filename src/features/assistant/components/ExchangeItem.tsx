@@ -19,7 +19,7 @@ export function ExchangeItem({
   const { text, replyText, status } = exchange;
   const retryAction = onRetry && { label: 'Retry', onPress: onRetry };
   return (
-    <View className="gap-3 pt-3">
+    <View className="gap-3 pb-3">
       <View className="max-w-[84%] self-end rounded-card rounded-br bg-primary px-4 py-2.5">
         <Text color="primaryForeground" selectable>
           {text}

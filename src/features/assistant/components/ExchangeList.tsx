@@ -1,16 +1,12 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef } from 'react';
+import type { FlatList } from 'react-native';
 
 import { ExchangeItem } from './ExchangeItem';
 import { ScreenList } from '../../../shared/ui/ScreenList';
 import type { Exchange } from '../domain/listExchanges';
 
-/** The list follows a growing reply unless the user has scrolled up. */
-const ANCHORED_TO_END = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: 0.1,
-  animateAutoScrollToBottom: false,
-};
+/** One exchange can fill the screen. */
+const INITIAL_EXCHANGE_COUNT = 4;
 
 interface ExchangeListProps {
   exchanges: Exchange[];
@@ -18,23 +14,25 @@ interface ExchangeListProps {
   onRetry?: (exchange: Exchange) => void;
 }
 
+/** The list is inverted, so it opens at the last exchange and follows a growing reply. */
 export function ExchangeList({
   exchanges,
   onRetry,
 }: ExchangeListProps): ReactElement {
-  const listRef = useRef<FlashListRef<Exchange>>(null);
+  const listRef = useRef<FlatList<Exchange>>(null);
   const lastId = exchanges.at(-1)?.id;
 
   useEffect(() => {
-    void listRef.current?.scrollToEnd({ animated: false });
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [lastId]);
 
   return (
     <ScreenList
       ref={listRef}
-      data={exchanges}
+      inverted
+      data={exchanges.toReversed()}
+      initialNumToRender={INITIAL_EXCHANGE_COUNT}
       keyExtractor={exchange => exchange.id}
-      maintainVisibleContentPosition={ANCHORED_TO_END}
       renderItem={({ item }) => (
         <ExchangeItem
           exchange={item}

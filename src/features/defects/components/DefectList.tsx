@@ -106,7 +106,6 @@ export function DefectList({ projectId }: { projectId: string }): ReactElement {
         isRefreshable
         data={rows}
         keyExtractor={row => row.key}
-        getItemType={row => row.type}
         renderItem={renderRow}
         ListHeaderComponent={
           <View className="gap-3">

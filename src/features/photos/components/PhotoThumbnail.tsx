@@ -32,9 +32,7 @@ export function PhotoThumbnail({
       )}
     >
       {uri ? (
-        // Without the key, a recycled list cell shows its previous photo until this one is decoded.
         <Image
-          key={uri}
           testID="photo-thumbnail"
           source={{ uri }}
           style={StyleSheet.absoluteFill}

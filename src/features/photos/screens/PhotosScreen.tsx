@@ -25,8 +25,9 @@ import { KIND_OPTIONS, SOURCE_OPTIONS } from '../domain/photoText';
 import { useAddPhotos } from '../hooks/useAddPhotos';
 import { usePhotos } from '../hooks/usePhotos';
 
-/** About one row. Every mounted tile downloads its thumbnail. */
-const DRAW_DISTANCE = 120;
+// Every mounted tile downloads its thumbnail, so few rows beyond the visible ones are mounted.
+const INITIAL_ROW_COUNT = 7;
+const MOUNTED_VIEWPORT_COUNT = 2;
 
 const KIND_FILTERS = [{ value: 'all', label: 'All' }, ...KIND_OPTIONS] as const;
 const SOURCE_FILTERS = [
@@ -116,9 +117,9 @@ export function PhotosScreen({
           hasFloatingButton
           isRefreshable
           data={rows}
-          drawDistance={DRAW_DISTANCE}
+          initialNumToRender={INITIAL_ROW_COUNT}
+          windowSize={MOUNTED_VIEWPORT_COUNT}
           keyExtractor={row => row.key}
-          getItemType={row => row.type}
           renderItem={({ item }) => renderRow(item, filter)}
         />
       ) : (
