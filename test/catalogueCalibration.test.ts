@@ -8,7 +8,12 @@ import type { Tier } from '../src/shared/domain/estimate/tiers';
 import { toSgd } from '../src/shared/domain/money/cents';
 import { calculateSchedule } from '../src/shared/domain/schedule/calculateSchedule';
 
-const AGE_YEARS = { new_home: 1, resale_full: 25 };
+const AGE_YEARS = {
+  new_home: 1,
+  resale_full: 25,
+  kitchen_and_bathrooms: 25,
+  cosmetic_refresh: 25,
+};
 const WORKING_DAYS_PER_WEEK = 6;
 
 type Home = [
@@ -67,6 +72,29 @@ it.each<[Home, number, number]>([
   [['hdb_4_room', 93, 'resale_full'], 40_000, 55_000],
 ])('prices %j at Budget between %i and %i', (home, low, high) => {
   const total = estimateTotal(home, 'budget');
+
+  expect(total).toBeGreaterThan(low);
+  expect(total).toBeLessThan(high);
+});
+
+it.each<[Home, number, number]>([
+  [['hdb_2_room', 45, 'new_home'], 15_400, 31_600],
+  [['hdb_executive_apartment', 140, 'new_home'], 83_500, 155_900],
+  [['hdb_executive_apartment', 140, 'resale_full'], 83_500, 155_900],
+  [['hdb_maisonette', 148, 'new_home'], 83_500, 155_900],
+  [['hdb_maisonette', 148, 'resale_full'], 83_500, 155_900],
+  [['condo_2_bedroom', 70, 'new_home'], 25_000, 45_000],
+  [['terrace', 230, 'new_home'], 80_000, 200_000],
+  [['semi_detached', 320, 'resale_full'], 150_000, 350_000],
+  [['bungalow', 500, 'new_home'], 200_000, 500_000],
+  [['bungalow', 500, 'resale_full'], 200_000, 500_000],
+  [['hdb_3_room', 68, 'kitchen_and_bathrooms'], 18_000, 31_000],
+  [['hdb_4_room', 93, 'kitchen_and_bathrooms'], 22_000, 38_000],
+  [['hdb_5_room', 113, 'kitchen_and_bathrooms'], 28_000, 46_000],
+  [['terrace', 230, 'cosmetic_refresh'], 20_000, 60_000],
+  [['semi_detached', 320, 'cosmetic_refresh'], 20_000, 60_000],
+])('prices %j at Standard between %i and %i', (home, low, high) => {
+  const total = estimateTotal(home, 'standard');
 
   expect(total).toBeGreaterThan(low);
   expect(total).toBeLessThan(high);

@@ -89,9 +89,11 @@ test('New project', async ({ page, account }) => {
     name: 'Tampines resale',
     group: 'HDB',
     propertyTypeId: 'hdb_4_room',
-    floorArea: '93',
+    floorArea: '990',
     ageYears: '24',
   });
+  await captureWhenShown(page, 'Did you mean', 'step-1-wrong-unit');
+  await page.getByLabel('Floor area').fill('93');
   await captureWhenShown(page, 'cost about 10% more', 'step-1');
 
   await pressButton(page, 'Continue');

@@ -1,6 +1,4 @@
-export function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
-}
+import { formatCount } from '../../../shared/domain/formatCount';
 
 /** "2 changes and 1 photo", or null when the server has everything. */
 export function describeUnsyncedWork(

@@ -1,5 +1,5 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 
 import { useServices } from '../../../shared/hooks/useServices';
@@ -40,7 +40,7 @@ export function AccountScreen(): ReactElement {
             onPress={() => setIsPrivacyOpen(true)}
           />
           <ListRow
-            leading={<IconTile icon={Trash} tone="destructive" />}
+            leading={<IconTile icon={Trash2} tone="destructive" />}
             title="Delete my data"
             titleColor="destructive"
             hasChevron

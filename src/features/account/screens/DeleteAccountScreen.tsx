@@ -5,6 +5,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { formatCount } from '../../../shared/domain/formatCount';
 import { useIsOnline } from '../../../shared/hooks/useIsOnline';
 import { useProjects } from '../../../shared/hooks/useProjects';
 import { useUserSession } from '../../../shared/hooks/useSession';
@@ -17,7 +18,6 @@ import { ListRow } from '../../../shared/ui/ListRow';
 import { Screen } from '../../../shared/ui/Screen';
 import { ScreenScroll } from '../../../shared/ui/ScreenScroll';
 import { Text } from '../../../shared/ui/Text';
-import { formatCount } from '../domain/describeUnsyncedWork';
 import { useDeleteAccount } from '../hooks/useDeleteAccount';
 
 const CONFIRMATION_TEXT = 'DELETE';
@@ -28,6 +28,10 @@ export function DeleteAccountScreen(): ReactElement {
   const isOnline = useIsOnline();
   const deletion = useDeleteAccount();
   const [confirmation, setConfirmation] = useState('');
+  const typedText = confirmation.trim();
+  const isConfirmed = typedText === CONFIRMATION_TEXT;
+  const hasWrongCase =
+    !isConfirmed && typedText.toUpperCase() === CONFIRMATION_TEXT;
   return (
     <Screen
       title="Delete my data"
@@ -50,6 +54,7 @@ export function DeleteAccountScreen(): ReactElement {
           <Input
             label={`Type ${CONFIRMATION_TEXT} to confirm`}
             value={confirmation}
+            error={hasWrongCase ? 'Use capital letters' : undefined}
             onChangeText={setConfirmation}
             autoCapitalize="characters"
             autoComplete="off"
@@ -58,7 +63,7 @@ export function DeleteAccountScreen(): ReactElement {
           <Button
             label="Delete everything"
             variant="destructive"
-            isDisabled={!isOnline || confirmation.trim() !== CONFIRMATION_TEXT}
+            isDisabled={!isOnline || !isConfirmed}
             isLoading={deletion.isPending}
             onPress={() => deletion.mutate()}
           />

@@ -66,6 +66,14 @@ test.each(['', 'delete', 'DELET'])('"%s" does not confirm', async text => {
   ).toBeDisabled();
 });
 
+test('"delete" in lower case asks for capital letters', async () => {
+  await openDeletionScreen();
+
+  await fillField('Type DELETE to confirm', 'delete');
+
+  expect(await screen.findByText('Use capital letters')).toBeOnTheScreen();
+});
+
 test('a failed deletion says so and keeps the projects', async () => {
   const { api, userId } = await openDeletionScreen();
   api.isReachable = false;

@@ -1,6 +1,6 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Plus from 'lucide-react-native/icons/plus';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 
 import { toCalendarDate } from '../../../shared/domain/calendar/calendarDate';
@@ -84,7 +84,7 @@ function PasskeyList() {
           subtitle={describePasskey(passkey, today)}
           accessory={
             <IconButton
-              icon={Trash}
+              icon={Trash2}
               label={`Remove the passkey from ${passkey.name}`}
               variant="muted"
               isDisabled={removePasskey.isPending}

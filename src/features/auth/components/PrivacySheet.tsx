@@ -2,7 +2,7 @@ import Database from 'lucide-react-native/icons/database';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -32,7 +32,7 @@ const TOPICS = [
     text: 'To answer you, our language model reads your question, recent messages and a summary of the project. We may review a reply that you report.',
   },
   {
-    icon: Trash,
+    icon: Trash2,
     title: 'You stay in control',
     text: 'From Account, you can export your data or delete everything at any time.',
   },

@@ -7,7 +7,7 @@ import { Button } from '../../../shared/ui/Button';
 import { TextField } from '../../../shared/ui/form/TextField';
 import { useSaveForm } from '../../../shared/ui/form/useSaveForm';
 import { useRootNavigation } from '../../../shared/ui/routes/useRootNavigation';
-import { emailSchema, INVALID_EMAIL_MESSAGE } from '../domain/emailSchema';
+import { EMAIL_SCHEMA, INVALID_EMAIL_MESSAGE } from '../domain/emailSchema';
 import { getFailureCode } from '../domain/failures';
 import { useCanUsePasskeys } from '../hooks/useCanUsePasskeys';
 import { useRequestCode } from '../hooks/useCodeSignIn';
@@ -26,7 +26,7 @@ export function SignInForm({ initialEmail }: SignInFormProps): ReactElement {
     navigation.navigate('EnterCode', { email });
 
   const form = useSaveForm({
-    schema: emailSchema,
+    schema: EMAIL_SCHEMA,
     defaultValues: { email: initialEmail },
     async onSave({ email }) {
       passkeySignIn.reset();

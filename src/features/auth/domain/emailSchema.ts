@@ -4,7 +4,7 @@ export const INVALID_EMAIL_MESSAGE =
   'Enter an e-mail address like you@example.com';
 
 /** Looser than the server's check, which also accepts addresses in other scripts. */
-export const emailSchema = z.object({
+export const EMAIL_SCHEMA = z.object({
   email: z
     .string()
     .trim()

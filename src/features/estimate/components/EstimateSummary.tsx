@@ -76,7 +76,7 @@ export function EstimateSummary({
         />
       ) : null}
       {findPropertyType(catalogue, project.propertyTypeId)?.isExtrapolated ? (
-        <Banner message="These figures are extrapolated from other homes: we found no published totals for this property type." />
+        <Banner message="These figures are extrapolated from other homes: few prices are published for this property type." />
       ) : null}
     </>
   );

@@ -135,7 +135,6 @@ export function EstimateScreen({
       <ScreenList
         data={rows}
         keyExtractor={row => row.key}
-        getItemType={row => row.kind}
         renderItem={({ item: row }) => (
           <View
             className={

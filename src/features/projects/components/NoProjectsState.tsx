@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { ProjectCardSkeleton } from './ProjectCardSkeleton';
+import { RenovationCardSkeleton } from './RenovationCardSkeleton';
 import { usePullToRefresh } from '../../../shared/hooks/usePullToRefresh';
 import { useSyncStatus } from '../../../shared/hooks/useSyncStatus';
 import { Button } from '../../../shared/ui/Button';
@@ -35,8 +35,8 @@ export function NoProjectsState({
         aria-label="Loading"
         className="gap-3"
       >
-        <ProjectCardSkeleton />
-        <ProjectCardSkeleton />
+        <RenovationCardSkeleton />
+        <RenovationCardSkeleton />
       </View>
     );
   }

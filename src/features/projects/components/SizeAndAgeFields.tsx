@@ -1,17 +1,21 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { Pressable, View } from 'react-native';
 
+import { AreaWarning } from './AreaWarning';
 import type { PropertyFormProps } from './propertyForm';
+import { toLocalDate } from '../../../shared/domain/calendar/calendarDate';
 import { findPropertyType } from '../../../shared/domain/estimate/catalogueLookup';
 import { AREA_UNIT_NAMES } from '../../../shared/domain/estimate/floorArea';
 import { useCatalogue } from '../../../shared/hooks/useCatalogue';
+import { useToday } from '../../../shared/hooks/useToday';
 import { Banner } from '../../../shared/ui/Banner';
 import { NumberField } from '../../../shared/ui/form/NumberField';
 import { Icon } from '../../../shared/ui/Icon';
 import { Text } from '../../../shared/ui/Text';
 import {
+  convertYearToAge,
   describeAgeFactor,
   describeArea,
   getOtherUnit,
@@ -24,11 +28,10 @@ export function SizeAndAgeFields({ form }: PropertyFormProps): ReactElement {
     control,
     name: ['floorArea', 'areaUnit', 'ageYears', 'propertyTypeId'],
   });
-  const areaHint = describeArea(
-    floorArea,
-    areaUnit,
-    findPropertyType(catalogue, propertyTypeId),
-  );
+  const { touchedFields } = useFormState({ control, name: 'floorArea' });
+  const currentYear = toLocalDate(useToday()).getFullYear();
+  const propertyType = findPropertyType(catalogue, propertyTypeId);
+  const areaHint = describeArea(floorArea, areaUnit, propertyType);
   const ageNote = describeAgeFactor(ageYears);
 
   // The typed number is kept: people often type square feet before they notice the unit.
@@ -36,6 +39,16 @@ export function SizeAndAgeFields({ form }: PropertyFormProps): ReactElement {
     form.setValue('areaUnit', getOtherUnit(areaUnit), { shouldDirty: true });
     if (floorArea !== '') {
       void form.trigger('floorArea');
+    }
+  }
+
+  function replaceYearWithAge(ageText: string) {
+    const age = convertYearToAge(ageText, currentYear);
+    if (age !== null) {
+      form.setValue('ageYears', String(age), {
+        shouldDirty: true,
+        shouldValidate: true,
+      });
     }
   }
 
@@ -66,7 +79,9 @@ export function SizeAndAgeFields({ form }: PropertyFormProps): ReactElement {
           control={control}
           name="ageYears"
           label="Property age"
+          placeholder="0 if new"
           suffix="years"
+          onChangeText={replaceYearWithAge}
           className="flex-1"
         />
       </View>
@@ -74,6 +89,15 @@ export function SizeAndAgeFields({ form }: PropertyFormProps): ReactElement {
         <Text variant="footnote" color="mutedForeground">
           {areaHint}
         </Text>
+      ) : null}
+      {/* A partly typed area looks too small, so the warning waits for the first blur. */}
+      {touchedFields.floorArea ? (
+        <AreaWarning
+          areaText={floorArea}
+          unit={areaUnit}
+          propertyType={propertyType}
+          onSwitchUnit={switchUnit}
+        />
       ) : null}
       {ageNote ? (
         <View className="pt-1.5">

@@ -1,3 +1,4 @@
+import { findNewlyCoveredLineIds } from './findNewlyCoveredLineIds';
 import { generateProjectTasks } from './planNewProject';
 import type { Property } from './propertySchema';
 import type { Catalogue } from '../../../shared/api/catalogue';
@@ -64,11 +65,7 @@ export function planPropertyEdit(
         id,
         fields: { durationDays },
       })),
-      ...(isTypeChanged
-        ? context.quotes.flatMap(quote =>
-            extendCoverage(quote, lines, estimate),
-          )
-        : []),
+      ...(isTypeChanged ? extendQuoteCoverage(context, estimate) : []),
     ],
   };
 }
@@ -98,36 +95,23 @@ function rescaleDurations(
   return durationById;
 }
 
-/** Line ids differ by property type, so a quote that covers chosen lines must also cover their counterparts. */
-function extendCoverage(
-  quote: Quote,
-  lines: readonly EstimateLine[],
+function extendQuoteCoverage(
+  context: PropertyEditContext,
   nextEstimate: Estimate,
 ): RecordEdit[] {
-  const { id, coveredLineIds } = quote;
-  if (coveredLineIds === null) {
-    return [];
-  }
-  const coveredLines = lines.filter(
-    line => line.benchmarkId !== null && coveredLineIds.includes(line.id),
-  );
-  const addedIds = nextEstimate.lines
-    .filter(line => !line.isCustom && !coveredLineIds.includes(line.id))
-    .filter(({ record }) =>
-      coveredLines.some(
-        ({ categoryId, item }) =>
-          categoryId === record.categoryId && item === record.item,
-      ),
-    )
-    .map(line => line.id);
-  return addedIds.length === 0
-    ? []
-    : [
-        {
-          action: 'update',
-          entity: 'quote',
-          id,
-          fields: { coveredLineIds: [...coveredLineIds, ...addedIds] },
-        },
-      ];
+  const estimate = calculateEstimate(context);
+  return context.quotes.flatMap(({ id, coveredLineIds }): RecordEdit[] => {
+    if (coveredLineIds === null) {
+      return [];
+    }
+    const addedIds = findNewlyCoveredLineIds(
+      coveredLineIds,
+      estimate,
+      nextEstimate,
+    );
+    const fields = { coveredLineIds: [...coveredLineIds, ...addedIds] };
+    return addedIds.length > 0
+      ? [{ action: 'update', entity: 'quote', id, fields }]
+      : [];
+  });
 }

@@ -7,6 +7,10 @@ import {
   type AreaUnit,
 } from '../../../shared/domain/estimate/floorArea';
 
+/** An area is unusual once it is this factor outside its type's typical range. */
+const UNUSUAL_AREA_FACTOR = 2;
+const YEAR_PATTERN = /^\d{4}$/;
+
 export function getOtherUnit(unit: AreaUnit): AreaUnit {
   return unit === 'sqm' ? 'sqft' : 'sqm';
 }
@@ -28,6 +32,45 @@ export function describeArea(
     );
   }
   return sentences.join(' ');
+}
+
+function isPlausibleArea(
+  areaSqm: number | undefined,
+  { minAreaSqm, maxAreaSqm }: PropertyType,
+): boolean {
+  return (
+    areaSqm !== undefined &&
+    areaSqm >= minAreaSqm / UNUSUAL_AREA_FACTOR &&
+    areaSqm <= maxAreaSqm * UNUSUAL_AREA_FACTOR
+  );
+}
+
+/** Finds a likely mistake that the field's range cannot, such as 990 m² for a flat of 990 sq ft. */
+export function findAreaProblem(
+  areaText: string,
+  unit: AreaUnit,
+  propertyType: PropertyType | undefined,
+): 'wrongUnit' | 'unusualSize' | null {
+  const areaSqm = AREA_RULES[unit].safeParse(areaText).data;
+  if (!propertyType || isPlausibleArea(areaSqm, propertyType)) {
+    return null;
+  }
+  const otherAreaSqm = AREA_RULES[getOtherUnit(unit)].safeParse(areaText).data;
+  if (isPlausibleArea(otherAreaSqm, propertyType)) {
+    return 'wrongUnit';
+  }
+  return areaSqm === undefined ? null : 'unusualSize';
+}
+
+/** Returns the age in `currentYear` if `ageText` is a year of completion, or null. */
+export function convertYearToAge(
+  ageText: string,
+  currentYear: number,
+): number | null {
+  if (!YEAR_PATTERN.test(ageText.trim())) {
+    return null;
+  }
+  return AGE_RULE.safeParse(String(currentYear - Number(ageText))).data ?? null;
 }
 
 /** Returns null unless `ageText` is an age with a factor above 1. */

@@ -18,7 +18,7 @@ import { ScreenList } from '../../../shared/ui/ScreenList';
 import { ScreenScroll } from '../../../shared/ui/ScreenScroll';
 import { PasskeyOffer } from '../../auth';
 import { NoProjectsState } from '../components/NoProjectsState';
-import { ProjectCard } from '../components/ProjectCard';
+import { RenovationCard } from '../components/RenovationCard';
 
 export function ProjectsScreen(): ReactElement {
   const navigation = useRootNavigation();
@@ -59,7 +59,7 @@ export function ProjectsScreen(): ReactElement {
             keyExtractor={project => project.id}
             renderItem={({ item: project }) => (
               <View className="pb-3">
-                <ProjectCard
+                <RenovationCard
                   project={project}
                   summary={summaries[project.id]}
                   today={today}

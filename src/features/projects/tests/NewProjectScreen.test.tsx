@@ -44,6 +44,24 @@ describe('step 1', () => {
     ).toBeOnTheScreen();
   });
 
+  it('offers square feet for an area that is far too large in square metres', async () => {
+    await renderApp();
+    await fillProperty({ floorArea: '990' });
+    fireEvent(screen.getByLabelText('Floor area'), 'blur');
+
+    await pressButton('Use sq ft');
+
+    expect(await screen.findByText(/^About 92 m²\./)).toBeOnTheScreen();
+  });
+
+  it('turns a year of completion into an age', async () => {
+    await renderApp();
+
+    await fillProperty({ ageYears: '1998' });
+
+    expect(screen.getByLabelText('Property age')).toHaveDisplayValue('29');
+  });
+
   it('explains the age factor of an older home', async () => {
     await renderApp();
 

@@ -2,7 +2,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { FiguresSkeleton } from './ProjectCardSkeleton';
+import { FiguresSkeleton } from './RenovationCardSkeleton';
 import { GROUP_ICONS } from './propertyGroups';
 import type { Project } from '../../../shared/api/records';
 import type { ProjectSummary } from '../../../shared/application/store/manifest';
@@ -23,7 +23,7 @@ import { Text } from '../../../shared/ui/Text';
 import { ProjectCover } from '../../photos';
 import { describeKeyDate, STATUS_BADGES } from '../domain/projectStatus';
 
-interface ProjectCardProps {
+interface RenovationCardProps {
   project: Project;
   /** Undefined until the first summary of a new or newly synced project is stored. */
   summary: ProjectSummary | undefined;
@@ -55,11 +55,11 @@ function ProjectFigures({
   );
 }
 
-export const ProjectCard = memo(function ProjectCard({
+export const RenovationCard = memo(function RenovationCard({
   project,
   summary,
   today,
-}: ProjectCardProps): ReactElement {
+}: RenovationCardProps): ReactElement {
   const navigation = useRootNavigation();
   const catalogue = useCatalogue();
   const group =

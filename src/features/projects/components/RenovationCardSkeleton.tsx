@@ -14,7 +14,7 @@ export function FiguresSkeleton(): ReactElement {
   );
 }
 
-export function ProjectCardSkeleton(): ReactElement {
+export function RenovationCardSkeleton(): ReactElement {
   return (
     <Card className="gap-4">
       <View className="flex-row items-center gap-3">
