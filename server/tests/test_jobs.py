@@ -3,7 +3,7 @@ import asyncio
 import pytest
 from sqlalchemy import func, select
 
-from renokira.auth.models import PasskeyChallenge, SignInCode, UserSession
+from renokira.auth.models import DeletionMarker, PasskeyChallenge, SignInCode, UserSession
 from renokira.jobs import delete_expired_credentials, run_job, schedule_cleanup_jobs
 from renokira.services import get_system_time
 
@@ -16,6 +16,8 @@ def settings(settings):
 @pytest.mark.parametrize(
     ("model", "age", "expected_count"),
     [
+        (DeletionMarker, {"days": 90}, 1),
+        (DeletionMarker, {"days": 91}, 0),
         (PasskeyChallenge, {"minutes": 4}, 1),
         (PasskeyChallenge, {"minutes": 5}, 0),
         (SignInCode, {"hours": 23}, 1),
@@ -25,10 +27,11 @@ def settings(settings):
     ],
 )
 async def test_cleanup_deletes_only_expired_rows(
-    client, session_factory, services, clock, model, age, expected_count
+    client, other_client, session_factory, services, clock, model, age, expected_count
 ):
     await client.post("/auth/code", json={"email": "mei@example.com"})
     await client.post("/auth/passkeys/login/options")
+    await other_client.delete("/me")
     clock.advance(**age)
 
     await run_job(delete_expired_credentials, session_factory, services)

@@ -39,6 +39,15 @@ class UnauthorizedError(ApiError):
     code = "unauthorized"
 
 
+class AccountDeletedError(UnauthorizedError):
+    """Tells a device to delete its copy of the user's data. Any other 401 keeps that copy."""
+
+    code = "account_deleted"
+
+    def __init__(self) -> None:
+        super().__init__("The account was deleted.")
+
+
 class ForbiddenError(ApiError):
     status_code = 403
     code = "forbidden"

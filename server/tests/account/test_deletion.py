@@ -1,11 +1,10 @@
 import asyncio
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 import psycopg
 import pytest
 from psycopg import sql
 
-from renokira.records.sync_state import reset_sync
 from tests.fakes.authenticator import SoftwareAuthenticator, register_passkey
 from tests.fixtures.application import SIGN_IN_CODE
 from tests.fixtures.auth import EMAIL, OTHER_EMAIL
@@ -44,6 +43,11 @@ def read_all_data(database_url, settings):
     return read
 
 
+def count_differences(initial_data, final_data):
+    differences = {name: rows ^ final_data[name] for name, rows in initial_data.items()}
+    return {name: len(rows) for name, rows in differences.items() if rows}
+
+
 async def use_every_feature(client, email):
     project = build_project()
     children = [build_record(entity, project) for entity in REQUIRED_FIELDS if entity != "project"]
@@ -73,20 +77,29 @@ async def test_arranged_user_has_rows_in_every_table_of_user_data(
     """A new table fails this test until use_every_feature writes to it."""
     await use_every_feature(await create_client(EMAIL), EMAIL)
 
-    assert [name for name, rows in read_all_data().items() if not rows] == []
+    assert [name for name, rows in read_all_data().items() if not rows] == ["deletion_markers"]
 
 
-async def test_deletion_leaves_every_table_and_file_as_before_the_user_existed(
+async def test_deletion_leaves_only_a_marker_in_all_tables_and_files(
     create_client, read_all_data, catalogue
 ):
     await use_every_feature(await create_client(OTHER_EMAIL), OTHER_EMAIL)
-    expected_data = read_all_data()
+    initial_data = read_all_data()
     client = await create_client(EMAIL)
     await use_every_feature(client, EMAIL)
 
     await client.delete("/me")
 
-    assert read_all_data() == expected_data
+    assert count_differences(initial_data, read_all_data()) == {"deletion_markers": 1}
+
+
+async def test_marker_holds_neither_the_user_id_nor_the_address(client, read_all_data):
+    user_id = UUID((await client.get("/me")).json()["id"])
+
+    await client.delete("/me")
+
+    [(marker,)] = read_all_data()["deletion_markers"]
+    assert [text for text in (str(user_id), user_id.hex, EMAIL) if text in marker] == []
 
 
 async def test_second_device_is_told_that_the_account_was_deleted(client, create_client):
@@ -96,18 +109,6 @@ async def test_second_device_is_told_that_the_account_was_deleted(client, create
     response = await second_device.post("/sync", json={"cursor": 0, "changes": []})
 
     assert (response.status_code, response.json()["code"]) == (401, "account_deleted")
-
-
-async def test_user_missing_after_a_restore_is_not_reported_as_deleted(
-    client, session_factory, clock
-):
-    await client.delete("/me")
-    async with session_factory() as session:
-        await reset_sync(session, clock.now)
-
-    response = await client.get("/me")
-
-    assert (response.status_code, response.json()["code"]) == (401, "unauthorized")
 
 
 async def test_queue_of_a_second_device_restores_nothing(client, create_client, project):
@@ -120,8 +121,8 @@ async def test_queue_of_a_second_device_restores_nothing(client, create_client, 
     assert await pull_all(new_client) == {}
 
 
-async def test_pushes_during_deletion_leave_nothing(create_client, read_all_data):
-    expected_data = read_all_data()
+async def test_pushes_during_deletion_leave_no_record(create_client, read_all_data):
+    initial_data = read_all_data()
     client = await create_client(EMAIL)
     pushes = [
         client.post("/sync", json={"cursor": 0, "changes": [build_project()]}) for _ in range(10)
@@ -130,7 +131,7 @@ async def test_pushes_during_deletion_leave_nothing(create_client, read_all_data
     responses = await asyncio.gather(client.delete("/me"), *pushes)
 
     assert {response.status_code for response in responses} <= {200, 204, 401}
-    assert read_all_data() == expected_data
+    assert count_differences(initial_data, read_all_data()) == {"deletion_markers": 1}
 
 
 async def test_signing_in_again_creates_a_new_user_id(client):

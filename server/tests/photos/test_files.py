@@ -1,5 +1,5 @@
 from datetime import UTC, datetime
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 import pytest
 
@@ -66,16 +66,60 @@ async def test_sync_removes_a_deleted_projects_files(client, project, count_file
     assert count_files() == 0
 
 
-@pytest.mark.usefixtures("photo")
-@pytest.mark.parametrize(("age_minutes", "expected_file_count"), [(59, 4), (61, 2)])
-async def test_the_job_deletes_only_orphans_older_than_an_hour(
-    services, session_factory, clock, count_files, age_minutes, expected_file_count
-):
-    orphan_key = PhotoKey(uuid4(), uuid4(), uuid4())
-    await services.media_store.write_photo(orphan_key, image=b"a", thumbnail=b"b")
-    clock.now = datetime.now(UTC)
-    clock.advance(minutes=age_minutes)
+@pytest.fixture
+def run_cleanup(services, session_factory, clock):
+    async def run(**file_age):
+        clock.now = datetime.now(UTC)
+        clock.advance(**file_age)
+        await run_job(delete_orphaned_files, session_factory, services)
 
-    await run_job(delete_orphaned_files, session_factory, services)
+    return run
+
+
+@pytest.fixture
+def write_files(services):
+    async def write(user_id, project_id, photo_id):
+        key = PhotoKey(user_id, project_id, photo_id)
+        await services.media_store.write_photo(key, image=b"a", thumbnail=b"b")
+
+    return write
+
+
+@pytest.mark.usefixtures("photo")
+async def test_the_job_keeps_the_files_of_a_live_photo(run_cleanup, count_files):
+    await run_cleanup(days=365)
+
+    assert count_files() == 2
+
+
+@pytest.mark.parametrize(("age_days", "expected_file_count"), [(89, 2), (91, 0)])
+async def test_the_job_keeps_an_unknown_photo_for_90_days(
+    write_files, run_cleanup, count_files, age_days, expected_file_count
+):
+    await write_files(uuid4(), uuid4(), uuid4())
+
+    await run_cleanup(days=age_days)
 
     assert count_files() == expected_file_count
+
+
+async def test_the_job_deletes_what_a_photos_deletion_left(
+    client, photo, owner_id, write_files, run_cleanup, count_files
+):
+    await save(client, build_deletion(photo))
+    await write_files(owner_id, UUID(photo["projectId"]), UUID(photo["id"]))
+
+    await run_cleanup(minutes=1)
+
+    assert count_files() == 0
+
+
+async def test_the_job_deletes_what_an_accounts_deletion_left(
+    client, owner_id, write_files, run_cleanup, count_files
+):
+    await client.delete("/me")
+    await write_files(owner_id, uuid4(), uuid4())
+
+    await run_cleanup(minutes=1)
+
+    assert count_files() == 0

@@ -1,11 +1,10 @@
 import json
-from uuid import UUID, uuid4
 
 import anyio
+import pytest
 from sqlalchemy import text
 
-from renokira.records.schemas import Vendor
-from renokira.records.writer import create_record
+from renokira.records.storage import save_records
 from tests.record_factories import (
     CHILD_ENTITIES,
     NOW,
@@ -60,33 +59,49 @@ async def test_a_cursor_beyond_the_last_revision_pulls_everything(client, projec
     assert list(await pull_all(client, cursor=99)) == [project["id"]]
 
 
-async def wait_until_blocked(session_factory):
-    """Return once a connection to the test database is waiting for a lock."""
+async def wait_until_blocked_or_committed(session_factory, record):
+    """Return once the record is committed, or a connection is waiting for a lock."""
     statement = text(
-        "SELECT count(*) FROM pg_stat_activity"
-        " WHERE datname = current_database() AND wait_event_type = 'Lock'"
+        "SELECT EXISTS (SELECT FROM records WHERE id = :id) OR EXISTS ("
+        "SELECT FROM pg_stat_activity"
+        " WHERE datname = current_database() AND wait_event_type = 'Lock')"
     )
     with anyio.fail_after(30):
         while True:
             async with session_factory() as session:
-                if await session.scalar(statement):
+                if await session.scalar(statement, {"id": record["id"]}):
                     return
 
 
-async def test_a_pull_between_two_concurrent_writes_misses_neither(
-    client, project, owner_id, session_factory, clock
-):
-    slow_id, fast = uuid4(), build_record("vendor", project)
-    async with anyio.create_task_group() as tasks, session_factory() as session:
-        await create_record(
-            session, owner_id, Vendor, UUID(project["id"]), slow_id, {"name": "Slow"}, clock.now
-        )
-        tasks.start_soon(save, client, fast)
-        await wait_until_blocked(session_factory)
-        cursor = (await push(client))["cursor"]
-        await session.commit()
+@pytest.fixture
+def paused_write(project, monkeypatch):
+    """Pauses the next write after it has taken its revision and before it saves."""
+    has_paused, can_resume = anyio.Event(), anyio.Event()
 
-    assert list(await pull_all(client, cursor)) == [str(slow_id), fast["id"]]
+    async def pause_and_save(*arguments):
+        if not has_paused.is_set():
+            has_paused.set()
+            await can_resume.wait()
+        await save_records(*arguments)
+
+    monkeypatch.setattr("renokira.records.writer.save_records", pause_and_save)
+    return has_paused, can_resume
+
+
+async def test_a_pull_misses_no_write_when_a_later_one_tries_to_commit_first(
+    client, project, session_factory, paused_write
+):
+    has_paused, can_resume = paused_write
+    earlier, later = build_record("vendor", project), build_record("vendor", project)
+    async with anyio.create_task_group() as tasks:
+        tasks.start_soon(save, client, earlier)
+        await has_paused.wait()
+        tasks.start_soon(save, client, later)
+        await wait_until_blocked_or_committed(session_factory, later)
+        cursor = (await push(client))["cursor"]
+        can_resume.set()
+
+    assert list(await pull_all(client, cursor)) == [earlier["id"], later["id"]]
 
 
 async def test_500_notes_of_2000_chinese_characters_all_arrive(client, project):

@@ -1,10 +1,12 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
 from sqlalchemy import BigInteger, ForeignKey, Identity
 from sqlalchemy.orm import Mapped, mapped_column
 
 from renokira.database import Base
+
+SESSION_LIFETIME = timedelta(days=90)
 
 
 class SignInCode(Base):
@@ -27,6 +29,15 @@ class UserSession(Base):
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    expires_at: Mapped[datetime]
+
+
+class DeletionMarker(Base):
+    """A deleted account. Only a holder of the random user id can recognise its digest."""
+
+    __tablename__ = "deletion_markers"
+
+    user_digest: Mapped[bytes] = mapped_column(primary_key=True)
     expires_at: Mapped[datetime]
 
 

@@ -1,7 +1,7 @@
 """Session rows, and the signed tokens that name them."""
 
 from dataclasses import dataclass
-from datetime import datetime, timedelta
+from datetime import UTC, datetime
 from uuid import UUID, uuid4
 
 import jwt
@@ -9,29 +9,22 @@ from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from renokira.auth.models import UserSession
+from renokira.auth.deletion_markers import has_deletion_marker
+from renokira.auth.models import SESSION_LIFETIME, UserSession
 from renokira.auth.schemas import Account, SignInResult
-from renokira.errors import UnauthorizedError
-from renokira.records.models import SyncEpochRow
+from renokira.errors import AccountDeletedError, UnauthorizedError
 from renokira.records.user import User
 from renokira.settings import Settings
 
-SESSION_LIFETIME = timedelta(days=90)
 TOKEN_ALGORITHM = "HS256"
-
-
-class AccountDeletedError(UnauthorizedError):
-    """Tells a device to delete its copy of the user's data. Any other 401 keeps that copy."""
-
-    code = "account_deleted"
 
 
 @dataclass(frozen=True)
 class TokenClaims:
     user_id: UUID
     session_id: UUID
-    # The sync epoch at sign-in, which identifies the database until its next restore.
-    epoch: UUID
+    email: str
+    expires_at: datetime
 
 
 def load_signing_key(settings: Settings) -> jwt.Key:
@@ -49,10 +42,6 @@ async def get_or_create_user(session: AsyncSession, email: str, now: datetime) -
     return (await session.scalars(statement)).one()
 
 
-async def get_epoch(session: AsyncSession) -> UUID:
-    return (await session.scalars(select(SyncEpochRow.id))).one()
-
-
 async def start_session(
     session: AsyncSession, settings: Settings, user: User, now: datetime
 ) -> SignInResult:
@@ -62,7 +51,7 @@ async def start_session(
         "sub": str(user.id),
         "jti": str(row.id),
         "exp": row.expires_at,
-        "epoch": str(await get_epoch(session)),
+        "email": user.email,
     }
     token = jwt.encode(claims, load_signing_key(settings), algorithm=TOKEN_ALGORITHM)
     return SignInResult(token=token, user=Account.model_validate(user))
@@ -75,20 +64,33 @@ def decode_token(token: str, settings: Settings) -> TokenClaims:
             load_signing_key(settings),
             algorithms=[TOKEN_ALGORITHM],
             # check_session checks the expiry, against the session row.
-            options={"require": ["epoch", "exp", "jti", "sub"], "verify_exp": False},
+            options={"require": ["email", "exp", "jti", "sub"], "verify_exp": False},
         )
     except jwt.InvalidTokenError:
         raise UnauthorizedError("The bearer token is invalid.") from None
     return TokenClaims(
-        user_id=UUID(claims["sub"]), session_id=UUID(claims["jti"]), epoch=UUID(claims["epoch"])
+        user_id=UUID(claims["sub"]),
+        session_id=UUID(claims["jti"]),
+        email=claims["email"],
+        expires_at=datetime.fromtimestamp(claims["exp"], UTC),
     )
 
 
 async def get_user(session: AsyncSession, user_id: UUID) -> User:
     user = await session.get(User, user_id)
     if user is None:
-        raise AccountDeletedError("The account was deleted.")
+        raise AccountDeletedError
     return user
+
+
+async def recreate_lost_user(session: AsyncSession, claims: TokenClaims, now: datetime) -> None:
+    """Recreate a user that a restored backup lacks, unless the address has a new user. Commits.
+
+    The next sign-in then has the same user id, so the device keeps its records and pushes them.
+    """
+    statement = insert(User).values(id=claims.user_id, email=claims.email, created_at=now)
+    await session.execute(statement.on_conflict_do_nothing())
+    await session.commit()
 
 
 async def check_session(session: AsyncSession, claims: TokenClaims, now: datetime) -> None:
@@ -97,10 +99,13 @@ async def check_session(session: AsyncSession, claims: TokenClaims, now: datetim
     )
     if expires_at is not None and now < expires_at:
         return
-    # A restored or wrong database also lacks users, and their devices hold the only copy.
-    is_same_database = claims.epoch == await get_epoch(session)
-    if is_same_database and await session.get(User, claims.user_id) is None:
-        raise AccountDeletedError("The account was deleted.")
+    # The user is read before the marker, because one transaction replaces one with the other.
+    if await session.get(User, claims.user_id) is None:
+        if await has_deletion_marker(session, claims.user_id):
+            raise AccountDeletedError
+        # An expired token can outlast the marker of its deleted account.
+        if now < claims.expires_at:
+            await recreate_lost_user(session, claims, now)
     raise UnauthorizedError("The session has expired or was revoked.")
 
 

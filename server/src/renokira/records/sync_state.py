@@ -7,7 +7,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import bindparam, select, true, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from renokira.errors import UnauthorizedError
+from renokira.errors import AccountDeletedError
 from renokira.records.models import SyncEpochRow
 from renokira.records.user import User
 
@@ -35,7 +35,7 @@ async def read_sync_state(
     statement = LOCK_STATE if should_lock else SELECT_STATE
     row = (await connection.execute(statement, {"user_id": user_id})).one_or_none()
     if row is None:
-        raise UnauthorizedError("The account was deleted.")
+        raise AccountDeletedError
     return SyncState(*row)
 
 

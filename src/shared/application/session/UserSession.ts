@@ -36,7 +36,7 @@ export interface UserSession {
   user: User;
   /** For requests that bypass `apiClient`, such as uploads and the chat stream. */
   token: string;
-  /** Call when such a request gets a 401. It leads to sign-in and keeps the user's queue. */
+  /** Call when such a request gets a 401. It ends the session as a 401 from `apiClient` does. */
   reportUnauthorized: () => void;
   apiClient: ApiClient;
   catalogueCache: CatalogueCache;
@@ -83,7 +83,11 @@ export async function openUserSession(
   return {
     user,
     token,
-    reportUnauthorized: onUnauthorized,
+    reportUnauthorized() {
+      // The 401 of this request has the error code, which says whether the account was deleted.
+      const endSession = () => onUnauthorized();
+      apiClient.GET('/me').then(endSession, endSession);
+    },
     apiClient,
     catalogueCache,
     store,

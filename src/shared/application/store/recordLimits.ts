@@ -1,6 +1,7 @@
 import type { LocalStore } from './LocalStore';
 import { getFields, isVisible, type StoredRecord } from './StoredRecord';
 import type { EntityName } from '../../api/records';
+import { groupThousands } from '../../domain/money/formatMoney';
 
 /** Projects are counted per user, estimate lines while in scope, and the rest per project. */
 export const RECORD_LIMITS = {
@@ -24,7 +25,7 @@ export function isLimitedEntity(entity: EntityName): entity is LimitedEntity {
 export function describeLimit(entity: LimitedEntity): string {
   const { maximum, noun } = RECORD_LIMITS[entity];
   const subject = entity === 'project' ? 'You' : 'A project';
-  const count = maximum.toLocaleString('en-SG');
+  const count = groupThousands(String(maximum));
   return `${subject} can have up to ${count} ${noun}. Delete one to add another.`;
 }
 

@@ -5,8 +5,22 @@ import type { SyncResponse } from '../../api/records';
 import { ApiError, unwrapResponse } from '../api/ApiError';
 import type { ApiClient } from '../api/createApiClient';
 import type { Services } from '../ports/Services';
+import { REFERENCE_FIELDS } from '../store/entityRules';
 import type { LocalStore } from '../store/LocalStore';
-import { getQueueState } from '../store/StoredRecord';
+import { getQueueState, type StoredRecord } from '../store/StoredRecord';
+
+/** Returns every id in the record's change: its own, its project's and those it refers to. */
+function listNamedIds({
+  entity,
+  id,
+  projectId,
+  pending,
+}: StoredRecord): unknown[] {
+  const referenceIds = Object.keys(REFERENCE_FIELDS[entity] ?? {}).flatMap(
+    name => pending?.fields[name] ?? [],
+  );
+  return [id, projectId, ...referenceIds];
+}
 
 /** The client side of POST /sync. The caller runs one `synchronise` at a time. */
 export class SyncClient {
@@ -65,7 +79,7 @@ export class SyncClient {
       },
     });
     if (result.response.status === 403) {
-      await this.rejectForbiddenRecord(
+      await this.rejectForbiddenRecords(
         request,
         new ApiError(403, result.error),
       );
@@ -102,21 +116,26 @@ export class SyncClient {
     }));
   }
 
-  /** A 403 applies nothing and names one record, which would otherwise block the queue. */
-  private rejectForbiddenRecord(
+  /** A 403 applies nothing and names one id. Each change with that id would block the queue. */
+  private rejectForbiddenRecords(
     { batch, cursor }: SentRequest,
     error: ApiError,
   ): Promise<void> {
-    const sent = batch.find(({ id }) => id === error.body?.recordId);
-    if (!sent) {
+    const forbidden = batch.filter(sent =>
+      listNamedIds(sent).includes(error.body?.recordId),
+    );
+    if (forbidden.length === 0) {
       throw error;
     }
-    return this.store.transact([sent.projectId], () => {
-      const project = this.store.getProjectRecords(sent.projectId);
-      const record = project.getStored(sent.id);
-      const rejection = { code: 'forbidden', field: null, cursor };
-      return { records: record ? [rejectRecord(record, sent, rejection)] : [] };
-    });
+    const rejection = { code: 'forbidden', field: null, cursor };
+    const projectIds = forbidden.map(({ projectId }) => projectId);
+    return this.store.transact(projectIds, () => ({
+      records: forbidden.flatMap(sent => {
+        const project = this.store.getProjectRecords(sent.projectId);
+        const record = project.getStored(sent.id);
+        return record ? rejectRecord(record, sent, rejection) : [];
+      }),
+    }));
   }
 
   /** The server was restored from a backup. The pull that follows drops what it still has. */

@@ -51,7 +51,20 @@ export function rejectRecord(
   return record.pending === sent.pending ? { ...record, rejection } : record;
 }
 
-/** Takes the server's version, and drops the pending fields that would lose against it. */
+/** The server's versions of a record only advance, unless its database was restored. */
+function isRolledBack(known: RecordVersion, incoming: RecordVersion): boolean {
+  return (
+    known.isDeleted ||
+    Object.entries(incoming.timestamps).some(
+      ([name, timestamp]) => timestamp < (known.timestamps[name] ?? 0),
+    )
+  );
+}
+
+/**
+ * Takes the server's version, and drops the pending fields that would lose against it. What a
+ * restore rolled back is queued again, because the epoch changes only when `reset-sync` runs.
+ */
 export function receiveRecord(
   record: StoredRecord,
   server: RecordVersion,
@@ -59,8 +72,12 @@ export function receiveRecord(
   if (server.isDeleted) {
     return { ...clearPending(record), server: TOMBSTONE };
   }
+  const local =
+    record.server && isRolledBack(record.server, server)
+      ? requeueRecord(record)
+      : record;
   return filterPending(
-    { ...record, server },
+    { ...local, server },
     (name, timestamp) => timestamp > (server.timestamps[name] ?? -1),
   );
 }

@@ -161,6 +161,18 @@ describe('SessionManager', () => {
     expect([...services.values.keys()]).toEqual(['catalogue']);
   });
 
+  test('clears the device when an upload is first to find the account deleted', async () => {
+    const { api, manager, services } = await signInWithQueue();
+    const { reportUnauthorized, syncEngine } = getUserSession(manager);
+    syncEngine.stop();
+    api.usersByEmail.clear();
+
+    reportUnauthorized();
+    await jest.advanceTimersByTimeAsync(1_000);
+
+    expect([...services.values.keys()]).toEqual(['catalogue']);
+  });
+
   test('erases an account that another device deleted when its address signs in again', async () => {
     const { api, manager, services, expireSession, userId } =
       await signInWithQueue();

@@ -1,12 +1,15 @@
 /** Runs its own server, because a restore and `reset-sync` affect every user of a database. */
+import assert from 'node:assert';
 import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { promisify } from 'node:util';
 
 import { openDevicePair, syncInOrder } from './syncFixtures';
 import { startApiServer } from '../../../../test/apiServer';
-import { createRealBackend } from '../../../../test/backends';
+import { createRealBackend, signIn } from '../../../../test/backends';
 import { buildTask, buildVendor } from '../../../../test/factories';
+import { TestDevice } from '../../../../test/TestDevice';
+import { SessionManager } from '../session/SessionManager';
 
 const runCommand = promisify(execFile);
 
@@ -34,8 +37,11 @@ async function dumpDatabase(): Promise<string> {
   return stdout;
 }
 
-async function restoreDatabase(backup: string): Promise<void> {
-  await runSql(databaseUrl, backup);
+function restoreDatabase(backup: string): Promise<void> {
+  return runSql(databaseUrl, backup);
+}
+
+async function resetSync(): Promise<void> {
   await runCommand(
     'poetry',
     ['-C', 'server', 'run', 'renokira', 'reset-sync'],
@@ -43,6 +49,16 @@ async function restoreDatabase(backup: string): Promise<void> {
       env: { ...process.env, DATABASE_URL: databaseUrl },
     },
   );
+}
+
+function waitUntilSignedOut(manager: SessionManager): Promise<void> {
+  return new Promise(resolve => {
+    manager.subscribe(() => {
+      if (manager.getState().status === 'signedOut') {
+        resolve();
+      }
+    });
+  });
 }
 
 beforeAll(async () => {
@@ -75,6 +91,7 @@ test('devices bring back the creations, edits and deletions that a restored back
   await second.sync();
 
   await restoreDatabase(backup);
+  await resetSync();
   const newDevice = await openDevice();
   await syncInOrder(first, second, first, newDevice);
 
@@ -86,4 +103,50 @@ test('devices bring back the creations, edits and deletions that a restored back
     expect(await device.list('vendor')).toEqual([]);
     expect(await device.listRejected()).toEqual([]);
   }
+});
+
+test('a device that syncs before reset-sync has run keeps its later edits and deletions', async () => {
+  const { first, second, projectId, expenseId } = await openDevicePair(
+    createRealBackend(server.url),
+  );
+  const vendor = buildVendor({ projectId });
+  await first.create('vendor', vendor);
+  await first.sync();
+  const backup = await dumpDatabase();
+  await first.writer.update('expense', projectId, expenseId, { amount: 120 });
+  await first.writer.delete('vendor', projectId, vendor.id);
+  await first.sync();
+
+  await restoreDatabase(backup);
+  await syncInOrder(first, second);
+
+  for (const device of [first, second]) {
+    expect(await device.list('expense')).toMatchObject([{ amount: 120 }]);
+    expect(await device.list('vendor')).toEqual([]);
+  }
+});
+
+test('a device brings back an account that was created after the backup', async () => {
+  const backend = createRealBackend(server.url);
+  const backup = await dumpDatabase();
+  const { first, credentials } = await openDevicePair(backend);
+  const { email } = credentials.user;
+  const manager = new SessionManager(first.services);
+  await restoreDatabase(backup);
+
+  await manager.signIn(credentials);
+  await waitUntilSignedOut(manager);
+  await resetSync();
+  await manager.signIn(await signIn(backend, email));
+  const state = manager.getState();
+  assert(state.status === 'signedIn');
+  await state.userSession.syncEngine.syncNow();
+  await manager.stop();
+
+  const newDevice = await TestDevice.open(
+    backend,
+    await signIn(backend, email),
+  );
+  await newDevice.sync();
+  expect(await newDevice.list('expense')).toMatchObject([{ amount: 100 }]);
 });

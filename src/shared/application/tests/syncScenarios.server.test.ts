@@ -348,4 +348,18 @@ describe.each([
     ]);
     expect(device.session.syncEngine.getStatus().pendingCount).toBe(0);
   });
+
+  test("a change that refers to another user's record does not block the queue", async () => {
+    const owner = await openDevicePair(backend);
+    const { first, second, projectId, expenseId } =
+      await openDevicePair(backend);
+    await first.writer.update('expense', projectId, expenseId, {
+      vendorId: owner.expenseId,
+    });
+    await first.create('vendor', buildVendor({ projectId, name: 'Tiler' }));
+
+    await syncInOrder(first, second);
+
+    expect(await second.list('vendor')).toMatchObject([{ name: 'Tiler' }]);
+  });
 });
