@@ -41,7 +41,10 @@ function buildCompetingQuotes() {
       isMainContract: true,
       date: getRelativeDate(-3),
       items: categoryIds
-        .map((categoryId, index) => ({ categoryId, amount: amounts[index] }))
+        .map((categoryId, index) => ({
+          categoryId,
+          amount: amounts[index] ?? null,
+        }))
         .filter(item => item.amount !== 0),
     });
   return {
@@ -121,4 +124,79 @@ test('comparing, accepting and paying', async ({ page, account }) => {
   await pressButton(page, 'Record payment');
   await expect(page.getByText('Pay ahead of the work?')).toBeVisible();
   await capture(page, 'quote-pay-early');
+});
+
+test('three quotes with long names and the largest amounts', async ({
+  page,
+  account,
+}) => {
+  const plan = buildUniqueProject({ categoryIds });
+  const projectId = plan.project[0].id;
+  const vendor = [
+    'Ah Huat Renovation and Interior Construction Pte Ltd',
+    '新加坡金龙装修工程',
+    'Oakline',
+  ].map(name => buildVendor({ projectId, name }));
+  const amounts = [10_000_000, 320_000, 9_800];
+  const quote = vendor.map(({ id }, index) =>
+    buildQuote({
+      projectId,
+      vendorId: id,
+      createdAt: `2027-01-0${index + 1}T00:00:00Z`,
+      items: [{ categoryId: 'carpentry', amount: amounts[index]! }],
+    }),
+  );
+  await account.saveRecords({ ...plan, vendor, quote });
+  await signIn(page, account.email);
+  await openProject(page, 'Tampines flat', 'Costs');
+  await page.getByRole('radio', { name: 'Quotes' }).click();
+  await capture(page, 'quotes-list-long');
+
+  await pressButton(page, 'Compare 3 quotes like for like');
+  await capture(page, 'quotes-compare-long');
+});
+
+test('an overpaid quote, then withdrawn', async ({ page, account }) => {
+  const plan = buildUniqueProject();
+  const projectId = plan.project[0].id;
+  const vendor = buildVendor({ projectId, name: 'Oakline' });
+  const quote = buildQuote({
+    projectId,
+    vendorId: vendor.id,
+    status: 'accepted',
+  });
+  const stage = {
+    projectId,
+    quoteId: quote.id,
+    vendorId: vendor.id,
+    paid: true,
+    date: getRelativeDate(-2),
+  };
+  const expense = [
+    buildExpense({ ...stage, amount: 12_000, note: 'Full payment' }),
+    buildExpense({ ...stage, amount: 300, isRefund: true }),
+  ];
+  await account.saveRecords({
+    ...plan,
+    vendor: [vendor],
+    quote: [quote],
+    expense,
+  });
+  await signIn(page, account.email);
+  await openProject(page, 'Tampines flat');
+  await page.getByText('of work done').scrollIntoViewIfNeeded();
+  await capture(page, 'dashboard-overpaid');
+
+  await pressButton(page, /^You have paid/);
+  await capture(page, 'quote-stages-overpaid');
+
+  await pressButton(page, 'Save');
+  await capture(page, 'quote-overpaid');
+
+  await pressButton(page, 'Quote actions');
+  await pressButton(page, 'Withdraw quote');
+  await capture(page, 'quote-withdraw');
+
+  await pressButton(page, 'Withdraw');
+  await capture(page, 'quote-withdrawn');
 });

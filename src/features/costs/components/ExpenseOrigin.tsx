@@ -62,9 +62,9 @@ export function ExpenseOrigin({
         icon={FileText}
         title="A payment stage of a quote"
         message={
-          expense.paid
-            ? 'See the payment schedule'
-            : 'Change its amount in the payment schedule'
+          isScheduledStage(expense)
+            ? 'Change its amount in the payment schedule'
+            : 'A new amount changes the unpaid stages to match'
         }
         onPress={() =>
           navigation.navigate('QuoteDetail', { projectId, quoteId })

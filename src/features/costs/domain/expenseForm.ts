@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { ChangeOrder, Expense } from '../../../shared/api/records';
 import { toCents } from '../../../shared/domain/money/cents';
 import { formatAmountInput } from '../../../shared/domain/money/formatMoney';
+import { isPayable } from '../../../shared/domain/payments/stages';
 import {
   createAmountRule,
   DATE_RULE,
@@ -82,5 +83,5 @@ export function getPaymentFields(
 
 /** The quote's schedule owns these stages, so that they keep adding up to the quote. */
 export function isScheduledStage(expense: Expense): boolean {
-  return expense.quoteId !== null && !expense.paid;
+  return expense.quoteId !== null && isPayable(expense);
 }

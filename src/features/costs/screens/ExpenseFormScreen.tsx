@@ -26,6 +26,7 @@ import {
   isScheduledStage,
   type ExpenseFormOutput,
 } from '../domain/expenseForm';
+import { useStageRebalance } from '../hooks/useStageRebalance';
 
 export function ExpenseFormScreen({
   route,
@@ -35,6 +36,7 @@ export function ExpenseFormScreen({
   const writer = useRecordWriter();
   const confirm = useConfirm();
   const confirmPayment = useConfirmPayment(projectId);
+  const planRebalance = useStageRebalance(projectId);
   const runWrite = useWriteAction();
   const {
     record: expense,
@@ -50,13 +52,30 @@ export function ExpenseFormScreen({
   );
   const isStage = expense !== undefined && isScheduledStage(expense);
 
+  function writeExpense(
+    values: ExpenseFormOutput,
+    changes: Partial<ExpenseFormOutput>,
+  ) {
+    const stageEdits = planRebalance(recordId, changes);
+    return stageEdits.length === 0
+      ? save({ ...values, changeOrderId }, changes)
+      : writer.write(projectId, [
+          {
+            action: 'update',
+            entity: 'expense',
+            id: recordId,
+            fields: changes,
+          },
+          ...stageEdits,
+        ]);
+  }
+
   async function saveExpense(
     values: ExpenseFormOutput,
     changes: Partial<ExpenseFormOutput>,
   ) {
-    const fields = { ...values, changeOrderId };
     if (!expense || !changes.paid) {
-      return save(fields, changes);
+      return writeExpense(values, changes);
     }
     const isConfirmed = await confirmPayment({
       ...expense,
@@ -65,7 +84,7 @@ export function ExpenseFormScreen({
     });
     return (
       isConfirmed &&
-      save(fields, { ...getPaymentFields(expense, today), ...changes })
+      writeExpense(values, { ...getPaymentFields(expense, today), ...changes })
     );
   }
 
@@ -79,14 +98,21 @@ export function ExpenseFormScreen({
   });
 
   async function deleteExpense({ id }: Expense) {
+    const stageText =
+      planRebalance(id, null).length > 0
+        ? " The quote's unpaid stages change to make up for it."
+        : '';
     const isConfirmed = await confirm({
       title: 'Delete this expense?',
-      message: 'It comes off your totals, and its receipt photos go with it.',
+      message: `It comes off your totals, and its receipt photos go with it.${stageText}`,
       confirmLabel: 'Delete',
       isDestructive: true,
     });
     if (isConfirmed) {
-      await writer.delete('expense', projectId, id);
+      await writer.write(projectId, [
+        { action: 'delete', entity: 'expense', id },
+        ...planRebalance(id, null),
+      ]);
       form.leave();
     }
   }

@@ -20,17 +20,19 @@ export function DelayBanner({
   onOpenTask,
 }: DelayBannerProps): ReactElement | null {
   const { lateDayCount, causingTask, projectedHandoverDate } = schedule;
-  if (lateDayCount === 0) {
+  if (!causingTask) {
     return null;
   }
-  const cause = causingTask ? `${causingTask.name} is behind. ` : '';
+  const message = causingTask.isHandover
+    ? 'The work is finished. Mark Handover done once it has happened.'
+    : `${causingTask.name} is behind. Handover is heading for ${formatDate(projectedHandoverDate, today)}.`;
   return (
     <Banner
       tone="warning"
       icon={CalendarClock}
       title={`Running ${formatDayCount(lateDayCount)} late`}
-      message={`${cause}Handover is heading for ${formatDate(projectedHandoverDate, today)}.`}
-      onPress={causingTask ? () => onOpenTask(causingTask.id) : undefined}
+      message={message}
+      onPress={() => onOpenTask(causingTask.id)}
     />
   );
 }

@@ -20,11 +20,21 @@ interface HandoverCardProps {
 }
 
 function describePhase(
-  { status, startDate, weekNumber, weekCount, lateDayCount }: ProjectSchedule,
+  {
+    tasks,
+    status,
+    startDate,
+    weekNumber,
+    weekCount,
+    lateDayCount,
+  }: ProjectSchedule,
   today: string,
 ): string {
   if (status === 'completed') {
     return 'Completed';
+  }
+  if (tasks.some(task => task.isHandover && task.status === 'done')) {
+    return 'Handed over';
   }
   if (weekNumber !== null) {
     return `Week ${weekNumber} of ${weekCount}`;
@@ -66,6 +76,7 @@ export function HandoverCard({
           <Icon icon={Diamond} color="primaryForeground" size={14} />
           <Text variant="footnote" color="primaryForeground" className="flex-1">
             Next milestone: {nextMilestone.milestoneName ?? nextMilestone.name},{' '}
+            {nextMilestone.isOverdue ? 'was due ' : ''}
             {formatDate(nextMilestone.earlyFinish, today)}
           </Text>
         </View>

@@ -115,3 +115,47 @@ test("warns when a main contract's deposit exceeds 20%", async () => {
     await screen.findByText('The deposit is 40% of the contract'),
   ).toBeOnTheScreen();
 });
+
+test("warns when a quote's stages exceed its total", async () => {
+  const quote = buildQuote({ status: 'accepted' });
+  const stage = { amount: 5_000, quoteId: quote.id };
+  await renderDashboard({
+    quote: [quote],
+    expense: [buildExpense(stage), buildExpense(stage)],
+  });
+
+  expect(
+    await screen.findByText('The stages come to $5,000 more than the quote'),
+  ).toBeOnTheScreen();
+});
+
+test("shortens the next payment's long note", async () => {
+  await renderDashboard({
+    expense: [buildExpense({ note: 'x'.repeat(2_000) })],
+  });
+
+  expect(await screen.findByText(/^x{59}…$/)).toBeOnTheScreen();
+});
+
+describe('after the handover date', () => {
+  const project = [buildProject({ startDate: '2027-02-01' })];
+  const done = { status: 'done', percentDone: 100 } as const;
+
+  test('asks to mark Handover done when it is the only open task', async () => {
+    await renderDashboard({
+      project,
+      task: [{ ...tiling, ...done }, handover],
+    });
+
+    expect(await screen.findByText(/Mark Handover done/)).toBeOnTheScreen();
+  });
+
+  test('says "Handed over" while another task is still open', async () => {
+    await renderDashboard({
+      project,
+      task: [tiling, { ...handover, ...done }],
+    });
+
+    expect(await screen.findByText('Handed over')).toBeOnTheScreen();
+  });
+});

@@ -17,6 +17,9 @@ import { useQuoteNames } from '../hooks/useQuoteNames';
 const ROW_HEIGHT = 52;
 const NAME_COLUMN_WIDTH = 104;
 const MIN_COLUMN_WIDTH = 80;
+const MAX_VENDOR_NAME_WIDTH = 96;
+/** The screen's gutters and the card's borders. */
+const HORIZONTAL_INSET = 34;
 
 const ROW_SURFACES = {
   header: 'bg-muted',
@@ -42,7 +45,7 @@ function Cell({
       className={joinClasses(
         'justify-center',
         ROW_SURFACES[row],
-        isLeading ? 'pl-3' : 'items-end pr-3',
+        isLeading ? 'pl-3' : 'items-end pl-1 pr-3',
       )}
       style={{ height: ROW_HEIGHT * fontScale }}
     >
@@ -126,10 +129,14 @@ export function ComparisonTable({
   projectId: string;
   comparison: Comparison;
 }): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, width } = useWindowDimensions();
   const { getCategoryName, getVendorName } = useQuoteNames(projectId);
   const { categories, estimateCents, quotes } = comparison;
-  const columnStyle = { width: MIN_COLUMN_WIDTH * fontScale };
+  const columnStyle = { minWidth: MIN_COLUMN_WIDTH * fontScale };
+  // When the table scrolls, the quotes take the visible columns.
+  const isEstimateFirst =
+    (NAME_COLUMN_WIDTH + (quotes.length + 1) * MIN_COLUMN_WIDTH) * fontScale <=
+    width - HORIZONTAL_INSET;
 
   // A screen reader hears each quote as one column, since a bare figure has no context.
   const describeColumn = ({
@@ -146,6 +153,23 @@ export function ComparisonTable({
       `Quoted: ${formatMoney(totalCents)}`,
       `Like for like: ${formatMoney(likeForLikeCents)}`,
     ].join('. ');
+
+  const estimateColumn = (
+    <View className="grow" style={columnStyle}>
+      <Cell row="header">
+        <Text variant="label">Estimate</Text>
+      </Cell>
+      {categories.map(category => (
+        <Cell key={category.categoryId}>
+          <Dollars cents={category.estimateCents} color="mutedForeground" />
+        </Cell>
+      ))}
+      <Cell />
+      <Cell row="total">
+        <Dollars cents={estimateCents} color="accentForeground" weight="bold" />
+      </Cell>
+    </View>
+  );
 
   return (
     <Card variant="flush" className="flex-row">
@@ -168,24 +192,7 @@ export function ComparisonTable({
         </Cell>
       </View>
       <ScrollView horizontal tabIndex={0} contentContainerClassName="grow">
-        <View className="grow" style={columnStyle}>
-          <Cell row="header">
-            <Text variant="label">Estimate</Text>
-          </Cell>
-          {categories.map(category => (
-            <Cell key={category.categoryId}>
-              <Dollars cents={category.estimateCents} color="mutedForeground" />
-            </Cell>
-          ))}
-          <Cell />
-          <Cell row="total">
-            <Dollars
-              cents={estimateCents}
-              color="accentForeground"
-              weight="bold"
-            />
-          </Cell>
-        </View>
+        {isEstimateFirst ? estimateColumn : null}
         {quotes.map(compared => (
           <View
             key={compared.quote.id}
@@ -196,7 +203,12 @@ export function ComparisonTable({
             style={columnStyle}
           >
             <Cell row="header">
-              <Text variant="label" numberOfLines={2} className="text-right">
+              <Text
+                variant="label"
+                numberOfLines={2}
+                className="text-right"
+                style={{ maxWidth: MAX_VENDOR_NAME_WIDTH * fontScale }}
+              >
                 {getVendorName(compared.quote)}
               </Text>
             </Cell>
@@ -226,6 +238,7 @@ export function ComparisonTable({
             </Cell>
           </View>
         ))}
+        {isEstimateFirst ? null : estimateColumn}
       </ScrollView>
     </Card>
   );

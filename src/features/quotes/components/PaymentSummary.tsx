@@ -7,11 +7,16 @@ import { formatDate } from '../../../shared/domain/calendar/formatDate';
 import { toCents } from '../../../shared/domain/money/cents';
 import { formatMoney } from '../../../shared/domain/money/formatMoney';
 import {
+  calculateUnscheduledCents,
+  listStages,
+} from '../../../shared/domain/payments/stages';
+import {
   calculatePercentPaid,
   findNextPayment,
   listExcessiveDeposits,
   type NextPayment,
 } from '../../../shared/domain/payments/summarisePayments';
+import { truncateText } from '../../../shared/domain/truncateText';
 import { useRecords } from '../../../shared/hooks/useRecords';
 import { useSchedule } from '../../../shared/hooks/useSchedule';
 import { useToday } from '../../../shared/hooks/useToday';
@@ -23,8 +28,10 @@ import { useRootNavigation } from '../../../shared/ui/routes/useRootNavigation';
 import { Text } from '../../../shared/ui/Text';
 import { useQuoteNames } from '../hooks/useQuoteNames';
 import { DepositBanner } from './DepositBanner';
+import { StageBalanceBanner } from './StageBalanceBanner';
 
 const DUE_SOON_DAY_COUNT = 7;
+const MAX_NOTE_LENGTH = 60;
 
 function NextPaymentBanner({
   payment,
@@ -43,7 +50,8 @@ function NextPaymentBanner({
       : `${dueDate < today ? 'due since' : 'due on'} ${formatDate(dueDate, today)}`;
   const subject = [
     expense.vendorId && getVendorName(expense),
-    expense.note || getCategoryName(expense.categoryId),
+    truncateText(expense.note, MAX_NOTE_LENGTH) ||
+      getCategoryName(expense.categoryId),
   ]
     .filter(Boolean)
     .join(' · ');
@@ -83,7 +91,7 @@ function PercentGauge({
     <View className="flex-1 gap-1.5">
       <Text variant="footnote" color="mutedForeground">
         <Text variant="heading" isTabular>
-          {percent}%
+          {percent > 100 ? 'Over 100%' : `${percent}%`}
         </Text>{' '}
         {label}
       </Text>
@@ -114,10 +122,19 @@ export function PaymentSummary({
     schedule.status === 'completed'
       ? []
       : listExcessiveDeposits(quotes, expenses, schedule);
+  const overscheduledQuotes = quotes
+    .filter(quote => quote.status === 'accepted')
+    .map(quote => ({ quote, stages: listStages(quote.id, expenses) }))
+    .filter(
+      ({ quote, stages }) => calculateUnscheduledCents(quote, stages) < 0,
+    );
 
   return (
     <>
       {nextPayment ? <NextPaymentBanner payment={nextPayment} /> : null}
+      {overscheduledQuotes.map(({ quote, stages }) => (
+        <StageBalanceBanner key={quote.id} quote={quote} stages={stages} />
+      ))}
       {deposits.map(({ quote, percent }) => (
         <DepositBanner
           key={quote.id}

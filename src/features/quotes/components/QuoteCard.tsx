@@ -7,9 +7,14 @@ import { View } from 'react-native';
 import type { Expense, Quote } from '../../../shared/api/records';
 import type { Estimate } from '../../../shared/domain/estimate/calculateEstimate';
 import { formatMoney } from '../../../shared/domain/money/formatMoney';
+import {
+  getStageCategoryId,
+  listStages,
+} from '../../../shared/domain/payments/stages';
 import { calculateQuoteTotal } from '../../../shared/domain/totals/calculateQuoteTotal';
 import { sumExpenseCents } from '../../../shared/domain/totals/expenseCents';
 import { useEstimate } from '../../../shared/hooks/useEstimate';
+import { useRecords } from '../../../shared/hooks/useRecords';
 import { Card } from '../../../shared/ui/Card';
 import { CategoryIcon } from '../../../shared/ui/CategoryIcon';
 import { useRootNavigation } from '../../../shared/ui/routes/useRootNavigation';
@@ -17,9 +22,7 @@ import { StatusStrip } from '../../../shared/ui/StatusStrip';
 import { Text } from '../../../shared/ui/Text';
 import { compareQuotes } from '../domain/compareQuotes';
 import { describeDeviation } from '../domain/describeComparison';
-import { getStageCategoryId } from '../domain/stageEdits';
 import { useQuoteNames } from '../hooks/useQuoteNames';
-import { useStages } from '../hooks/useStages';
 
 function getStatusStrip(
   quote: Quote,
@@ -52,7 +55,7 @@ function getStatusStrip(
   return {
     icon: Scale,
     tone: 'warning',
-    label: `${describeDeviation(deviationPercent)} your estimate for this work`,
+    label: `${describeDeviation(deviationPercent)} your estimate`,
   };
 }
 
@@ -62,7 +65,7 @@ export function QuoteCard({ quote }: { quote: Quote }): ReactElement {
   const { getVendorName, describeCategories } = useQuoteNames(projectId);
   const strip = getStatusStrip(
     quote,
-    useStages(projectId, quoteId),
+    listStages(quoteId, useRecords('expense', projectId)),
     useEstimate(projectId),
   );
 

@@ -1,7 +1,7 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { type ReactElement, useState } from 'react';
 
@@ -107,7 +107,7 @@ export function QuoteMenu({
               },
           {
             label: 'Delete quote',
-            icon: Trash,
+            icon: Trash2,
             isDestructive: true,
             onPress: () => runWrite(deleteQuote),
           },

@@ -1,4 +1,4 @@
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import type { Control } from 'react-hook-form';
 import { View } from 'react-native';
@@ -51,7 +51,7 @@ export function StageFields({
         <View className="flex-1" />
         {onRemove ? (
           <IconButton
-            icon={Trash}
+            icon={Trash2}
             variant="muted"
             label={`Remove stage ${index + 1}`}
             onPress={onRemove}

@@ -9,36 +9,33 @@ import {
   getStageTask,
   isPayable,
 } from '../../../shared/domain/payments/stages';
-import { calculateQuoteTotal } from '../../../shared/domain/totals/calculateQuoteTotal';
-import {
-  getExpenseCents,
-  sumExpenseCents,
-} from '../../../shared/domain/totals/expenseCents';
+import { getExpenseCents } from '../../../shared/domain/totals/expenseCents';
 import { useSchedule } from '../../../shared/hooks/useSchedule';
 import { useToday } from '../../../shared/hooks/useToday';
 import { Badge } from '../../../shared/ui/Badge';
-import { Banner } from '../../../shared/ui/Banner';
 import { ListCard } from '../../../shared/ui/ListCard';
 import { ListRow } from '../../../shared/ui/ListRow';
 import { useRootNavigation } from '../../../shared/ui/routes/useRootNavigation';
 import { SectionHeader } from '../../../shared/ui/SectionHeader';
 import { Text } from '../../../shared/ui/Text';
 import { PayStageSheet } from './PayStageSheet';
+import { StageBalanceBanner } from './StageBalanceBanner';
 
 function StageRow({
   stage,
+  today,
   onPress,
 }: {
   stage: Expense;
+  today: string;
   onPress: () => void;
 }): ReactElement {
   const schedule = useSchedule(stage.projectId);
-  const today = useToday();
   const task = getStageTask(stage, schedule);
   const dueDate = getDueDate(stage, schedule, today);
   return (
     <ListRow
-      title={stage.note || 'Payment'}
+      title={stage.note || (stage.isRefund ? 'Refund' : 'Payment')}
       subtitle={
         task ? `${task.isHandover ? 'At' : 'After'} ${task.name}` : undefined
       }
@@ -51,7 +48,7 @@ function StageRow({
           {stage.paid ? (
             <Badge
               tone="success"
-              label={`Paid ${formatShortDate(stage.date, today)}`}
+              label={`${stage.isRefund ? 'Refunded' : 'Paid'} ${formatShortDate(stage.date, today)}`}
             />
           ) : (
             <Badge
@@ -71,24 +68,20 @@ export function StageList({
 }: {
   quote: Quote;
   stages: Expense[];
-}): ReactElement {
+}): ReactElement | null {
   const { projectId, id: quoteId } = quote;
   const navigation = useRootNavigation();
+  const today = useToday();
   const [stageToPay, setStageToPay] = useState<Expense | null>(null);
   const isAccepted = quote.status === 'accepted';
   const editSchedule = () =>
     navigation.navigate('PaymentSchedule', { projectId, quoteId });
-  const stagedCents = sumExpenseCents(stages);
-  const { totalCents } = calculateQuoteTotal(quote);
+  const balanceBanner = isAccepted ? (
+    <StageBalanceBanner quote={quote} stages={stages} />
+  ) : null;
 
   if (stages.length === 0) {
-    return (
-      <Banner
-        title="Set up payment stages"
-        message="Tie each payment to finished work."
-        onPress={editSchedule}
-      />
-    );
+    return balanceBanner;
   }
   return (
     <>
@@ -100,19 +93,13 @@ export function StageList({
             : undefined
         }
       />
-      {isAccepted && stagedCents !== totalCents ? (
-        <Banner
-          tone="warning"
-          title={`These add up to ${formatMoney(stagedCents)}`}
-          message={`The quote is ${formatMoney(totalCents)}.`}
-          onPress={editSchedule}
-        />
-      ) : null}
+      {balanceBanner}
       <ListCard>
         {stages.map(stage => (
           <StageRow
             key={stage.id}
             stage={stage}
+            today={today}
             onPress={() =>
               isPayable(stage)
                 ? setStageToPay(stage)
@@ -126,7 +113,8 @@ export function StageList({
       </ListCard>
       {stageToPay ? (
         <PayStageSheet
-          stage={stageToPay}
+          // Another device may change the stage while the sheet is open.
+          stage={stages.find(({ id }) => id === stageToPay.id) ?? stageToPay}
           onClosed={() => setStageToPay(null)}
         />
       ) : null}

@@ -1,9 +1,11 @@
 import type { Expense, Quote } from '../../../shared/api/records';
 import { allocateCents } from '../../../shared/domain/money/allocateCents';
 import { CENTS_PER_DOLLAR } from '../../../shared/domain/money/cents';
+import {
+  calculateUnscheduledCents,
+  MAIN_CONTRACT_CATEGORY_ID,
+} from '../../../shared/domain/payments/stages';
 import type { ScheduledTask } from '../../../shared/domain/schedule/calculateProjectSchedule';
-import { calculateQuoteTotal } from '../../../shared/domain/totals/calculateQuoteTotal';
-import { sumExpenseCents } from '../../../shared/domain/totals/expenseCents';
 
 /** An unpaid stage. `expenseId` is null until it is saved. */
 export interface StageDraft {
@@ -18,8 +20,6 @@ interface StageTemplate {
   percent: number;
   task?: ScheduledTask;
 }
-
-export const MAIN_CONTRACT_CATEGORY_ID = 'main_contract';
 
 /** Returns the quote's tasks by finish date, or all tasks if it has none. Handover is excluded. */
 function listWorkTasks(
@@ -81,8 +81,7 @@ export function proposeStages(
       ];
   const templates =
     recordedPayments.length > 0 ? allTemplates.slice(1) : allTemplates;
-  const balanceCents =
-    calculateQuoteTotal(quote).totalCents - sumExpenseCents(recordedPayments);
+  const balanceCents = calculateUnscheduledCents(quote, recordedPayments);
   // Stages are whole dollars, and the last one takes the odd cents.
   const oddCents = balanceCents % CENTS_PER_DOLLAR;
   const shares = allocateCents(
@@ -103,18 +102,27 @@ export function proposeStages(
     .filter(stage => stage.cents > 0);
 }
 
-/** Lists the expenses that may be payments towards `quote`: its vendor's, and unassigned ones for its work. */
+/**
+ * Lists the expenses that may be payments towards `quote`: its vendor's, and unassigned ones for its
+ * work. Payments on a withdrawn quote are among them, since `quote` may be its replacement.
+ */
 export function listLinkablePayments(
   quote: Quote,
   expenses: readonly Expense[],
+  quotes: readonly Quote[],
 ): Expense[] {
+  const withdrawnIds = new Set(
+    quotes
+      .filter(({ id, status }) => status === 'withdrawn' && id !== quote.id)
+      .map(({ id }) => id),
+  );
   const categoryIds = new Set(quote.items.map(item => item.categoryId));
   if (quote.isMainContract) {
     categoryIds.add(MAIN_CONTRACT_CATEGORY_ID);
   }
   return expenses.filter(
     expense =>
-      expense.quoteId === null &&
+      (expense.quoteId === null || withdrawnIds.has(expense.quoteId)) &&
       expense.changeOrderId === null &&
       (expense.vendorId === null
         ? categoryIds.has(expense.categoryId)

@@ -11,13 +11,16 @@ import { sumExpenseCents } from '../../../shared/domain/totals/expenseCents';
 import { createNameRule } from '../../../shared/ui/form/fieldRules';
 import type { StageDraft } from './proposeStages';
 
+const NAME_RULE = createNameRule('Name this stage');
+
+// Names and amounts stay plain text here, because hidden stages are not validated.
 const VALUES_SCHEMA = z.object({
   isStaged: z.boolean(),
   linkedExpenseIds: z.array(z.string()),
   stages: z.array(
     z.object({
       expenseId: z.string().nullable(),
-      name: createNameRule('Name this stage'),
+      name: z.string(),
       amount: z.string(),
       taskId: z.string(),
     }),
@@ -69,7 +72,7 @@ export function resolveSchedule(
     balanceCents - sumExpenseCents(linkedPayments) - sumCents(typedCents);
   const drafts = stages.map(({ expenseId, name, taskId }, index) => ({
     expenseId,
-    name,
+    name: name.trim(),
     cents: typedCents[index] ?? lastCents,
     taskId: taskId || null,
   }));
@@ -93,16 +96,21 @@ export function createScheduleSchema(
     schedule.drafts.forEach((draft, index) => {
       const parsed = parseAmount(values.stages[index]?.amount ?? '');
       const typedError = 'error' in parsed ? parsed.error : undefined;
-      const message =
-        index === schedule.drafts.length - 1
-          ? describeLastStageError(draft.cents)
-          : typedError;
-      if (message) {
-        context.addIssue({
-          code: 'custom',
-          path: ['stages', index, 'amount'],
-          message,
-        });
+      const messages = {
+        name: NAME_RULE.safeParse(draft.name).error?.issues[0]?.message,
+        amount:
+          index === schedule.drafts.length - 1
+            ? describeLastStageError(draft.cents)
+            : typedError,
+      };
+      for (const [field, message] of Object.entries(messages)) {
+        if (message) {
+          context.addIssue({
+            code: 'custom',
+            path: ['stages', index, field],
+            message,
+          });
+        }
       }
     });
     return schedule;

@@ -3,43 +3,33 @@ import type { Expense, Quote } from '../../../shared/api/records';
 import type { Clock } from '../../../shared/application/ports/Clock';
 import type { RecordEdit } from '../../../shared/application/store/applyEdit';
 import { diffFields } from '../../../shared/application/store/diffFields';
-import { allocateCents } from '../../../shared/domain/money/allocateCents';
+import {
+  planStageRebalance,
+  type RebalanceContext,
+} from '../../../shared/application/store/planStageRebalance';
 import { toCents, toSgd } from '../../../shared/domain/money/cents';
 import {
   getDueDate,
+  getStageCategoryId,
   isPayable,
   type TaskLookup,
 } from '../../../shared/domain/payments/stages';
 import { calculateQuoteTotal } from '../../../shared/domain/totals/calculateQuoteTotal';
-import { sumExpenseCents } from '../../../shared/domain/totals/expenseCents';
-import { MAIN_CONTRACT_CATEGORY_ID, type StageDraft } from './proposeStages';
+import type { StageDraft } from './proposeStages';
 
-export interface StageContext {
+export interface StageContext extends RebalanceContext {
   schedule: TaskLookup;
-  today: string;
   clock: Clock;
-  createId: () => string;
 }
 
-export function getStageCategoryId(quote: Quote): string {
-  return quote.isMainContract
-    ? MAIN_CONTRACT_CATEGORY_ID
-    : (quote.items[0]?.categoryId ?? MAIN_CONTRACT_CATEGORY_ID);
+function getInheritedFields(
+  quote: Quote,
+): Pick<Expense, 'vendorId' | 'categoryId'> {
+  return { vendorId: quote.vendorId, categoryId: getStageCategoryId(quote) };
 }
 
 function deleteExpense({ id }: Expense): RecordEdit {
   return { action: 'delete', entity: 'expense', id };
-}
-
-/** Returns the part of the quote's total that paid stages and refunds leave to pay. */
-export function calculateBalanceCents(
-  quote: Quote,
-  stages: readonly Expense[],
-): number {
-  return (
-    calculateQuoteTotal(quote).totalCents -
-    sumExpenseCents(stages.filter(stage => !isPayable(stage)))
-  );
 }
 
 /** Replaces the unpaid ones among `stages` with `drafts`. */
@@ -66,8 +56,7 @@ function planSchedule(
         note: name,
         taskId,
         date,
-        vendorId: quote.vendorId,
-        categoryId: getStageCategoryId(quote),
+        ...getInheritedFields(quote),
       };
       if (stage) {
         return {
@@ -99,27 +88,6 @@ export function toStageDraft(stage: Expense): StageDraft {
   };
 }
 
-/** Spreads the balance of a revised quote over its unpaid stages, in their current proportions. */
-function planRevision(
-  quote: Quote,
-  stages: readonly Expense[],
-  context: StageContext,
-): RecordEdit[] {
-  const unpaidDrafts = stages.filter(isPayable).map(toStageDraft);
-  const drafts =
-    unpaidDrafts.length > 0
-      ? unpaidDrafts
-      : [{ expenseId: null, name: 'Balance', cents: 1, taskId: null }];
-  const shares = allocateCents(
-    calculateBalanceCents(quote, stages),
-    drafts.map(draft => draft.cents),
-  );
-  const revisedDrafts = drafts
-    .map((draft, index) => ({ ...draft, cents: shares[index] ?? 0 }))
-    .filter(draft => draft.cents > 0);
-  return planSchedule(quote, stages, revisedDrafts, context);
-}
-
 /** Saves `changes` to a quote. If it has a schedule, its unpaid stages follow the new price and vendor. */
 export function planQuoteUpdate(
   quote: Quote,
@@ -127,12 +95,25 @@ export function planQuoteUpdate(
   stages: readonly Expense[],
   context: StageContext,
 ): RecordEdit[] {
-  const hasSchedule = quote.status === 'accepted' && stages.length > 0;
+  const revised = { ...quote, ...changes };
+  const inheritedFields = diffFields(
+    getInheritedFields(quote),
+    getInheritedFields(revised),
+  );
+  const shouldRebalance =
+    quote.status === 'accepted' &&
+    stages.length > 0 &&
+    calculateQuoteTotal(revised).totalCents !==
+      calculateQuoteTotal(quote).totalCents;
   return [
     { action: 'update', entity: 'quote', id: quote.id, fields: changes },
-    ...(hasSchedule
-      ? planRevision({ ...quote, ...changes }, stages, context)
-      : []),
+    ...stages.filter(isPayable).map(({ id }): RecordEdit => ({
+      action: 'update',
+      entity: 'expense',
+      id,
+      fields: inheritedFields,
+    })),
+    ...(shouldRebalance ? planStageRebalance(revised, stages, context) : []),
   ];
 }
 
@@ -191,7 +172,8 @@ export function planPayment(
         action: 'update',
         entity: 'expense',
         id: stage.id,
-        fields: { paid: true, date },
+        // The amount overrides an earlier revision on a device that has not synced yet.
+        fields: { amount: stage.amount, paid: true, date },
       },
     ];
   }

@@ -6,7 +6,10 @@ import {
 
 import type { Expense, Quote } from '../../../shared/api/records';
 import { findExcessiveDepositPercent } from '../../../shared/domain/payments/deposit';
-import { isPayable } from '../../../shared/domain/payments/stages';
+import {
+  calculateBalanceCents,
+  isPayable,
+} from '../../../shared/domain/payments/stages';
 import { calculateQuoteTotal } from '../../../shared/domain/totals/calculateQuoteTotal';
 import { getExpenseCents } from '../../../shared/domain/totals/expenseCents';
 import { useRecords } from '../../../shared/hooks/useRecords';
@@ -29,11 +32,7 @@ import {
   type ScheduleFormValues,
   toStageValues,
 } from '../domain/scheduleForm';
-import {
-  calculateBalanceCents,
-  planAcceptance,
-  toStageDraft,
-} from '../domain/stageEdits';
+import { planAcceptance, toStageDraft } from '../domain/stageEdits';
 import { useStageContext, useStages } from './useStages';
 
 interface ScheduleForm {
@@ -59,6 +58,7 @@ export function useScheduleForm(quote: Quote): ScheduleForm {
   const linkablePayments = listLinkablePayments(
     quote,
     useRecords('expense', projectId),
+    useRecords('quote', projectId),
   );
   const basis = {
     balanceCents: calculateBalanceCents(quote, stages),
@@ -104,7 +104,7 @@ export function useScheduleForm(quote: Quote): ScheduleForm {
       payments.map(({ id }) => id),
       { shouldDirty: true },
     );
-    if (savedDrafts.length === 0) {
+    if (savedDrafts.length === 0 || stageArray.fields.length === 0) {
       stageArray.replace(proposeValues(payments));
     }
   }

@@ -91,7 +91,9 @@ function PaymentScheduleForm({ quote }: { quote: Quote }): ReactElement {
               {linkablePayments.map(expense => (
                 <CheckboxRow
                   key={expense.id}
-                  title={expense.note || 'Payment'}
+                  title={
+                    expense.note || (expense.isRefund ? 'Refund' : 'Payment')
+                  }
                   subtitle={`${formatMoney(getExpenseCents(expense))} · ${formatShortDate(expense.date, today)}`}
                   isChecked={linkedPayments.includes(expense)}
                   onChange={isLinked => setLinked(expense, isLinked)}

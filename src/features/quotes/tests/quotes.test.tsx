@@ -198,3 +198,63 @@ test('withdrawing a quote removes only its unpaid stages', async () => {
     expect(listAmounts(listRecords('expense'))).toEqual([1_000]),
   );
 });
+
+test('an unnamed stage does not block accepting without stages', async () => {
+  const listRecords = await renderQuote({ quote: [quote] });
+  await pressButton('Review and accept');
+  await pressButton('Add a stage');
+  fireEvent.press(screen.getByRole('switch', { name: /^Pay in stages/ }));
+
+  await pressButton('Accept quote');
+
+  await waitFor(() =>
+    expect(listRecords('quote')).toMatchObject([{ status: 'accepted' }]),
+  );
+});
+
+test('says when more than the quote has been paid', async () => {
+  await renderQuote({
+    quote: [acceptedQuote],
+    expense: [buildStage({ amount: 10_400, paid: true })],
+  });
+
+  expect(
+    await screen.findByText('You have paid $400 more than the quote'),
+  ).toBeOnTheScreen();
+});
+
+describe('a paid stage in the expense form', () => {
+  async function openDeposit() {
+    const listRecords = await renderQuote({
+      quote: [acceptedQuote],
+      expense: [
+        buildStage({ amount: 2_000, note: 'Deposit', paid: true }),
+        buildStage({ amount: 6_000 }),
+        buildStage({ amount: 2_000 }),
+      ],
+    });
+    await pressButton(/^Deposit/);
+    return (amounts: number[]) =>
+      waitFor(() =>
+        expect(listAmounts(listRecords('expense'))).toEqual(amounts),
+      );
+  }
+
+  test('a corrected amount is made up by the unpaid stages', async () => {
+    const expectAmounts = await openDeposit();
+    await fillField('Amount', '1000');
+
+    await pressButton('Save');
+
+    await expectAmounts([1_000, 2_250, 6_750]);
+  });
+
+  test('a deleted amount is due again', async () => {
+    const expectAmounts = await openDeposit();
+    await pressButton('Delete expense');
+
+    await pressButton('Delete');
+
+    await expectAmounts([2_500, 7_500]);
+  });
+});

@@ -145,10 +145,25 @@ test("offers the vendor's payments and unassigned contract payments as deposits"
     buildExpense({ vendorId: 'vendor', changeOrderId: 'order' }),
   ];
 
-  expect(listLinkablePayments(contract, [...linkable, ...others])).toEqual(
-    linkable,
-  );
+  expect(
+    listLinkablePayments(contract, [...linkable, ...others], [contract]),
+  ).toEqual(linkable);
 });
+
+test.each([
+  { status: 'withdrawn', expectedCount: 1 },
+  { status: 'accepted', expectedCount: 0 },
+] as const)(
+  "offers $expectedCount payments made on the vendor's $status quote",
+  ({ status, expectedCount }) => {
+    const earlier = { ...contract, id: randomUUID(), status };
+    const deposit = buildStage(500, { quoteId: earlier.id, paid: true });
+
+    expect(
+      listLinkablePayments(contract, [deposit], [earlier, contract]),
+    ).toHaveLength(expectedCount);
+  },
+);
 
 describe('revising a quote', () => {
   const paidStage = buildStage(10_000, { paid: true });
@@ -169,6 +184,30 @@ describe('revising a quote', () => {
 
   test('adds a balance when every stage is paid', () => {
     expect(revise(10_500, [paidStage])).toEqual([10_000, 500]);
+  });
+
+  test('a new note creates no stage for an unscheduled balance', () => {
+    const edits = planQuoteUpdate(
+      contract,
+      { note: 'Signed' },
+      [paidStage],
+      context,
+    );
+
+    expect(applyExpenseEdits([paidStage], edits)).toEqual([paidStage]);
+  });
+
+  test('a new vendor takes over the unpaid stages only', () => {
+    const edits = planQuoteUpdate(
+      contract,
+      { vendorId: 'other' },
+      stages,
+      context,
+    );
+
+    expect(
+      applyExpenseEdits(stages, edits).map(stage => stage.vendorId),
+    ).toEqual(['vendor', 'other', 'other']);
   });
 
   test('creates no stage for a quote without a schedule', () => {

@@ -6,13 +6,13 @@ import { View } from 'react-native';
 import { DateInput } from '../../../shared/ui/DateInput';
 import { FieldFrame } from '../../../shared/ui/FieldFrame';
 import { IconButton } from '../../../shared/ui/IconButton';
-import type { TaskFormState } from '../hooks/useTaskForm';
+import type { TaskDraftForm } from '../hooks/useTaskDraft';
 
 const LABEL = 'Start no earlier than';
 
 export function EarliestStartField({
   control,
-}: Pick<TaskFormState, 'control'>): ReactElement {
+}: Pick<TaskDraftForm, 'control'>): ReactElement {
   const {
     field: { value, onChange },
     fieldState: { error },

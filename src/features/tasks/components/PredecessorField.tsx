@@ -7,10 +7,10 @@ import type { ScheduledTask } from '../../../shared/domain/schedule/calculatePro
 import { Chip } from '../../../shared/ui/Chip';
 import { ChipRow } from '../../../shared/ui/ChipRow';
 import { FieldFrame } from '../../../shared/ui/FieldFrame';
-import type { TaskFormState } from '../hooks/useTaskForm';
+import type { TaskDraftForm } from '../hooks/useTaskDraft';
 
 interface PredecessorFieldProps {
-  control: TaskFormState['control'];
+  control: TaskDraftForm['control'];
   taskId: string;
   tasks: ScheduledTask[];
   today: string;

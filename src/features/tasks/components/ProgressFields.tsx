@@ -11,7 +11,7 @@ import {
 import { FieldFrame } from '../../../shared/ui/FieldFrame';
 import { SegmentedControl } from '../../../shared/ui/SegmentedControl';
 import { Slider } from '../../../shared/ui/Slider';
-import type { TaskFormState } from '../hooks/useTaskForm';
+import type { TaskDraftForm } from '../hooks/useTaskDraft';
 
 const PERCENT_STEP = 5;
 const STATUS_OPTIONS = TASK_STATUSES.map(value => ({
@@ -20,7 +20,7 @@ const STATUS_OPTIONS = TASK_STATUSES.map(value => ({
 }));
 
 interface ProgressFieldsProps {
-  form: TaskFormState;
+  form: TaskDraftForm;
   hasPercent: boolean;
 }
 

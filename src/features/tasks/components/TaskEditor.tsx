@@ -19,7 +19,7 @@ import { Screen } from '../../../shared/ui/Screen';
 import { ScreenScroll } from '../../../shared/ui/ScreenScroll';
 import { TaskPhotos } from '../../photos';
 import { useDeleteTask } from '../hooks/useDeleteTask';
-import { useTaskForm } from '../hooks/useTaskForm';
+import { useTaskDraft } from '../hooks/useTaskDraft';
 
 interface TaskEditorProps {
   /** The values that the form opens with. */
@@ -36,7 +36,7 @@ export function TaskEditor({
   const { id, projectId, isHandover } = initialTask;
   const schedule = useSchedule(projectId);
   const savedTask = schedule.taskById.get(id);
-  const { form, preview } = useTaskForm(initialTask, isNew);
+  const { form, preview } = useTaskDraft(initialTask, isNew);
   const { control } = form;
   const { deleteTask, isDeleting } = useDeleteTask(
     initialTask,

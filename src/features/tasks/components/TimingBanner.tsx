@@ -30,13 +30,17 @@ export function TimingBanner({
   if (savedTask?.status === 'done') {
     return <Banner tone="success" title={`Done · ${dates}`} />;
   }
-  if (savedTask?.isOverdue && task.earlyFinish < today) {
+  // The projection belongs to the saved dates, so an edit to them hides it.
+  const isBehind =
+    savedTask?.earlyFinish === task.earlyFinish &&
+    savedTask.projectedFinish > savedTask.earlyFinish;
+  if (isBehind) {
     return (
       <Banner
         tone="warning"
         icon={ClockAlert}
-        title={`Overdue · ${dates}`}
-        message={`At the progress entered, it ends ${formatDate(savedTask.projectedFinish, today)}.`}
+        title={`${savedTask.isOverdue ? 'Overdue' : 'Running late'} · ${dates}`}
+        message={`At the progress entered, it ${task.isHandover ? 'falls on' : 'ends'} ${formatDate(savedTask.projectedFinish, today)}.`}
       />
     );
   }

@@ -8,12 +8,12 @@ import {
 import { useCatalogue } from '../../../shared/hooks/useCatalogue';
 import { SelectField } from '../../../shared/ui/form/SelectField';
 import { StepperField } from '../../../shared/ui/form/StepperField';
-import type { TaskFormState } from '../hooks/useTaskForm';
+import type { TaskDraftForm } from '../hooks/useTaskDraft';
 
 /** The category and the duration, which Handover does not have. */
 export function WorkFields({
   control,
-}: Pick<TaskFormState, 'control'>): ReactElement {
+}: Pick<TaskDraftForm, 'control'>): ReactElement {
   const { workCategories } = useCatalogue();
   const categoryOptions = [
     { value: '', label: 'No category' },

@@ -1,16 +1,19 @@
 import { useState } from 'react';
 
 import type { Task } from '../../../shared/api/records';
+import type { RecordEdit } from '../../../shared/application/store/applyEdit';
 import { getWriteErrorMessage } from '../../../shared/application/store/recordLimits';
 import { toTaskEdits } from '../../../shared/application/store/toTaskEdits';
+import { getDueDate, isPayable } from '../../../shared/domain/payments/stages';
 import { calculatePlan } from '../../../shared/domain/schedule/calculatePlan';
 import { describeHandoverMove } from '../../../shared/domain/schedule/describeHandoverMove';
 import {
   applyTaskChanges,
   planTaskDeletion,
 } from '../../../shared/domain/schedule/taskChanges';
+import { useRecords } from '../../../shared/hooks/useRecords';
 import { useRecordWriter } from '../../../shared/hooks/useRecordWriter';
-import { usePlanInput } from '../../../shared/hooks/useSchedule';
+import { usePlanInput, useSchedule } from '../../../shared/hooks/useSchedule';
 import { showNotice } from '../../../shared/ui/notices';
 import { useConfirm } from '../../../shared/ui/useConfirm';
 
@@ -23,13 +26,27 @@ export function useDeleteTask(
   const confirm = useConfirm();
   const writer = useRecordWriter();
   const input = usePlanInput(task.projectId);
+  const schedule = useSchedule(task.projectId);
+  const expenses = useRecords('expense', task.projectId);
   const [isDeleting, setIsDeleting] = useState(false);
+
+  /** Without its task, a stage is due on its own date, which may be out of date. */
+  function planStageDates(): RecordEdit[] {
+    return expenses
+      .filter(expense => expense.taskId === task.id && isPayable(expense))
+      .map(stage => ({
+        action: 'update',
+        entity: 'expense',
+        id: stage.id,
+        fields: { date: getDueDate(stage, schedule, today) },
+      }));
+  }
 
   async function deleteTask(): Promise<void> {
     const changes = planTaskDeletion(input.tasks, task.id);
     const tasks = applyTaskChanges(input.tasks, changes);
     const handoverText = describeHandoverMove(
-      calculatePlan(input).handoverDate,
+      schedule.handoverDate,
       calculatePlan({ ...input, tasks }).handoverDate,
       today,
     );
@@ -48,7 +65,10 @@ export function useDeleteTask(
     }
     setIsDeleting(true);
     try {
-      await writer.write(task.projectId, toTaskEdits(changes));
+      await writer.write(task.projectId, [
+        ...planStageDates(),
+        ...toTaskEdits(changes),
+      ]);
       onDeleted();
     } catch (error) {
       setIsDeleting(false);

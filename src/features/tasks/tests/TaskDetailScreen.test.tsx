@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   CHAIN,
@@ -10,7 +10,12 @@ import {
   renderTasks,
   TILING,
 } from './taskScenario';
-import { fillField, pressButton } from '../../../../test/renderApp';
+import { buildExpense, buildProject } from '../../../../test/factories';
+import {
+  fillField,
+  pressButton,
+  renderProject,
+} from '../../../../test/renderApp';
 import { selectOption } from '../../../../test/selectOption';
 
 describe('editing', () => {
@@ -189,6 +194,23 @@ describe('deleting', () => {
     ).toBeOnTheScreen();
   });
 
+  test('an unpaid stage keeps the due date that it had', async () => {
+    const stage = buildExpense({ taskId: TILING.id, date: '2027-02-01' });
+    const { api, userId } = await renderProject('Tasks', {
+      records: { project: [buildProject()], task: CHAIN, expense: [stage] },
+    });
+    await openTask('Tiling');
+
+    await pressButton('Delete task');
+    await pressButton('Delete');
+
+    await waitFor(() =>
+      expect(api.listRecords(userId, 'expense')).toMatchObject([
+        { date: '2027-03-08' },
+      ]),
+    );
+  });
+
   test('the successor is linked to the predecessor', async () => {
     const { expectSyncedTask } = await renderTasks();
     await openTask('Tiling');
@@ -219,4 +241,14 @@ describe('Handover', () => {
     await screen.findByRole('checkbox', { name: /^Hacking/ });
     expect(screen.queryByRole('checkbox', { name: /^Handover/ })).toBeNull();
   });
+});
+
+test('a task that waits for late work shows its projected finish', async () => {
+  await renderTasks(CHAIN, { startDate: '2027-02-26' });
+
+  await openTask('Painting');
+
+  expect(
+    await screen.findByText('At the progress entered, it ends Wed 10 Mar.'),
+  ).toBeOnTheScreen();
 });

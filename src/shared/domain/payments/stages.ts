@@ -1,8 +1,12 @@
-import type { Expense } from '../../api/records';
+import type { Expense, Quote } from '../../api/records';
 import type {
   ProjectSchedule,
   ScheduledTask,
 } from '../schedule/calculateProjectSchedule';
+import { calculateQuoteTotal } from '../totals/calculateQuoteTotal';
+import { sumExpenseCents } from '../totals/expenseCents';
+
+export const MAIN_CONTRACT_CATEGORY_ID = 'main_contract';
 
 export type TaskLookup = Pick<ProjectSchedule, 'taskById'>;
 
@@ -23,6 +27,31 @@ export function listStages(
 /** A refund is owed to the homeowner, so it is never a payment to make. */
 export function isPayable(expense: Expense): boolean {
   return !expense.paid && !expense.isRefund;
+}
+
+/** Returns the part of the quote's total that paid stages and refunds leave to pay. */
+export function calculateBalanceCents(
+  quote: Quote,
+  stages: readonly Expense[],
+): number {
+  return calculateUnscheduledCents(
+    quote,
+    stages.filter(stage => !isPayable(stage)),
+  );
+}
+
+/** Returns the quote's total less `stages`, which is negative if they exceed it. */
+export function calculateUnscheduledCents(
+  quote: Quote,
+  stages: readonly Expense[],
+): number {
+  return calculateQuoteTotal(quote).totalCents - sumExpenseCents(stages);
+}
+
+export function getStageCategoryId(quote: Quote): string {
+  return quote.isMainContract
+    ? MAIN_CONTRACT_CATEGORY_ID
+    : (quote.items[0]?.categoryId ?? MAIN_CONTRACT_CATEGORY_ID);
 }
 
 export function getStageTask(

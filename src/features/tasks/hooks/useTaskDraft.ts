@@ -18,13 +18,13 @@ import {
   toFormValues,
 } from '../domain/taskForm';
 
-export type TaskFormState = ScreenForm<TaskFormValues, TaskFormOutput>;
+export type TaskDraftForm = ScreenForm<TaskFormValues, TaskFormOutput>;
 
 /** `preview` is null while the duration or the date is invalid. */
-export function useTaskForm(
+export function useTaskDraft(
   initialTask: Task,
   isNew: boolean,
-): { form: TaskFormState; preview: TaskPreview | null } {
+): { form: TaskDraftForm; preview: TaskPreview | null } {
   const { id, projectId } = initialTask;
   const writer = useRecordWriter();
   const planInput = usePlanInput(projectId);
