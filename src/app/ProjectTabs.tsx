@@ -21,7 +21,7 @@ export function ProjectTabs(props: RootScreenProps<'Project'>): ReactElement {
     <Tab.Navigator
       key={projectId}
       backBehavior="none"
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, freezeOnBlur: true }}
       tabBar={tabBarProps => <ProjectTabBar {...tabBarProps} />}
     >
       <Tab.Screen name="Overview">

@@ -16,7 +16,11 @@ import { ProjectTabs } from './ProjectTabs';
 
 const Navigation = createStaticNavigation(
   createNativeStackNavigator({
-    screenOptions: { headerShown: false },
+    screenOptions: {
+      headerShown: false,
+      // iOS 26 goes back on a swipe anywhere, which would take drags from the chart and sliders.
+      fullScreenGestureEnabled: false,
+    },
     screenLayout: ({ route, children }) => {
       const { projectId } = (route.params ?? {}) as { projectId?: string };
       return projectId ? (
