@@ -11,6 +11,7 @@ import {
   signIn,
   test,
 } from './support/fixtures';
+import { drawPhoto, pickPhotos } from './support/photos';
 
 const NAME = 'Tampines flat';
 const DESTRUCTIVE_COLOR = 'rgb(211, 32, 32)';
@@ -126,6 +127,29 @@ test('check 11: an expense added offline reaches a second device after reconnect
   await expect(
     secondDevice.getByRole('button', { name: /^Door handles.*\$120\.50/ }),
   ).toBeVisible();
+});
+
+test('a receipt added in a new expense is uploaded with that expense', async ({
+  page,
+  account,
+}) => {
+  await account.saveRecords(buildUniqueProject({ name: NAME }));
+  await signIn(page, account.email);
+  await openProject(page, NAME, 'Costs');
+  await pressButton(page, 'Add expense');
+  await page.getByLabel('Amount').fill('45');
+  await page.getByLabel('Category', { exact: true }).selectOption('flooring');
+
+  await pressButton(page, 'Add receipt');
+  await pickPhotos(page, 'Take photo', [await drawPhoto(page, 600, 800)]);
+  await page.getByRole('button', { name: /^Receipt photo/ }).waitFor();
+  await pressButton(page, 'Save');
+
+  await expect.poll(() => account.listRecords('photo')).toHaveLength(1);
+  const [expense] = await account.listRecords('expense');
+  expect(await account.listRecords('photo')).toMatchObject([
+    { kind: 'receipt', expenseId: expense?.id },
+  ]);
 });
 
 test('a list of 5,000 expenses mounts only the rows near the screen', async ({

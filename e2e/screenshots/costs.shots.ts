@@ -17,6 +17,7 @@ import {
   signIn,
   test,
 } from '../support/fixtures';
+import { drawDemoPhotos, pickPhotos } from '../support/photos';
 
 const NAME = 'Tampines resale';
 const CATEGORY_IDS = [
@@ -114,6 +115,14 @@ function buildActiveProject() {
         taskId: records.task.find(task => task.categoryId === 'carpentry')!.id,
       }),
       buildExpense({
+        projectId,
+        date: getRelativeDate(45),
+        note: 'Curtains balance',
+        amount: 860,
+        categoryId: 'furniture',
+        vendorId: curtainShop.id,
+      }),
+      buildExpense({
         ...paid(-2),
         note: 'Rewiring and DB box',
         amount: 6120,
@@ -208,12 +217,21 @@ test('expenses of a project in progress', async ({ page, account }) => {
   await capture(page, 'costs-by-vendor');
   await scrollToText(page, 'Unpaid');
   await capture(page, 'costs-expenses-list');
+  await pressButton(page, 'Show all 3 upcoming payments');
+  await scrollToText(page, 'Upcoming');
+  await capture(page, 'costs-upcoming-expanded');
 
   await pressButton(page, /^Carpentry stage/);
   await capture(page, 'costs-expense-stage');
   await pressButton(page, 'Back');
   await pressButton(page, /^Rewiring and DB box/);
   await capture(page, 'costs-expense-edit');
+  await pressButton(page, 'Add receipt');
+  await pickPhotos(page, 'Take photo', (await drawDemoPhotos()).slice(0, 1));
+  await page
+    .getByRole('button', { name: 'Receipt photo' })
+    .scrollIntoViewIfNeeded();
+  await capture(page, 'costs-expense-receipt');
   await pressButton(page, 'Delete expense');
   await capture(page, 'costs-expense-delete');
   await pressButton(page, 'Cancel');

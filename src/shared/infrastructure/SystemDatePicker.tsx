@@ -8,7 +8,7 @@ import {
   useRef,
   useState,
 } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import type {
   DatePicker,
@@ -17,6 +17,7 @@ import type {
 import { toCalendarDate, toLocalDate } from '../domain/calendar/calendarDate';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
+import { useThemeColors } from '../ui/theme/useThemeColors';
 
 function AndroidDatePicker({
   value,
@@ -41,6 +42,7 @@ function IosDatePicker({
   onSelect,
   onDismiss,
 }: DatePickerProps): ReactElement {
+  const colors = useThemeColors();
   const [date, setDate] = useState(value);
   const [isOpen, setIsOpen] = useState(true);
   const isConfirmedRef = useRef(false);
@@ -61,6 +63,8 @@ function IosDatePicker({
       <DateTimePicker
         mode="date"
         display="inline"
+        accentColor={colors.primaryText}
+        style={styles.calendar}
         value={toLocalDate(date)}
         onValueChange={(_event, selectedDate) =>
           setDate(toCalendarDate(selectedDate))
@@ -69,6 +73,8 @@ function IosDatePicker({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ calendar: { alignSelf: 'center' } });
 
 export const SystemDatePicker: DatePicker =
   Platform.OS === 'android' ? AndroidDatePicker : IosDatePicker;

@@ -10,6 +10,9 @@ export function sendMultipart(
   form: FormData,
   { url, token, fields, onProgress, signal }: UploadRequest,
 ): Promise<UploadResponse> {
+  if (signal.aborted) {
+    return Promise.reject(new Error(`POST ${url} was aborted.`));
+  }
   Object.entries(fields).forEach(([name, value]) => form.append(name, value));
 
   return new Promise((resolve, reject) => {

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { useWindowDimensions, View, type ScrollView } from 'react-native';
 
 import { Chip } from './Chip';
@@ -27,18 +27,17 @@ export function ChipGroup<Value extends string>({
 }: ChipGroupProps<Value>): ReactElement {
   const { width: windowWidth } = useWindowDimensions();
   const scrollRef = useRef<ScrollView>(null);
-  const [rightEdges, setRightEdges] = useState<Partial<Record<string, number>>>(
-    {},
-  );
-  const selectedRightEdge = value === null ? undefined : rightEdges[value];
-  useEffect(() => {
-    if (selectedRightEdge !== undefined) {
+  const rightEdgesRef = useRef(new Map<Value | null, number>());
+  const scrollToSelected = useCallback(() => {
+    const rightEdge = rightEdgesRef.current.get(value);
+    if (rightEdge !== undefined) {
       scrollRef.current?.scrollTo({
-        x: Math.max(selectedRightEdge + SCROLL_MARGIN - windowWidth, 0),
+        x: Math.max(rightEdge + SCROLL_MARGIN - windowWidth, 0),
         animated: false,
       });
     }
-  }, [selectedRightEdge, windowWidth]);
+  }, [value, windowWidth]);
+  useEffect(scrollToSelected, [scrollToSelected]);
 
   return (
     <View role="radiogroup" aria-label={label}>
@@ -50,12 +49,12 @@ export function ChipGroup<Value extends string>({
             label={option.label}
             isSelected={option.value === value}
             onPress={() => onChange(option.value)}
-            onLayout={({ nativeEvent: { layout } }) =>
-              setRightEdges(edges => ({
-                ...edges,
-                [option.value]: layout.x + layout.width,
-              }))
-            }
+            onLayout={({ nativeEvent: { layout } }) => {
+              rightEdgesRef.current.set(option.value, layout.x + layout.width);
+              if (option.value === value) {
+                scrollToSelected();
+              }
+            }}
           />
         ))}
       </ChipRow>

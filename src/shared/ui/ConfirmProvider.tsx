@@ -56,6 +56,8 @@ export function ConfirmProvider({
     outletIdsRef.current.push(outletId);
     return () => {
       outletIdsRef.current = outletIdsRef.current.filter(id => id !== outletId);
+      // No other outlet would show this question, and its caller would wait forever.
+      setQuestion(current => (current?.outletId === outletId ? null : current));
     };
   }, []);
   const outletState = useMemo(
@@ -63,7 +65,7 @@ export function ConfirmProvider({
     [question, registerOutlet],
   );
 
-  // A question that another replaces counts as declined. Resolving twice has no effect.
+  // A question that is replaced or removed counts as declined. Resolving twice has no effect.
   const resolve = question?.resolve;
   useEffect(() => () => resolve?.(false), [resolve]);
 

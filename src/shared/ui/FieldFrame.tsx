@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { joinClasses } from './joinClasses';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldProps {
   label: string;
@@ -28,13 +29,9 @@ export function getBoxClassName(
 }
 
 export function FieldError({ error }: { error: string }): ReactElement {
+  useAnnouncement(error);
   return (
-    <Text
-      role="alert"
-      aria-live="polite"
-      variant="footnote"
-      color="destructive"
-    >
+    <Text role="alert" variant="footnote" color="destructive">
       {error}
     </Text>
   );

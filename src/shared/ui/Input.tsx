@@ -51,6 +51,8 @@ export function Input({
           aria-label={label}
           placeholderTextColor={colors.mutedForeground}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
+          // iOS scrolls a multiline input above the keyboard only if it does not scroll itself.
+          scrollEnabled={false}
           className={joinClasses(
             'w-0 flex-1 self-stretch py-3 text-foreground',
             isLarge ? 'text-[28px] font-bold' : 'text-input',

@@ -6,7 +6,7 @@ import { Icon } from './Icon';
 import { joinClasses } from './joinClasses';
 import { Text, type TextColor } from './Text';
 
-const ROW_CLASS_NAME = 'min-h-14 flex-1 flex-row items-center gap-3 py-3 pl-4';
+const ROW_CLASS_NAME = 'min-h-14 flex-row items-center gap-3 py-3 pl-4';
 
 export interface ListRowProps extends Pick<
   AccessibilityProps,
@@ -47,7 +47,10 @@ export function ListRow({
   children,
   ...accessibilityState
 }: ListRowProps): ReactElement {
-  const className = joinClasses(ROW_CLASS_NAME, accessory ? 'pr-2' : 'pr-4');
+  const className = joinClasses(
+    ROW_CLASS_NAME,
+    accessory ? 'flex-1 pr-2' : 'pr-4',
+  );
   const content = (
     <>
       {leading}
@@ -75,27 +78,30 @@ export function ListRow({
       ) : null}
     </>
   );
-  return (
-    <View className="flex-row items-center">
-      {onPress ? (
-        <Pressable
-          role={role}
-          aria-label={accessibilityLabel}
-          disabled={isDisabled}
-          onPress={() => onPress()}
-          className={joinClasses(
-            className,
-            'active:bg-muted',
-            isDisabled && 'opacity-50',
-          )}
-          {...accessibilityState}
-        >
-          {content}
-        </Pressable>
-      ) : (
-        <View className={className}>{content}</View>
+  const row = onPress ? (
+    <Pressable
+      role={role}
+      aria-label={accessibilityLabel}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      className={joinClasses(
+        className,
+        'active:bg-muted',
+        isDisabled && 'opacity-50',
       )}
-      {accessory ? <View className="pr-2">{accessory}</View> : null}
+      {...accessibilityState}
+    >
+      {content}
+    </Pressable>
+  ) : (
+    <View className={className}>{content}</View>
+  );
+  return accessory ? (
+    <View className="flex-row items-center pr-2">
+      {row}
+      {accessory}
     </View>
+  ) : (
+    row
   );
 }

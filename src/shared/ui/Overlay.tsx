@@ -20,7 +20,7 @@ import { ThemeProvider } from './theme/ThemeProvider';
 
 export interface OverlayProps {
   isOpen: boolean;
-  /** Called by Android's back button and by a tap on the backdrop. */
+  /** Called by Android's back button, by VoiceOver's escape gesture and by a tap on the backdrop. */
   onClose: () => void;
   /** Called once the overlay has gone. Until then iOS cannot present another view, such as the camera. */
   onClosed?: () => void;
@@ -70,6 +70,7 @@ export function Overlay({
             pointerEvents={isOpen ? undefined : 'none'}
           >
             <View
+              onAccessibilityEscape={onClose}
               className={joinClasses(
                 'flex-1',
                 placement === 'bottom' ? 'justify-end' : 'justify-center',

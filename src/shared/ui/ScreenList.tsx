@@ -21,6 +21,8 @@ export function ScreenList<Item>({
     <FlatList
       initialNumToRender={INITIAL_ROW_COUNT}
       windowSize={MOUNTED_VIEWPORT_COUNT}
+      // On Android, clipping takes the focus from an input in the header.
+      removeClippedSubviews={false}
       {...useBodyProps({ hasFloatingButton, isRefreshable })}
       {...listProps}
     />

@@ -95,6 +95,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     width: '100%',
     height: '100%',
-    opacity: 0,
+    // TalkBack skips a view whose opacity is 0.
+    opacity: 0.01,
   },
 });

@@ -35,7 +35,8 @@ export function Slider({
         </Text>
       </View>
       <NativeSlider
-        aria-label={label}
+        // Only React Native's own components translate `aria-label`.
+        accessibilityLabel={label}
         aria-valuemin={min}
         aria-valuemax={max}
         aria-valuenow={value}

@@ -14,7 +14,6 @@ import { getDueDate } from '../../../shared/domain/payments/stages';
 import { useSchedule } from '../../../shared/hooks/useSchedule';
 import { useToday } from '../../../shared/hooks/useToday';
 import { ListCardItem } from '../../../shared/ui/ListCardItem';
-import { useRootNavigation } from '../../../shared/ui/routes/useRootNavigation';
 import { ScreenList } from '../../../shared/ui/ScreenList';
 import {
   listExpenseItems,
@@ -53,7 +52,6 @@ export function ExpenseList({
   emptyState,
   ref,
 }: ExpenseListProps): ReactElement {
-  const navigation = useRootNavigation();
   const names = useNameLookup(projectId);
   const schedule = useSchedule(projectId);
   const today = useToday();
@@ -86,13 +84,7 @@ export function ExpenseList({
           names={names}
           dueDate={getDueDate(expense, schedule, today)}
           today={today}
-          onPress={() =>
-            navigation.navigate('ExpenseForm', {
-              projectId,
-              expenseId: expense.id,
-            })
-          }
-          onMarkPaid={() => markPaid(expense)}
+          onMarkPaid={expense.paid ? undefined : () => markPaid(expense)}
         />
       </ListCardItem>
     );

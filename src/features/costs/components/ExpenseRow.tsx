@@ -1,6 +1,6 @@
 import Clock from 'lucide-react-native/icons/clock';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import type { Expense } from '../../../shared/api/records';
@@ -10,6 +10,7 @@ import { getExpenseCents } from '../../../shared/domain/totals/expenseCents';
 import { Badge } from '../../../shared/ui/Badge';
 import { CategoryIcon } from '../../../shared/ui/CategoryIcon';
 import { ListRow } from '../../../shared/ui/ListRow';
+import { useRootNavigation } from '../../../shared/ui/routes/useRootNavigation';
 import { StatusStrip } from '../../../shared/ui/StatusStrip';
 import { Text } from '../../../shared/ui/Text';
 import { describeDueDate } from '../domain/describeDueDate';
@@ -23,19 +24,19 @@ interface ExpenseRowProps {
   names: NameLookup;
   dueDate: string;
   today: string;
-  onPress: () => void;
-  onMarkPaid: () => void;
+  /** Undefined for a paid expense, whose props then stay equal between renders. */
+  onMarkPaid: (() => void) | undefined;
 }
 
-export function ExpenseRow({
+export const ExpenseRow = memo(function ExpenseRow({
   expense,
   names,
   dueDate,
   today,
-  onPress,
   onMarkPaid,
 }: ExpenseRowProps): ReactElement {
   const { note, categoryId, vendorId, paid: isPaid, isRefund } = expense;
+  const navigation = useRootNavigation();
   const { width, fontScale } = useWindowDimensions();
   const amountText = formatMoney(getExpenseCents(expense), {
     decimals: 'always',
@@ -71,7 +72,12 @@ export function ExpenseRow({
             <CategoryIcon categoryId={categoryId} />
           )
         }
-        onPress={onPress}
+        onPress={() =>
+          navigation.navigate('ExpenseForm', {
+            projectId: expense.projectId,
+            expenseId: expense.id,
+          })
+        }
         trailing={
           <View className="items-end gap-1">
             <Text
@@ -85,7 +91,7 @@ export function ExpenseRow({
           </View>
         }
       />
-      {isPaid ? null : (
+      {onMarkPaid ? (
         <View className="mx-3 -mt-1 mb-3 overflow-hidden rounded-control">
           <StatusStrip
             {...unpaidStatus}
@@ -96,7 +102,7 @@ export function ExpenseRow({
             }}
           />
         </View>
-      )}
+      ) : null}
     </>
   );
-}
+});

@@ -69,7 +69,7 @@ describe('downloadFile', () => {
 });
 
 describe('uploadFile', () => {
-  function startUpload() {
+  function startUpload(controller = new AbortController()) {
     const xhr = {
       status: 201,
       responseText: '{}',
@@ -88,7 +88,6 @@ describe('uploadFile', () => {
       FormData: jest.requireActual('react-native/Libraries/Network/FormData')
         .default,
     });
-    const controller = new AbortController();
     const onProgress = jest.fn();
     const response = nativeFileTransfer.uploadFile({
       ...REQUEST,
@@ -154,5 +153,15 @@ describe('uploadFile', () => {
     controller.abort();
 
     await expect(response).rejects.toThrow('aborted');
+  });
+
+  it('sends nothing when the signal is already aborted', async () => {
+    const controller = new AbortController();
+    controller.abort();
+
+    const { xhr, response } = startUpload(controller);
+
+    await expect(response).rejects.toThrow('aborted');
+    expect(xhr.send).not.toHaveBeenCalled();
   });
 });

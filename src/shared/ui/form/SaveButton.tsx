@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Banner } from '../Banner';
 import { Button } from '../Button';
+import { useAnnouncement } from '../useAnnouncement';
 
 export interface SaveButtonProps {
   form: { submit: () => void; isSaving: boolean; saveError: string | null };
@@ -13,6 +14,7 @@ export function SaveButton({
   form,
   label = 'Save',
 }: SaveButtonProps): ReactElement {
+  useAnnouncement(form.saveError);
   return (
     <>
       {form.saveError ? (

@@ -5,6 +5,9 @@ import { toSgd } from '../../domain/money/cents';
 import { groupThousands } from '../../domain/money/formatMoney';
 import { parseAmount } from '../../domain/money/parseAmount';
 
+// By default, zod compiles each object schema with `new Function`, which Hermes does not fully support.
+z.config({ jitless: true });
+
 // Each rule parses the text of an input into the value that a record stores.
 
 const MAX_NAME_LENGTH = 120;

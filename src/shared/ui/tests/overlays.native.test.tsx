@@ -7,7 +7,7 @@ import {
   within,
 } from '@testing-library/react-native';
 import Camera from 'lucide-react-native/icons/camera';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import {
   fireGestureHandler,
   getByGestureTestId,
@@ -71,6 +71,29 @@ test('a question asked over a sheet is presented from inside that sheet', () => 
   expect(
     within(screen.getByLabelText('Budget')).getByText('Delete it?'),
   ).toBeOnTheScreen();
+});
+
+test('a question is declined when the sheet under it closes', async () => {
+  let closeSheet!: () => void;
+  function ClosableSheet({ children }: { children: ReactNode }) {
+    const [isOpen, setIsOpen] = useState(true);
+    useEffect(() => {
+      closeSheet = () => setIsOpen(false);
+    }, []);
+    return (
+      <UiProvider>
+        {children}
+        <Sheet isOpen={isOpen} title="Budget" onClose={jest.fn()}>
+          <Text>Content</Text>
+        </Sheet>
+      </UiProvider>
+    );
+  }
+  const { answer } = askQuestion(ClosableSheet);
+
+  act(closeSheet);
+
+  expect(await answer).toBe(false);
 });
 
 test('a menu runs the chosen action once, after it has closed', () => {
