@@ -2,7 +2,6 @@ const ESM_PACKAGES = [
   '(jest-)?react-native[^/]*',
   '@react-native[^/]*',
   '@react-navigation',
-  '@shopify/flash-list',
   'github-slugger',
   'lucide-react-native',
   'marked',

@@ -1,5 +1,3 @@
-import '@shopify/flash-list/jestSetup';
-
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
