@@ -96,6 +96,6 @@ const styles = StyleSheet.create({
     width: '100%',
     height: '100%',
     // TalkBack skips a view whose opacity is 0.
-    opacity: 0.01,
+    opacity: Platform.select({ android: 0.01, default: 0 }),
   },
 });
