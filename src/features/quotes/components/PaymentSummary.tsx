@@ -2,6 +2,8 @@ import Clock from 'lucide-react-native/icons/clock';
 import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
+import { DepositBanner } from './DepositBanner';
+import { StageBalanceBanner } from './StageBalanceBanner';
 import { addCalendarDays } from '../../../shared/domain/calendar/calendarDate';
 import { formatDate } from '../../../shared/domain/calendar/formatDate';
 import { toCents } from '../../../shared/domain/money/cents';
@@ -27,8 +29,6 @@ import { ProgressBar } from '../../../shared/ui/ProgressBar';
 import { useRootNavigation } from '../../../shared/ui/routes/useRootNavigation';
 import { Text } from '../../../shared/ui/Text';
 import { useQuoteNames } from '../hooks/useQuoteNames';
-import { DepositBanner } from './DepositBanner';
-import { StageBalanceBanner } from './StageBalanceBanner';
 
 const DUE_SOON_DAY_COUNT = 7;
 const MAX_NOTE_LENGTH = 60;

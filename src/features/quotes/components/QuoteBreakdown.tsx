@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { AmountLine } from './AmountLine';
 import type { Quote } from '../../../shared/api/records';
 import { toCents } from '../../../shared/domain/money/cents';
 import { formatMoney } from '../../../shared/domain/money/formatMoney';
@@ -11,7 +12,6 @@ import { Card } from '../../../shared/ui/Card';
 import { Divider } from '../../../shared/ui/ListCard';
 import { Text } from '../../../shared/ui/Text';
 import { useQuoteNames } from '../hooks/useQuoteNames';
-import { AmountLine } from './AmountLine';
 
 export function QuoteBreakdown({ quote }: { quote: Quote }): ReactElement {
   const { getCategoryName } = useQuoteNames(quote.projectId);

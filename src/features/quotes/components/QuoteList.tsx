@@ -2,6 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Scale from 'lucide-react-native/icons/scale';
 import { Fragment, type ReactElement, useMemo } from 'react';
 
+import { QuoteCard } from './QuoteCard';
 import { useEstimate } from '../../../shared/hooks/useEstimate';
 import { Banner } from '../../../shared/ui/Banner';
 import { EmptyState } from '../../../shared/ui/EmptyState';
@@ -12,7 +13,6 @@ import { SectionHeader } from '../../../shared/ui/SectionHeader';
 import { groupOverlappingQuotes } from '../domain/overlap';
 import { useQuoteNames } from '../hooks/useQuoteNames';
 import { useQuotes } from '../hooks/useQuotes';
-import { QuoteCard } from './QuoteCard';
 
 export function QuoteList({ projectId }: { projectId: string }): ReactElement {
   const navigation = useRootNavigation();

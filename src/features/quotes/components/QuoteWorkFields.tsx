@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useFieldArray, type UseFormReturn } from 'react-hook-form';
 
+import { QuoteWorkRow } from './QuoteWorkRow';
 import { useCatalogue } from '../../../shared/hooks/useCatalogue';
 import { useEstimate } from '../../../shared/hooks/useEstimate';
 import { ListCard } from '../../../shared/ui/ListCard';
@@ -8,7 +9,6 @@ import { SectionHeader } from '../../../shared/ui/SectionHeader';
 import { Select } from '../../../shared/ui/Select';
 import type { QuoteFormOutput, QuoteFormValues } from '../domain/quoteForm';
 import { useQuoteNames } from '../hooks/useQuoteNames';
-import { QuoteWorkRow } from './QuoteWorkRow';
 
 interface QuoteWorkFieldsProps {
   projectId: string;

@@ -1,6 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
+import { PayStageSheet } from './PayStageSheet';
+import { StageBalanceBanner } from './StageBalanceBanner';
 import type { Expense, Quote } from '../../../shared/api/records';
 import { formatShortDate } from '../../../shared/domain/calendar/formatDate';
 import { formatMoney } from '../../../shared/domain/money/formatMoney';
@@ -18,8 +20,6 @@ import { ListRow } from '../../../shared/ui/ListRow';
 import { useRootNavigation } from '../../../shared/ui/routes/useRootNavigation';
 import { SectionHeader } from '../../../shared/ui/SectionHeader';
 import { Text } from '../../../shared/ui/Text';
-import { PayStageSheet } from './PayStageSheet';
-import { StageBalanceBanner } from './StageBalanceBanner';
 
 function StageRow({
   stage,

@@ -1,6 +1,6 @@
+import type { ComparedQuote, Comparison } from './compareQuotes';
 import type { Quote } from '../../../shared/api/records';
 import { formatMoney } from '../../../shared/domain/money/formatMoney';
-import type { ComparedQuote, Comparison } from './compareQuotes';
 
 export interface Finding {
   tone: 'warning' | 'success';

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { StageDraft } from './proposeStages';
 import type { Expense } from '../../../shared/api/records';
 import { sumCents } from '../../../shared/domain/money/cents';
 import {
@@ -9,7 +10,6 @@ import {
 import { parseAmount } from '../../../shared/domain/money/parseAmount';
 import { sumExpenseCents } from '../../../shared/domain/totals/expenseCents';
 import { createNameRule } from '../../../shared/ui/form/fieldRules';
-import type { StageDraft } from './proposeStages';
 
 const NAME_RULE = createNameRule('Name this stage');
 

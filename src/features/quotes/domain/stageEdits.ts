@@ -1,4 +1,5 @@
 /** The record edits that keep a quote's stages equal to its total. None changes a paid amount. */
+import type { StageDraft } from './proposeStages';
 import type { Expense, Quote } from '../../../shared/api/records';
 import type { Clock } from '../../../shared/application/ports/Clock';
 import type { RecordEdit } from '../../../shared/application/store/applyEdit';
@@ -15,7 +16,6 @@ import {
   type TaskLookup,
 } from '../../../shared/domain/payments/stages';
 import { calculateQuoteTotal } from '../../../shared/domain/totals/calculateQuoteTotal';
-import type { StageDraft } from './proposeStages';
 
 export interface StageContext extends RebalanceContext {
   schedule: TaskLookup;

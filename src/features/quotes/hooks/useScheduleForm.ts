@@ -4,6 +4,7 @@ import {
   useWatch,
 } from 'react-hook-form';
 
+import { useStageContext, useStages } from './useStages';
 import type { Expense, Quote } from '../../../shared/api/records';
 import { findExcessiveDepositPercent } from '../../../shared/domain/payments/deposit';
 import {
@@ -33,7 +34,6 @@ import {
   toStageValues,
 } from '../domain/scheduleForm';
 import { planAcceptance, toStageDraft } from '../domain/stageEdits';
-import { useStageContext, useStages } from './useStages';
 
 interface ScheduleForm {
   form: ScreenForm<ScheduleFormValues, ScheduleFormOutput>;

@@ -1,12 +1,12 @@
-import { compareQuotes } from '../domain/compareQuotes';
-import { describeComparison } from '../domain/describeComparison';
-import { groupOverlappingQuotes } from '../domain/overlap';
 import {
   buildItemisedQuote,
   estimate,
   tileLine,
   vinylLine,
 } from './sampleEstimate';
+import { compareQuotes } from '../domain/compareQuotes';
+import { describeComparison } from '../domain/describeComparison';
+import { groupOverlappingQuotes } from '../domain/overlap';
 
 const fullQuote = buildItemisedQuote(
   { flooring: 10_500, painting: 2_000 },

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import fc from 'fast-check';
 
+import { buildItemisedQuote } from './sampleEstimate';
 import {
   buildPlannedProject,
   getPresetCategoryIds,
@@ -17,7 +18,6 @@ import {
   planQuoteUpdate,
   planUnpaidStageRemoval,
 } from '../domain/stageEdits';
-import { buildItemisedQuote } from './sampleEstimate';
 
 const categoryIds = getPresetCategoryIds('resale_full');
 const schedule = buildSchedule(buildPlannedProject({ categoryIds }).task);

@@ -1,7 +1,7 @@
-import type { Defect, Expense } from '../../api/records';
-import type { ScheduledTask } from '../schedule/calculateProjectSchedule';
 import { isPayable, type TaskLookup } from './stages';
 import { findUnfinishedTask } from './summarisePayments';
+import type { Defect, Expense } from '../../api/records';
+import type { ScheduledTask } from '../schedule/calculateProjectSchedule';
 
 export interface PaymentRisks {
   unfinishedTask: ScheduledTask | null;

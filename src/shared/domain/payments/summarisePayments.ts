@@ -1,10 +1,3 @@
-import type { Expense, Quote } from '../../api/records';
-import type {
-  ProjectSchedule,
-  ScheduledTask,
-} from '../schedule/calculateProjectSchedule';
-import { calculateQuoteTotal } from '../totals/calculateQuoteTotal';
-import { getExpenseCents } from '../totals/expenseCents';
 import { findExcessiveDepositPercent } from './deposit';
 import {
   getDueDate,
@@ -13,6 +6,13 @@ import {
   listStages,
   type TaskLookup,
 } from './stages';
+import type { Expense, Quote } from '../../api/records';
+import type {
+  ProjectSchedule,
+  ScheduledTask,
+} from '../schedule/calculateProjectSchedule';
+import { calculateQuoteTotal } from '../totals/calculateQuoteTotal';
+import { getExpenseCents } from '../totals/expenseCents';
 
 export interface NextPayment {
   expense: Expense;

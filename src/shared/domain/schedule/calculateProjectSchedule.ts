@@ -15,7 +15,7 @@ import {
   type TaskStatus,
 } from './taskProgress';
 import type { PublicHoliday } from '../../api/catalogue';
-import { getWeek } from '../calendar/calendarDate';
+import { addCalendarDays, getWeek } from '../calendar/calendarDate';
 import {
   countDaysBetween,
   DAYS_PER_WEEK,
@@ -133,7 +133,8 @@ export function calculateProjectSchedule(
   const delay = calculateDelay(plan, input.tasks, today);
   const tasks = listScheduledTasks(input, plan.schedule, delay);
   const openTasks = tasks.filter(task => task.status !== 'done');
-  const thisSunday = getWeek(today).endDate;
+  // On a Sunday no working day is left, so "this week" is the coming one.
+  const thisSunday = getWeek(addCalendarDays(today, 1)).endDate;
   const isInSchedule = (date: string): boolean =>
     date >= startDate && date <= handoverDate;
 

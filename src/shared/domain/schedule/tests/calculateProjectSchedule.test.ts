@@ -126,3 +126,9 @@ test('weeks are counted from Monday to Sunday', () => {
     weekCount: 3,
   });
 });
+
+test("on a Sunday, this week's tasks are those of the coming week", () => {
+  const schedule = buildSchedule([buildTask('a', 2)], { today: '2027-02-28' });
+
+  expect(schedule.thisWeekTasks).toMatchObject([{ id: 'a' }]);
+});
