@@ -24,10 +24,10 @@ test('Estimate', async ({ page, account }) => {
   await account.saveRecords(records);
   await signIn(page, account.email);
   await openProject(page, 'Tampines resale', 'Estimate');
-  await captureWhenShown(page, 'Project management', 'estimate');
+  await captureWhenShown(page, 'Full-height wardrobe', 'estimate');
 
-  await pressButton(page, /^Project management/);
-  await page.getByLabel('Your rate per m²').fill('9.50');
+  await pressButton(page, /^Full-height wardrobe/);
+  await page.getByLabel('Your rate per ft run').fill('285.50');
   await captureWhenShown(page, 'Reset to benchmark', 'estimate-line');
   await pressButton(page, 'Save');
 

@@ -1,6 +1,6 @@
+import { describeUnsyncedWork } from '../../../shared/domain/describeUnsyncedWork';
 import { useSyncStatus } from '../../../shared/hooks/useSyncStatus';
 import { usePendingPhotoCount } from '../../photos';
-import { describeUnsyncedWork } from '../domain/describeUnsyncedWork';
 
 /** Describes what exists only on this device, or returns null. */
 export function useUnsyncedWork(): string | null {

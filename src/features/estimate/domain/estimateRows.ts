@@ -1,7 +1,4 @@
-import type {
-  Estimate,
-  EstimateCategory,
-} from '../../../shared/domain/estimate/calculateEstimate';
+import type { EstimateCategory } from '../../../shared/domain/estimate/calculateEstimate';
 import type { PricedLine } from '../../../shared/domain/estimate/priceLine';
 import {
   getRowPosition,
@@ -40,10 +37,10 @@ function listCategoryBody({
 
 /** Flattens the categories into the rows of one virtualised list; each category is a card. */
 export function listEstimateRows(
-  estimate: Estimate,
+  categories: readonly EstimateCategory[],
   collapsedIds: readonly string[],
 ): EstimateRow[] {
-  return estimate.categories.flatMap(category => {
+  return categories.flatMap(category => {
     const isExpanded = !collapsedIds.includes(category.categoryId);
     const rows: RowContent[] = [
       { kind: 'category', key: category.categoryId, category, isExpanded },

@@ -31,6 +31,7 @@ import { LineRow } from '../components/LineRow';
 import { OverrideSheet } from '../components/OverrideSheet';
 import { listEstimateRows, type EstimateRow } from '../domain/estimateRows';
 import { formatCategoryCount, formatItemCount } from '../domain/formatCounts';
+import { sortByBenchmarkCost } from '../domain/sortByBenchmarkCost';
 
 interface LineEditor {
   record: EstimateLine;
@@ -48,8 +49,12 @@ export function EstimateScreen({
   const [collapsedIds, setCollapsedIds] = useState<string[]>([]);
   const [editor, setEditor] = useState<LineEditor | null>(null);
   const rows = useMemo(
-    () => listEstimateRows(estimate, collapsedIds),
-    [estimate, collapsedIds],
+    () =>
+      listEstimateRows(
+        sortByBenchmarkCost(estimate.categories, project.floorAreaSqm),
+        collapsedIds,
+      ),
+    [estimate, project.floorAreaSqm, collapsedIds],
   );
   const isAllCollapsed = project.categoryIds.every(id =>
     collapsedIds.includes(id),

@@ -7,6 +7,7 @@ import { usePullToRefresh } from '../../../shared/hooks/usePullToRefresh';
 import { useSyncStatus } from '../../../shared/hooks/useSyncStatus';
 import { Button } from '../../../shared/ui/Button';
 import { EmptyState } from '../../../shared/ui/EmptyState';
+import { PasskeyOffer } from '../../auth';
 
 /** An empty store means "no projects" only once the device has pulled the account's records. */
 export function NoProjectsState({
@@ -19,12 +20,15 @@ export function NoProjectsState({
 
   if (lastSyncedAt !== null) {
     return (
-      <EmptyState
-        illustration="homes"
-        title="Start your first renovation"
-        message="Tell us about your home and the work you have in mind. You get an estimate and a timeline straight away."
-        action={{ label: 'New project', icon: Plus, onPress: onCreate }}
-      />
+      <>
+        <EmptyState
+          illustration="homes"
+          title="Start your first renovation"
+          message="Tell us about your home and the work you have in mind. You get an estimate and a timeline straight away."
+          action={{ label: 'New project', icon: Plus, onPress: onCreate }}
+        />
+        <PasskeyOffer />
+      </>
     );
   }
   if (isOnline && !hasFailed) {

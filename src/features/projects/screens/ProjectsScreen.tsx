@@ -49,7 +49,6 @@ export function ProjectsScreen(): ReactElement {
     >
       {projects.length === 0 ? (
         <ScreenScroll isRefreshable>
-          <PasskeyOffer />
           <NoProjectsState onCreate={startNewProject} />
         </ScreenScroll>
       ) : (

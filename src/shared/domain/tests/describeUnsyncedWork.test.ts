@@ -1,4 +1,4 @@
-import { describeUnsyncedWork } from '../domain/describeUnsyncedWork';
+import { describeUnsyncedWork } from '../describeUnsyncedWork';
 
 test.each([
   [0, 0, null],
