@@ -172,74 +172,81 @@ export function ComparisonTable({
   );
 
   return (
-    <Card variant="flush" className="flex-row">
-      <View style={{ width: NAME_COLUMN_WIDTH * fontScale }}>
-        <Cell row="header" />
-        {[
-          ...categories.map(({ categoryId }) => getCategoryName(categoryId)),
-          'Quoted',
-        ].map((name, index) => (
-          <Cell key={index} isLeading>
-            <Text variant="label" numberOfLines={2}>
-              {name}
-            </Text>
-          </Cell>
-        ))}
-        <Cell row="total" isLeading>
-          <Text variant="label" color="accentForeground">
-            Like for like
-          </Text>
-        </Cell>
-      </View>
-      <ScrollView horizontal tabIndex={0} contentContainerClassName="grow">
-        {isEstimateFirst ? estimateColumn : null}
-        {quotes.map(compared => (
-          <View
-            key={compared.quote.id}
-            accessible
-            role="group"
-            aria-label={describeColumn(compared)}
-            className="grow"
-            style={columnStyle}
-          >
-            <Cell row="header">
-              <Text
-                variant="label"
-                numberOfLines={2}
-                className="text-right"
-                style={{ maxWidth: MAX_VENDOR_NAME_WIDTH * fontScale }}
-              >
-                {getVendorName(compared.quote)}
+    <>
+      {isEstimateFirst ? null : (
+        <Text variant="footnote" color="mutedForeground">
+          Swipe the table sideways for the other columns.
+        </Text>
+      )}
+      <Card variant="flush" className="flex-row">
+        <View style={{ width: NAME_COLUMN_WIDTH * fontScale }}>
+          <Cell row="header" />
+          {[
+            ...categories.map(({ categoryId }) => getCategoryName(categoryId)),
+            'Quoted',
+          ].map((name, index) => (
+            <Cell key={index} isLeading>
+              <Text variant="label" numberOfLines={2}>
+                {name}
               </Text>
             </Cell>
-            {compared.cells.map(cell => (
-              <Cell key={cell.categoryId}>
-                <CategoryPrice cell={cell} />
-              </Cell>
-            ))}
-            <Cell>
-              <Dollars cents={compared.totalCents} weight="semibold" />
-            </Cell>
-            <Cell row="total">
-              <Dollars
-                cents={compared.likeForLikeCents}
-                color="accentForeground"
-                weight="bold"
-              />
-              {compared.deviationPercent === null ? null : (
+          ))}
+          <Cell row="total" isLeading>
+            <Text variant="label" color="accentForeground">
+              Like for like
+            </Text>
+          </Cell>
+        </View>
+        <ScrollView horizontal tabIndex={0} contentContainerClassName="grow">
+          {isEstimateFirst ? estimateColumn : null}
+          {quotes.map(compared => (
+            <View
+              key={compared.quote.id}
+              accessible
+              role="group"
+              aria-label={describeColumn(compared)}
+              className="grow"
+              style={columnStyle}
+            >
+              <Cell row="header">
                 <Text
-                  variant="caption"
-                  color="accentForeground"
-                  numberOfLines={1}
+                  variant="label"
+                  numberOfLines={2}
+                  className="text-right"
+                  style={{ maxWidth: MAX_VENDOR_NAME_WIDTH * fontScale }}
                 >
-                  {describeDeviation(compared.deviationPercent)}
+                  {getVendorName(compared.quote)}
                 </Text>
-              )}
-            </Cell>
-          </View>
-        ))}
-        {isEstimateFirst ? null : estimateColumn}
-      </ScrollView>
-    </Card>
+              </Cell>
+              {compared.cells.map(cell => (
+                <Cell key={cell.categoryId}>
+                  <CategoryPrice cell={cell} />
+                </Cell>
+              ))}
+              <Cell>
+                <Dollars cents={compared.totalCents} weight="semibold" />
+              </Cell>
+              <Cell row="total">
+                <Dollars
+                  cents={compared.likeForLikeCents}
+                  color="accentForeground"
+                  weight="bold"
+                />
+                {compared.deviationPercent === null ? null : (
+                  <Text
+                    variant="caption"
+                    color="accentForeground"
+                    numberOfLines={1}
+                  >
+                    {describeDeviation(compared.deviationPercent)}
+                  </Text>
+                )}
+              </Cell>
+            </View>
+          ))}
+          {isEstimateFirst ? null : estimateColumn}
+        </ScrollView>
+      </Card>
+    </>
   );
 }

@@ -44,7 +44,7 @@ export function StageBalanceBanner({
     <Banner
       tone="warning"
       title={`You have paid ${formatMoney(-balanceCents)} more than the quote`}
-      message={`Record a refund from ${vendorName} in Costs, then tick it here.`}
+      message={`Ask ${vendorName} for a refund, and record it here.`}
       onPress={editSchedule}
     />
   ) : (

@@ -1,6 +1,9 @@
 import type { ComparedQuote, Comparison } from './compareQuotes';
 import type { Quote } from '../../../shared/api/records';
-import { formatMoney } from '../../../shared/domain/money/formatMoney';
+import {
+  formatMoney,
+  groupThousands,
+} from '../../../shared/domain/money/formatMoney';
 
 export interface Finding {
   tone: 'warning' | 'success';
@@ -17,7 +20,7 @@ const formatDollars = (cents: number): string =>
   formatMoney(cents, { decimals: 'never' });
 
 export function describeDeviation(percent: number): string {
-  return `${Math.abs(percent)}% ${percent > 0 ? 'above' : 'below'}`;
+  return `${groupThousands(String(Math.abs(percent)))}% ${percent > 0 ? 'above' : 'below'}`;
 }
 
 function describeGap(

@@ -25,6 +25,7 @@ import { SectionHeader } from '../../../shared/ui/SectionHeader';
 import { AcceptanceEffect } from '../components/AcceptanceEffect';
 import { DepositBanner } from '../components/DepositBanner';
 import { MissingQuoteScreen } from '../components/MissingQuoteScreen';
+import { SettledQuote } from '../components/SettledQuote';
 import { StageFields } from '../components/StageFields';
 import { useQuoteNames } from '../hooks/useQuoteNames';
 import { useQuotes } from '../hooks/useQuotes';
@@ -138,6 +139,14 @@ function PaymentScheduleForm({ quote }: { quote: Quote }): ReactElement {
               );
             })
           : null}
+        {stageArray.fields.length === 0 ? (
+          <SettledQuote
+            quote={quote}
+            isOverpaid={
+              sumExpenseCents([...paidStages, ...linkedPayments]) > totalCents
+            }
+          />
+        ) : null}
         {drafts.length > 0 && drafts.length < MAX_STAGE_COUNT ? (
           <Button
             variant="secondary"

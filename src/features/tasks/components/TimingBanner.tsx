@@ -35,11 +35,12 @@ export function TimingBanner({
     savedTask?.earlyFinish === task.earlyFinish &&
     savedTask.projectedFinish > savedTask.earlyFinish;
   if (isBehind) {
+    const slackText = task.isHandover ? 'Running late' : describeSlack(task);
     return (
       <Banner
         tone="warning"
         icon={ClockAlert}
-        title={`${savedTask.isOverdue ? 'Overdue' : 'Running late'} · ${dates}`}
+        title={`${savedTask.isOverdue ? 'Overdue' : slackText} · ${dates}`}
         message={`At the progress entered, it ${task.isHandover ? 'falls on' : 'ends'} ${formatDate(savedTask.projectedFinish, today)}.`}
       />
     );

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+
+import type { Quote } from '../../../shared/api/records';
+import { getStageCategoryId } from '../../../shared/domain/payments/stages';
+import { EmptyState } from '../../../shared/ui/EmptyState';
+import { useRootNavigation } from '../../../shared/ui/routes/useRootNavigation';
+
+interface SettledQuoteProps {
+  quote: Quote;
+  isOverpaid: boolean;
+}
+
+/** Takes the position of the stage fields when payments already cover the quote. */
+export function SettledQuote({
+  quote,
+  isOverpaid,
+}: SettledQuoteProps): ReactElement {
+  const navigation = useRootNavigation();
+  const recordRefund = () =>
+    navigation.navigate('ExpenseForm', {
+      projectId: quote.projectId,
+      vendorId: quote.vendorId ?? undefined,
+      categoryId: getStageCategoryId(quote),
+    });
+  return (
+    <EmptyState
+      size="compact"
+      illustration="quotes"
+      title="Nothing is left to pay"
+      message={
+        isOverpaid
+          ? 'You have paid more than the quote. When money comes back, add it with Refund switched on, then tick it here.'
+          : undefined
+      }
+      action={
+        isOverpaid
+          ? {
+              label: 'Add a refund',
+              variant: 'secondary',
+              size: 'small',
+              onPress: recordRefund,
+            }
+          : undefined
+      }
+    />
+  );
+}
