@@ -100,6 +100,16 @@ it.each<[Home, number, number]>([
   expect(total).toBeLessThan(high);
 });
 
+it('prices 16 ft of wardrobe in a typical 4-room flat at exactly 16 × $300 × 1.10', () => {
+  const [project] = planProject(['hdb_4_room', 93, 'resale_full']).project;
+
+  const { lines } = calculateEstimate({ project, lines: [], catalogue });
+
+  expect(
+    lines.find(line => line.record.benchmarkId === 'hdb_4_room.wardrobe'),
+  ).toMatchObject({ amountCents: 528_000 });
+});
+
 it.each<[Home]>([
   [['hdb_4_room', 93, 'new_home']],
   [['hdb_4_room', 93, 'resale_full']],

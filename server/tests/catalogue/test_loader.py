@@ -48,7 +48,7 @@ def read_benchmarks(directory):
 def test_quantity_is_divided_by_the_typical_area(directory):
     vinyl, _ = read_benchmarks(directory)
 
-    assert vinyl.qty_per_sqm == Decimal("0.6667")
+    assert vinyl.qty_per_sqm == Decimal("0.666667")
 
 
 def test_lot_count_multiplies_the_rates_and_appears_in_the_name(directory):

@@ -10,7 +10,8 @@ from renokira.catalogue.files import DEFAULT_DIRECTORY, CatalogueFiles, read_cat
 from renokira.catalogue.models import MODELS
 from renokira.catalogue.schemas import Benchmark, StoredCatalogue
 
-QTY_PER_SQM_DECIMAL_PLACES = 4
+# The most that the estimator multiplies exactly.
+QTY_PER_SQM_DECIMAL_PLACES = 6
 
 
 def load_catalogue(database_url: str, directory: Path = DEFAULT_DIRECTORY) -> StoredCatalogue:

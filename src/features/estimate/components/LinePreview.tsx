@@ -9,8 +9,8 @@ import { Text } from '../../../shared/ui/Text';
 import { describeArithmetic } from '../domain/describeLine';
 import type { PriceDraft } from '../domain/lineSchemas';
 
-/** Enough for a quantity per m² with 4 decimals and a floor area with 2. */
-const EXACT_DECIMAL_PLACES = 6;
+/** Enough for the factors to reproduce the amount, where the list's 2 may not. */
+const QUANTITY_DECIMAL_PLACES = 4;
 
 interface LinePreviewProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
@@ -18,7 +18,7 @@ interface LinePreviewProps<Values extends FieldValues, Output> {
   priceDraft: PriceDraft;
 }
 
-/** The amount that a line's form would save, with its exact arithmetic. */
+/** The amount that a line's form would save, with its arithmetic. */
 export function LinePreview<
   Values extends FieldValues,
   Output extends Partial<EstimateLine>,
@@ -40,7 +40,7 @@ export function LinePreview<
       </Text>
       <Text variant="footnote" color="mutedForeground">
         {line
-          ? describeArithmetic(line, EXACT_DECIMAL_PLACES)
+          ? describeArithmetic(line, QUANTITY_DECIMAL_PLACES)
           : 'Complete the details to see the amount'}
       </Text>
     </View>

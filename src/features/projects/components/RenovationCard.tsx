@@ -2,8 +2,8 @@ import Flag from 'lucide-react-native/icons/flag';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { FiguresSkeleton } from './RenovationCardSkeleton';
 import { GROUP_ICONS } from './propertyGroups';
+import { FiguresSkeleton } from './RenovationCardSkeleton';
 import type { Project } from '../../../shared/api/records';
 import type { ProjectSummary } from '../../../shared/application/store/manifest';
 import {
