@@ -32,6 +32,7 @@ import { useQuoteNames } from '../hooks/useQuoteNames';
 
 const DUE_SOON_DAY_COUNT = 7;
 const MAX_NOTE_LENGTH = 60;
+const MAX_VENDOR_NAME_LENGTH = 30;
 
 function NextPaymentBanner({
   payment,
@@ -49,7 +50,8 @@ function NextPaymentBanner({
       ? 'due today'
       : `${dueDate < today ? 'due since' : 'due on'} ${formatDate(dueDate, today)}`;
   const subject = [
-    expense.vendorId && getVendorName(expense),
+    expense.vendorId &&
+      truncateText(getVendorName(expense), MAX_VENDOR_NAME_LENGTH),
     truncateText(expense.note, MAX_NOTE_LENGTH) ||
       getCategoryName(expense.categoryId),
   ]
