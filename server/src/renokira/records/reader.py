@@ -112,16 +112,6 @@ async def get_owned_record(
     raise NotFoundError(f"The {name} does not exist.", record_id=str(record_id))
 
 
-async def find_record(
-    session: AsyncSession, schema: type[RecordT], project_id: UUID, record_id: UUID
-) -> RecordT | None:
-    """The caller has checked the owner of project_id."""
-    for record in await load_by_id(session, [record_id]):
-        if isinstance(record.content, schema) and record.project_id == project_id:
-            return record.content
-    return None
-
-
 async def list_records(
     session: AsyncSession,
     schema: type[RecordT],

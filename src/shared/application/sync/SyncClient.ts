@@ -64,7 +64,8 @@ export class SyncClient {
         .map(({ projectId }) => projectId),
     );
     for (const projectId of editedProjectIds) {
-      await this.writeDerivedFields(projectId);
+      // Derived fields are optional, so a failure must not hold back the user's edits.
+      await this.writeDerivedFields(projectId).catch(() => undefined);
     }
     const records = await this.store.listUnsyncedRecords();
     return { cursor, batch: selectBatch(records, cursor) };
