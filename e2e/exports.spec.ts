@@ -6,6 +6,7 @@ import { buildExpense } from '../test/factories';
 import {
   buildUniqueProject,
   expect,
+  getRelativeDate,
   openProject,
   pressButton,
   signIn,
@@ -59,4 +60,27 @@ test('the expenses are shared as CSV', async ({ page, account }) => {
   const { content } = await shareDocument(page, /^Expenses For/);
 
   expect(content).toContain(",'=1+1,19.90,");
+});
+
+test('the CSV dates a stage by the projection of a late task', async ({
+  page,
+  account,
+}) => {
+  const plan = buildUniqueProject({ startDate: getRelativeDate(-60) });
+  const { id: projectId, name } = plan.project[0];
+  const stage = buildExpense({
+    projectId,
+    taskId: plan.task[0]!.id,
+    date: getRelativeDate(-55),
+  });
+  await account.saveRecords({ ...plan, expense: [stage] });
+  await signIn(page, account.email);
+  await openProject(page, name, 'Costs');
+
+  const { content } = await shareDocument(page, /^Expenses For/);
+
+  const [dueDate] = /\d{4}-\d\d-\d\d/.exec(content)!;
+  expect(Date.parse(dueDate)).toBeGreaterThanOrEqual(
+    Date.parse(getRelativeDate(0)),
+  );
 });

@@ -29,7 +29,9 @@ async def list_misses(find_ids, file_name):
     return misses
 
 
-@pytest.mark.parametrize("file_name", ["first_questions.csv", "second_questions.csv"])
+@pytest.mark.parametrize(
+    "file_name", ["first_questions.csv", "second_questions.csv", "third_questions.csv"]
+)
 async def test_at_least_27_of_30_questions_find_their_article(find_ids, file_name):
     assert len(await list_misses(find_ids, file_name)) <= 3
 
@@ -48,10 +50,14 @@ async def test_unrelated_question_finds_nothing(find_ids, question):
     assert await find_ids(question) == []
 
 
+async def test_weak_match_is_left_out_beside_a_strong_one(find_ids):
+    assert await find_ids("Is GST included in my quote?") == ["gst", "reading-a-quotation"]
+
+
 async def test_search_operators_in_a_question_are_plain_text(find_ids):
     assert await find_ids("GST's & (9% | !:* \\ <-> '") == ["gst"]
 
 
 async def test_held_out_questions_keep_their_score(find_ids):
     """Nothing was tuned to this file. Tuning to it would invalidate the documented score."""
-    assert len(await list_misses(find_ids, "third_questions.csv")) <= 4
+    assert len(await list_misses(find_ids, "fourth_questions.csv")) <= 3

@@ -30,6 +30,12 @@ async def test_a_row_holds_names_and_the_exact_amount(client, project):
     ]
 
 
+async def test_an_unpaid_stage_has_its_projected_due_date(client, project):
+    await save(client, build_record("expense", project, date="2027-03-19", dueDate="2027-03-25"))
+
+    assert (await download_rows(client, project))[0]["Date"] == "2027-03-25"
+
+
 async def test_a_refund_is_negative(client, project):
     await save(client, build_record("expense", project, amount=80, isRefund=True))
 

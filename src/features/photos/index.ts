@@ -8,7 +8,7 @@ export { PhotosProvider } from './components/PhotosProvider';
 export { PhotoThumbnail } from './components/PhotoThumbnail';
 export { ProjectCover } from './components/ProjectCover';
 export { TaskPhotos } from './components/TaskPhotos';
-export type { PhotoItem } from './domain/photoItem';
+export { isUploaded, type PhotoItem } from './domain/photoItem';
 export {
   useHasDraftPhotos,
   usePendingPhotoCount,

@@ -35,9 +35,9 @@ class TaskSummary(BaseModel):
 class PaymentSummary(BaseModel):
     note: str
     amount: JsonDecimal
-    # A payment stage is due when its task ends; any other expense is due on its date.
-    due_after_task: str | None
-    planned_date: date | None
+    due_date: date
+    # The task that a payment stage pays for.
+    task: TaskSummary | None
 
 
 class ProjectSummary(BaseModel):
@@ -56,7 +56,9 @@ class ProjectSummary(BaseModel):
     committed_spend: JsonDecimal
     paid_spend: JsonDecimal
     percent_complete: int | None
+    planned_handover_date: date | None
     projected_handover_date: date | None
+    unchecked_defect_count: int
     next_tasks: list[TaskSummary]
     next_payments: list[PaymentSummary]
 

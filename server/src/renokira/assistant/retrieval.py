@@ -9,7 +9,8 @@ from renokira.assistant.schemas import GuideArticle
 MAX_ARTICLE_COUNT = 3
 # An article that scores below this is matched only by common words in its body.
 MIN_SCORE = 0.4
-MIN_FRACTION_OF_BEST_SCORE = 0.3
+# The reply cites every returned article, so a weak match beside a strong one is left out.
+MIN_FRACTION_OF_BEST_SCORE = 0.5
 # An article about another kind of home is returned only for a close match.
 OTHER_GROUP_WEIGHT = 0.4
 # Common in questions on any subject, but absent from PostgreSQL's own stop word list.

@@ -3,7 +3,7 @@ import io
 
 from renokira.exports.project_data import ProjectData
 from renokira.records.schemas import ChangeOrder, Expense
-from renokira.records.totals import get_signed_amount
+from renokira.records.totals import get_listed_date, get_signed_amount
 
 HEADER = ("Date", "Category", "Vendor", "Note", "Amount (SGD)", "Status", "Change order")
 FORMULA_PREFIXES = ("=", "+", "-", "@", "\uff1d", "\uff0b", "\uff0d", "\uff20")
@@ -21,11 +21,12 @@ def render_expenses_csv(data: ProjectData) -> bytes:
     writer = csv.writer(output)
     writer.writerow(HEADER)
     expenses = data.list_records(Expense)
-    for expense in sorted(expenses, key=lambda item: (item.date, item.created_at, item.id)):
+    expenses.sort(key=lambda item: (get_listed_date(item), item.created_at, item.id))
+    for expense in expenses:
         order = data.find_record(ChangeOrder, expense.change_order_id)
         writer.writerow(
             (
-                expense.date.isoformat(),
+                get_listed_date(expense).isoformat(),
                 escape_formula(data.get_category_name(expense.category_id)),
                 escape_formula(data.get_vendor_name(expense.vendor_id)),
                 escape_formula(expense.note),

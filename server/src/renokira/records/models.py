@@ -136,6 +136,7 @@ class ExpenseRow(ContentRow):
     quote_id: Mapped[UUID | None]
     task_id: Mapped[UUID | None]
     created_at: Mapped[dt.datetime]
+    due_date: Mapped[dt.date | None]
 
 
 class ChangeOrderRow(ContentRow):

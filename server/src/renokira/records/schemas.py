@@ -149,6 +149,8 @@ class Expense(Record):
     quote_id: UUID | None = None
     task_id: UUID | None = None
     created_at: Instant
+    # Derived. Set only on an unpaid stage with a task; any other expense is due on its date.
+    due_date: ScheduledDate | None = None
 
 
 class ChangeOrder(Record):

@@ -1,6 +1,7 @@
 """Sums of stored amounts, for the exports and the assistant. The app prices the estimate."""
 
 from collections.abc import Iterable
+from datetime import date
 from decimal import Decimal
 
 from renokira.records.schemas import ChangeOrder, EstimateLine, Expense, Project
@@ -16,6 +17,11 @@ def sum_line_amounts(lines: Iterable[EstimateLine]) -> Decimal:
 
 def get_signed_amount(expense: Expense) -> Decimal:
     return -expense.amount if expense.is_refund else expense.amount
+
+
+def get_listed_date(expense: Expense) -> date:
+    """Return the date that the app lists: the projected due date of an unpaid stage."""
+    return expense.date if expense.paid else expense.due_date or expense.date
 
 
 def sum_committed(expenses: Iterable[Expense]) -> Decimal:

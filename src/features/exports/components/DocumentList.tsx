@@ -17,6 +17,7 @@ import { IconTile } from '../../../shared/ui/IconTile';
 import { ListCard } from '../../../shared/ui/ListCard';
 import { ListRow } from '../../../shared/ui/ListRow';
 import { useThemeColors } from '../../../shared/ui/theme/useThemeColors';
+import { isUploaded, usePhotos } from '../../photos';
 import { getDocumentFile, type DocumentKind } from '../domain/documents';
 import { useShareFile } from '../hooks/useShareFile';
 
@@ -75,6 +76,9 @@ export function DocumentList({
   const project = useProject(projectId);
   const hasExpenses = useRecords('expense', projectId).length > 0;
   const hasDefects = useRecords('defect', projectId).length > 0;
+  const hasWaitingDefectPhotos = usePhotos(projectId).some(
+    photo => photo.kind === 'defect' && !isUploaded(photo),
+  );
   const { isOnline } = useSyncStatus();
   const { mutate, isPending, isError } = useShareFile();
   const [chosenKind, setChosenKind] = useState<DocumentKind | null>(null);
@@ -108,6 +112,13 @@ export function DocumentList({
           title="Couldn't prepare the file"
           message="Check your connection."
           action={{ label: 'Retry', onPress: () => shareDocument(chosenKind) }}
+        />
+      ) : null}
+      {isOnline && hasWaitingDefectPhotos && documents.includes('defects') ? (
+        <Banner
+          tone="warning"
+          title="Some photos aren't uploaded yet"
+          message="A defect list shared now will leave them out."
         />
       ) : null}
       <ListCard>

@@ -1,6 +1,7 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildPlannedProject } from '../../../../test/buildPlannedProject';
+import { buildDefect } from '../../../../test/factories';
 import { HttpError } from '../../../../test/inMemoryApi/http';
 import { pressButton, renderProject } from '../../../../test/renderApp';
 
@@ -118,4 +119,25 @@ it('leads to sign-in when the download gets a 401', async () => {
   await pressButton(ESTIMATE);
 
   expect(await screen.findByLabelText('E-mail')).toBeOnTheScreen();
+});
+
+it('warns that the defect list leaves out a photo that is not uploaded', async () => {
+  const defect = buildDefect({ description: 'Hollow tile' });
+  const records = { ...buildPlannedProject(), defect: [defect] };
+  const { services } = await renderProject('Tasks', { records });
+  jest
+    .spyOn(services.fileTransfer, 'uploadFile')
+    .mockResolvedValue({ status: 422, body: '' });
+  fireEvent.press(screen.getByRole('radio', { name: /^Defects/ }));
+  await pressButton(/^Hollow tile/);
+  await pressButton('Add photo');
+  await pressButton('Take photo');
+  await screen.findByText('Not uploaded');
+  await pressButton('Back');
+
+  await pressButton('Share');
+
+  expect(
+    await screen.findByText("Some photos aren't uploaded yet"),
+  ).toBeOnTheScreen();
 });

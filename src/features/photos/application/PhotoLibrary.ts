@@ -15,6 +15,7 @@ import {
   mergePhotos,
   type PendingPhoto,
   type PhotoDetails,
+  recoverDetails,
 } from '../domain/photoItem';
 
 export type PhotoServices = Pick<
@@ -35,6 +36,7 @@ export type PhotoServices = Pick<
 export class PhotoLibrary {
   private readonly mutex = new Mutex();
   private isLoaded = false;
+  private isOpen = false;
 
   readonly files: PhotoFiles;
   readonly pending: PendingPhotoStore;
@@ -52,15 +54,21 @@ export class PhotoLibrary {
 
   /** Reads the stored queue, which every other operation also does first. */
   open(): Promise<void> {
+    this.isOpen = true;
     return this.runOperation(() => Promise.resolve());
   }
 
-  /** Moves the file at `sourceUri` to durable storage and queues it. */
+  close(): void {
+    this.isOpen = false;
+  }
+
+  /** Moves the file at `sourceUri` to durable storage and queues it. Returns the photo's id. */
   addPhoto(
     projectId: string,
     sourceUri: string,
     details: PhotoDetails,
-  ): Promise<void> {
+    { isDraft = false } = {},
+  ): Promise<string> {
     return this.runOperation(async () => {
       await this.session.store.loadProjects([projectId]);
       const photos = mergePhotos(
@@ -79,8 +87,14 @@ export class PhotoLibrary {
         failureCount: 0,
         failure: null,
         isDiscarded: false,
+        isDraft,
       });
+      return identity.id;
     });
+  }
+
+  saveDraft(photoId: string, details: PhotoDetails): Promise<void> {
+    return this.updatePendingPhoto(photoId, { details, isDraft: false });
   }
 
   updatePhoto(
@@ -112,27 +126,28 @@ export class PhotoLibrary {
     photoId: string,
     state: Pick<PendingPhoto, 'failure' | 'failureCount'>,
   ): Promise<void> {
-    return this.runOperation(async () => {
-      const photo = this.pending.findPhoto(photoId);
-      if (photo) {
-        await this.pending.putPhoto({ ...photo, ...state });
-      }
-    });
+    return this.updatePendingPhoto(photoId, state);
   }
 
-  /** False for an attachment whose expense or defect is still an unsaved form. */
-  hasSavedParent({ projectId, details }: PendingPhoto): boolean {
+  /** True while the photo's form is unsaved: New photo, or its expense or defect. */
+  isUnsaved({ projectId, details, isDraft }: PendingPhoto): boolean {
     const parentId = getParentId(details);
-    return !parentId || !!this.getRecords(projectId).getStored(parentId);
+    return (
+      isDraft || (!!parentId && !this.getRecords(projectId).getStored(parentId))
+    );
   }
 
-  /** Drops the attachments of a form that was closed without being saved. */
-  discardDraftAttachments(parentId: string): Promise<void> {
+  /**
+   * Drops the unsaved photos among `ids`, which are ids of photos or of their parents. An expired
+   * session also closes forms, so a closed library keeps the photos for the next sign-in.
+   */
+  discardUnsavedPhotos(ids: readonly string[]): Promise<void> {
     return this.runOperation(() =>
       this.removePendingPhotos(
         photo =>
-          getParentId(photo.details) === parentId &&
-          !this.hasSavedParent(photo),
+          this.isOpen &&
+          ids.includes(getParentId(photo.details) ?? photo.id) &&
+          this.isUnsaved(photo),
       ),
     );
   }
@@ -159,20 +174,42 @@ export class PhotoLibrary {
     return this.runOperation(() => this.reconcile(projectId));
   }
 
-  private runOperation(operation: () => Promise<void>): Promise<void> {
+  private runOperation<Result>(
+    operation: () => Promise<Result>,
+  ): Promise<Result> {
     return this.mutex.runExclusive(async () => {
       if (!this.isLoaded) {
-        await this.pending.loadPhotos();
-        const projectIds = this.pending.listPhotos().map(p => p.projectId);
-        await this.session.store.loadProjects(projectIds);
-        // No form survives a restart, so an attachment without a parent has been abandoned.
-        await this.removePendingPhotos(photo => !this.hasSavedParent(photo));
-        for (const projectId of new Set(projectIds)) {
-          await this.reconcile(projectId);
-        }
+        await this.loadQueue();
         this.isLoaded = true;
       }
-      await operation();
+      return operation();
+    });
+  }
+
+  private async loadQueue(): Promise<void> {
+    await this.pending.loadPhotos();
+    const photos = this.pending.listPhotos();
+    const projectIds = [...new Set(photos.map(photo => photo.projectId))];
+    await this.session.store.loadProjects(projectIds);
+    // No form survives a restart, and a camera photo has no other copy.
+    for (const photo of photos.filter(item => this.isUnsaved(item))) {
+      const details = recoverDetails(photo.details);
+      await this.pending.putPhoto({ ...photo, details, isDraft: false });
+    }
+    for (const projectId of projectIds) {
+      await this.reconcile(projectId);
+    }
+  }
+
+  private updatePendingPhoto(
+    photoId: string,
+    changes: Partial<PendingPhoto>,
+  ): Promise<void> {
+    return this.runOperation(async () => {
+      const photo = this.pending.findPhoto(photoId);
+      if (photo) {
+        await this.pending.putPhoto({ ...photo, ...changes });
+      }
     });
   }
 

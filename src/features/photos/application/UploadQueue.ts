@@ -38,7 +38,7 @@ export class UploadQueue {
     const { library, services, session } = this;
     this.controller = new AbortController();
     this.unsubscribers = [
-      library.pending.subscribe(() => this.resumeAfter()),
+      library.pending.subscribe(() => this.handleQueueChange()),
       services.connectivity.subscribe(() => this.handleDeviceChange()),
       services.appLifecycle.subscribe(() => this.handleDeviceChange()),
       session.store.subscribe(event => this.handleStoreWrite(event)),
@@ -51,6 +51,7 @@ export class UploadQueue {
 
   stop(): void {
     this.unsubscribers.splice(0).forEach(unsubscribe => unsubscribe());
+    this.library.close();
     this.controller.abort();
     this.cancelRetryDelay();
   }
@@ -85,6 +86,14 @@ export class UploadQueue {
     this.retryTimer = undefined;
   }
 
+  private handleQueueChange(): void {
+    const photos = this.library.pending.listPhotos();
+    this.session.syncEngine.setPendingPhotoCount(
+      photos.filter(photo => !photo.isDiscarded).length,
+    );
+    this.resumeAfter();
+  }
+
   private handleDeviceChange(): void {
     this.isInterrupted = true;
     this.cancelRetryDelay();
@@ -113,9 +122,7 @@ export class UploadQueue {
     }
     const photo = this.library.pending
       .listPhotos()
-      .find(
-        p => !p.failure && !p.isDiscarded && this.library.hasSavedParent(p),
-      );
+      .find(p => !p.failure && !p.isDiscarded && !this.library.isUnsaved(p));
     if (!photo) {
       return;
     }

@@ -1,9 +1,11 @@
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 
 import { PhotoStrip } from './PhotoStrip';
 import { useServices } from '../../../shared/hooks/useServices';
 import { FieldFrame } from '../../../shared/ui/FieldFrame';
 import { useWriteAction } from '../../../shared/ui/useWriteAction';
+import { createDetails } from '../domain/photoItem';
+import { useDiscardOnUnmount } from '../hooks/useDiscardOnUnmount';
 import { usePhotoSession } from '../hooks/usePhotoSession';
 import { usePhotoSource } from '../hooks/usePhotoSource';
 
@@ -29,33 +31,24 @@ export function AttachmentPhotos({
 }: AttachmentPhotosProps): ReactElement {
   const { clock } = useServices();
   const { library } = usePhotoSession();
-  const runAttach = useWriteAction();
-  const runDiscard = useWriteAction();
+  const runWrite = useWriteAction();
   const filter = {
     kind,
     expenseId: kind === 'receipt' ? parentId : null,
     defectId: kind === 'defect' ? parentId : null,
   };
 
-  async function attachPhotos(uris: string[]) {
-    for (const uri of uris) {
-      await library.addPhoto(projectId, uri, {
-        ...filter,
-        source: 'own',
-        caption: '',
-        taskId: null,
-        takenAt: new Date(clock.getTime()).toISOString(),
-      });
-    }
+  function attachPhotos(uris: string[]) {
+    const details = createDetails(filter, clock.getTime());
+    // All are queued at once, so that closing the form cannot overtake the later ones.
+    return Promise.all(
+      uris.map(uri => library.addPhoto(projectId, uri, details)),
+    );
   }
   const source = usePhotoSource(projectId, uris =>
-    runAttach(() => attachPhotos(uris)),
+    runWrite(() => attachPhotos(uris)),
   );
-
-  useEffect(
-    () => () => runDiscard(() => library.discardDraftAttachments(parentId)),
-    [library, parentId, runDiscard],
-  );
+  useDiscardOnUnmount([parentId]);
 
   return (
     <FieldFrame label={LABELS[kind].field}>

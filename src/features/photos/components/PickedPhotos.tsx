@@ -1,27 +1,23 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { Image, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
+import { PhotoThumbnail } from './PhotoThumbnail';
 import { IconButton } from '../../../shared/ui/IconButton';
+import type { PhotoItem } from '../domain/photoItem';
 
 interface PickedPhotosProps {
-  uris: string[];
-  onRemove: (uri: string) => void;
+  photos: PhotoItem[];
+  onRemove: (photo: PhotoItem) => void;
 }
 
 /** Previews the photos of the form. The last one cannot be removed. */
 export function PickedPhotos({
-  uris,
+  photos,
   onRemove,
 }: PickedPhotosProps): ReactElement {
-  if (uris.length <= 1) {
-    return (
-      <View className="h-48 overflow-hidden rounded-card bg-muted">
-        {uris.map(uri => (
-          <Image key={uri} source={{ uri }} style={StyleSheet.absoluteFill} />
-        ))}
-      </View>
-    );
+  if (photos.length === 1) {
+    return <PhotoThumbnail photo={photos[0]!} className="h-48 rounded-card" />;
   }
   return (
     <View className="-mx-4">
@@ -30,18 +26,17 @@ export function PickedPhotos({
         showsHorizontalScrollIndicator={false}
         contentContainerClassName="gap-2 px-4"
       >
-        {uris.map((uri, index) => (
-          <View
-            key={uri}
-            className="h-32 w-32 items-end overflow-hidden rounded-card bg-muted p-1"
-          >
-            <Image source={{ uri }} style={StyleSheet.absoluteFill} />
-            <IconButton
-              icon={X}
-              variant="overlay"
-              label={`Remove photo ${index + 1}`}
-              onPress={() => onRemove(uri)}
-            />
+        {photos.map((photo, index) => (
+          <View key={photo.id}>
+            <PhotoThumbnail photo={photo} className="h-32 w-32 rounded-card" />
+            <View className="absolute right-1 top-1">
+              <IconButton
+                icon={X}
+                variant="overlay"
+                label={`Remove photo ${index + 1}`}
+                onPress={() => onRemove(photo)}
+              />
+            </View>
           </View>
         ))}
       </ScrollView>

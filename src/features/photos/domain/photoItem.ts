@@ -26,6 +26,8 @@ export interface PendingPhoto {
   failure: UploadFailure | null;
   /** Deleted by the user. It is kept until a sync shows whether an attempt reached the server. */
   isDiscarded: boolean;
+  /** Picked, and shown in a New photo form that has not been saved. */
+  isDraft: boolean;
 }
 
 /** What a screen shows of a photo, uploaded or not. The URLs are null until it is uploaded. */
@@ -36,6 +38,21 @@ export interface PhotoItem
   blobUrl: string | null;
   thumbnailUrl: string | null;
   failure?: UploadFailure | null;
+}
+
+export function createDetails(
+  preset: Partial<PhotoDetails>,
+  now: number,
+): PhotoDetails {
+  return {
+    kind: preset.kind ?? 'progress',
+    source: preset.source ?? 'own',
+    caption: '',
+    taskId: preset.taskId ?? null,
+    expenseId: preset.expenseId ?? null,
+    defectId: preset.defectId ?? null,
+    takenAt: new Date(now).toISOString(),
+  };
 }
 
 export function isUploaded(photo: PhotoItem): boolean {
@@ -77,4 +94,17 @@ export function isAttachment({ kind }: PhotoDetails): boolean {
 
 export function getParentId(details: PhotoDetails): string | null {
   return isAttachment(details) ? (details.expenseId ?? details.defectId) : null;
+}
+
+const RECOVERY_CAPTIONS: Partial<Record<PhotoDetails['kind'], string>> = {
+  receipt: 'Receipt from an expense that wasn’t saved',
+  defect: 'From a defect that wasn’t saved',
+};
+
+/** Returns the details that show a photo in the gallery after its unsaved form was lost. */
+export function recoverDetails(details: PhotoDetails): PhotoDetails {
+  const caption = RECOVERY_CAPTIONS[details.kind];
+  return caption
+    ? { ...details, kind: 'progress', caption, expenseId: null, defectId: null }
+    : details;
 }

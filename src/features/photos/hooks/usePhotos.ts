@@ -40,6 +40,6 @@ export function useHasDraftPhotos(parentId: string): boolean {
     photo =>
       !photo.isDiscarded &&
       getParentId(photo.details) === parentId &&
-      !library.hasSavedParent(photo),
+      library.isUnsaved(photo),
   );
 }

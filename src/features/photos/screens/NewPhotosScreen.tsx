@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { useServices } from '../../../shared/hooks/useServices';
 import { useToday } from '../../../shared/hooks/useToday';
@@ -7,56 +7,63 @@ import { useScreenForm } from '../../../shared/ui/form/useScreenForm';
 import type { RootScreenProps } from '../../../shared/ui/routes';
 import { Screen } from '../../../shared/ui/Screen';
 import { ScreenScroll } from '../../../shared/ui/ScreenScroll';
+import { useWriteAction } from '../../../shared/ui/useWriteAction';
 import { PHOTO_SCHEMA, PhotoFields } from '../components/PhotoFields';
 import { PickedPhotos } from '../components/PickedPhotos';
 import { createTakenAt } from '../domain/takenAt';
+import { useDiscardOnUnmount } from '../hooks/useDiscardOnUnmount';
+import { usePhotos } from '../hooks/usePhotos';
 import { usePhotoSession } from '../hooks/usePhotoSession';
 
 export function NewPhotosScreen({
   route,
 }: RootScreenProps<'NewPhotos'>): ReactElement {
-  const { projectId, defaults } = route.params;
+  const { projectId, photoIds } = route.params;
   const { clock } = useServices();
   const { library } = usePhotoSession();
-  const [uris, setUris] = useState(route.params.uris);
-  // Saving again after a failure part of the way through must not add a photo twice.
-  const [savedUris] = useState(() => new Set<string>());
+  const runWrite = useWriteAction();
+  const projectPhotos = usePhotos(projectId);
+  const photos = photoIds.flatMap(
+    photoId => projectPhotos.find(({ id }) => id === photoId) ?? [],
+  );
+  useDiscardOnUnmount(photoIds);
 
   const form = useScreenForm({
     schema: PHOTO_SCHEMA,
     defaultValues: {
-      kind: defaults?.kind ?? 'progress',
-      source: defaults?.source ?? 'own',
+      kind: photos[0]?.kind ?? 'progress',
+      source: photos[0]?.source ?? 'own',
       caption: '',
-      taskId: defaults?.taskId ?? '',
+      taskId: photos[0]?.taskId ?? '',
       date: useToday(),
     },
     hasUnsavedContent: true,
     async onSave({ date, ...fields }) {
       const now = clock.getTime();
-      for (const uri of uris.filter(item => !savedUris.has(item))) {
-        await library.addPhoto(projectId, uri, {
+      for (const [index, { id }] of photos.entries()) {
+        await library.saveDraft(id, {
           ...fields,
           expenseId: null,
           defectId: null,
-          takenAt: createTakenAt(date, now, uris.indexOf(uri)),
+          takenAt: createTakenAt(date, now, index),
         });
-        savedUris.add(uri);
       }
     },
   });
 
-  const isSingle = uris.length === 1;
+  const isSingle = photos.length === 1;
   return (
     <Screen
-      title={isSingle ? 'New photo' : `${uris.length} new photos`}
+      title={isSingle ? 'New photo' : `${photos.length} new photos`}
       subtitle={isSingle ? undefined : 'These details apply to all of them'}
       footer={<SaveButton form={form} />}
     >
       <ScreenScroll spacing="form">
         <PickedPhotos
-          uris={uris}
-          onRemove={uri => setUris(uris.filter(item => item !== uri))}
+          photos={photos}
+          onRemove={({ id }) =>
+            runWrite(() => library.discardUnsavedPhotos([id]))
+          }
         />
         <PhotoFields projectId={projectId} control={form.control} />
       </ScreenScroll>

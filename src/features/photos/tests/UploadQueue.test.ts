@@ -65,6 +65,14 @@ it('uploads a photo that was added offline before a restart', async () => {
   expect(phone.listServerPhotos()).toMatchObject([{ id }]);
 });
 
+it('counts waiting photos in the sync status', async () => {
+  await phone.setOnline(false);
+
+  await phone.addPhoto();
+
+  expect(phone.device.session.syncEngine.getStatus().pendingPhotoCount).toBe(1);
+});
+
 it('makes no attempt while offline', async () => {
   await phone.setOnline(false);
   await phone.addPhoto();

@@ -62,12 +62,17 @@ export async function openPhotoDevice() {
     services,
     uploadFile,
     userId,
-    async addPhoto(details: Partial<PhotoDetails> = {}) {
+    async addPhoto(
+      details: Partial<PhotoDetails> = {},
+      { isDraft = false } = {},
+    ) {
       const { library } = photoDevice;
-      await library.addPhoto(PROJECT_ID, 'file:///tmp/a.jpg', {
-        ...DETAILS,
-        ...details,
-      });
+      await library.addPhoto(
+        PROJECT_ID,
+        'file:///tmp/a.jpg',
+        { ...DETAILS, ...details },
+        { isDraft },
+      );
       const photo = library.pending.listPhotos().at(-1)!;
       await advanceTime();
       return photo;

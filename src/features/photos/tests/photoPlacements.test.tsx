@@ -81,7 +81,7 @@ describe('signing out with a photo that is not uploaded', () => {
   it('warns first', async () => {
     await requestSignOut();
 
-    expect(await screen.findByText(/1 photo/)).toBeOnTheScreen();
+    expect(await screen.findByText(/you would lose 1 photo/)).toBeOnTheScreen();
   });
 
   it('deletes the file and the queue', async () => {

@@ -44,6 +44,7 @@ export const DERIVED_FIELDS: ByEntity<string[]> = {
   ],
   estimateLine: ['quantity', 'unitRate', 'amount'],
   task: ['earlyStart', 'earlyFinish', 'slackDays', 'critical'],
+  expense: ['dueDate'],
 };
 
 /** The entities that a project's summary is calculated from. */
@@ -143,6 +144,7 @@ function createDefaults(ownerId: string, createdAt: string) {
       quoteId: null,
       taskId: null,
       createdAt,
+      dueDate: null,
     },
     defect: { vendorId: null, status: 'open', createdAt },
   } satisfies { [Entity in UserCreatedEntity]: Partial<EntityFields[Entity]> };

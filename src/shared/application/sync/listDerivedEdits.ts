@@ -2,6 +2,7 @@ import type { Catalogue } from '../../api/catalogue';
 import type { EntityName, Project } from '../../api/records';
 import { calculateEstimate } from '../../domain/estimate/calculateEstimate';
 import { toSgd } from '../../domain/money/cents';
+import { getDueDate, isPayable } from '../../domain/payments/stages';
 import { calculateProjectSchedule } from '../../domain/schedule/calculateProjectSchedule';
 import { calculateForecast } from '../../domain/totals/calculateForecast';
 import type { RecordEdit } from '../store/applyEdit';
@@ -18,6 +19,7 @@ export function listDerivedEdits(
 ): RecordEdit[] {
   const lines = records.listRecords('estimateLine');
   const changeOrders = records.listRecords('changeOrder');
+  const expenses = records.listRecords('expense');
   const estimate = calculateEstimate({ project, lines, catalogue });
   const schedule = calculateProjectSchedule({
     project,
@@ -29,7 +31,7 @@ export function listDerivedEdits(
   const forecast = calculateForecast({
     estimate,
     changeOrders,
-    expenses: records.listRecords('expense'),
+    expenses,
     quotes: records.listRecords('quote'),
   });
 
@@ -68,6 +70,14 @@ export function listDerivedEdits(
       slackDays: task.slackDays,
       critical: task.critical,
     });
+  }
+  for (const expense of expenses) {
+    const isDueAfterTask = isPayable(expense) && expense.taskId !== null;
+    if (isDueAfterTask || expense.dueDate) {
+      addEdit('expense', expense.id, {
+        dueDate: isDueAfterTask ? getDueDate(expense, schedule, today) : null,
+      });
+    }
   }
   return edits;
 }

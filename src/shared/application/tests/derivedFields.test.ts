@@ -29,6 +29,19 @@ describe('derived fields', () => {
     ]);
   });
 
+  test("give an unpaid stage its task's finish as the due date", async () => {
+    const { api, device, userId } = await openInMemoryDevice();
+    const task = buildTask({ durationDays: 7 });
+    await device.create('task', task);
+    await device.create('expense', buildExpense({ taskId: task.id }));
+
+    await device.sync();
+
+    expect(api.listRecords(userId, 'expense')).toMatchObject([
+      { dueDate: '2027-03-08' },
+    ]);
+  });
+
   test('give a line outside the scope an amount of 0', async () => {
     const { api, device, userId } = await openInMemoryDevice();
     await device.create(

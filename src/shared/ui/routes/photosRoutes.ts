@@ -5,8 +5,8 @@ export type PhotoFilter = Partial<
 >;
 
 export type PhotosRoutes = {
-  /** `uris` are the picker's temporary files, and `defaults` presets the form. */
-  NewPhotos: { projectId: string; uris: string[]; defaults?: PhotoFilter };
+  /** `photoIds` are drafts in the photo library, and the first one presets the form. */
+  NewPhotos: { projectId: string; photoIds: string[] };
   EditPhoto: { projectId: string; photoId: string };
   /** The user swipes through the photos that match `filter`. */
   PhotoViewer: { projectId: string; photoId: string; filter?: PhotoFilter };

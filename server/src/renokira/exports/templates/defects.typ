@@ -15,7 +15,7 @@
 
 #let photo(name) = block(
   fill: surface, radius: 5pt, clip: true, breakable: false,
-  image(name, width: 100%, height: 34mm, fit: "contain", alt: "Defect photo"),
+  image(name, width: 100%, height: 46mm, fit: "contain", alt: "Defect photo"),
 )
 
 #let defect-entry(defect) = layout(size => {
@@ -33,7 +33,7 @@
     status-badge(statuses.at(defect.status)),
   )
   // An unbreakable block that is taller than the page would lose its end.
-  let is-tall = measure(entry, width: size.width).height > 120mm
+  let is-tall = measure(entry, width: size.width).height > 160mm
   block(breakable: is-tall, width: 100%, inset: (y: 11pt), stroke: (top: hairline), entry)
 })
 
