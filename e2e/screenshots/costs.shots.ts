@@ -230,7 +230,7 @@ test('expenses of a project in progress', async ({ page, account }) => {
   await pickPhotos(page, 'Take photo', (await drawDemoPhotos()).slice(0, 1));
   await page
     .getByRole('button', { name: 'Receipt photo' })
-    .scrollIntoViewIfNeeded();
+    .evaluate(element => element.scrollIntoView());
   await capture(page, 'costs-expense-receipt');
   await pressButton(page, 'Delete expense');
   await capture(page, 'costs-expense-delete');

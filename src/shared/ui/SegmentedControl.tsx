@@ -48,7 +48,7 @@ export function SegmentedControl<Value extends string>({
             <View
               className={joinClasses(
                 'grow items-center justify-center rounded-[9px] px-1 py-1.5',
-                isSelected && 'bg-card',
+                isSelected && 'bg-raised',
               )}
               style={isSelected ? SHADOWS.raised : undefined}
             >

@@ -31,7 +31,7 @@ export function Sheet({
       <SheetSurface
         onDragDown={overlayProps.onClose}
         header={
-          <View className="flex-row items-center gap-2 pb-1 pl-4 pr-2">
+          <View className="flex-row items-center gap-2 py-1 pl-4 pr-2">
             <View className="flex-1">
               <Text
                 role="heading"

@@ -24,6 +24,10 @@ export function VendorsSection({
   const navigation = useRootNavigation();
   const vendors = useRecords('vendor', projectId);
   const { byVendor, paidCents, owedCents } = useTotals(projectId);
+  const totals = [
+    ...byVendor.filter(total => total.vendorId !== null),
+    ...byVendor.filter(total => total.vendorId === null),
+  ];
   const addVendor = () => navigation.navigate('VendorForm', { projectId });
 
   if (vendors.length === 0) {
@@ -43,7 +47,7 @@ export function VendorsSection({
       <ScreenList
         isRefreshable
         hasFloatingButton
-        data={byVendor}
+        data={totals}
         keyExtractor={total => total.vendorId ?? NO_VENDOR_NAME}
         ListHeaderComponent={
           <Card className="mb-3">
@@ -58,7 +62,7 @@ export function VendorsSection({
           </Card>
         }
         renderItem={({ item: total, index }) => (
-          <ListCardItem position={getRowPosition(index, byVendor.length)}>
+          <ListCardItem position={getRowPosition(index, totals.length)}>
             <VendorRow
               vendor={vendors.find(vendor => vendor.id === total.vendorId)}
               total={total}

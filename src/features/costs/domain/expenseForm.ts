@@ -40,6 +40,7 @@ interface NewExpenseContext {
   today: string;
   categoryId?: string;
   vendorId?: string;
+  isRefund?: boolean;
   changeOrder?: ChangeOrder;
 }
 
@@ -48,6 +49,7 @@ export function getNewExpenseFormValues({
   today,
   categoryId = '',
   vendorId = '',
+  isRefund = false,
   changeOrder,
 }: NewExpenseContext): ExpenseFormValues {
   const values = {
@@ -57,7 +59,7 @@ export function getNewExpenseFormValues({
     vendorId,
     note: '',
     paid: true,
-    isRefund: false,
+    isRefund,
   };
   if (!changeOrder) {
     return values;

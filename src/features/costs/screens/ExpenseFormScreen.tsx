@@ -31,7 +31,7 @@ import { useStageRebalance } from '../hooks/useStageRebalance';
 export function ExpenseFormScreen({
   route,
 }: RootScreenProps<'ExpenseForm'>): ReactElement {
-  const { projectId, expenseId, categoryId, vendorId } = route.params;
+  const { projectId, expenseId, categoryId, vendorId, isRefund } = route.params;
   const today = useToday();
   const writer = useRecordWriter();
   const confirm = useConfirm();
@@ -92,7 +92,13 @@ export function ExpenseFormScreen({
     schema: EXPENSE_SCHEMA,
     defaultValues: expense
       ? getExpenseFormValues(expense)
-      : getNewExpenseFormValues({ today, categoryId, vendorId, changeOrder }),
+      : getNewExpenseFormValues({
+          today,
+          categoryId,
+          vendorId,
+          isRefund,
+          changeOrder,
+        }),
     onSave: saveExpense,
     hasUnsavedContent: hasDraftReceipts,
   });

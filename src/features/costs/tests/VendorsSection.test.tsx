@@ -29,6 +29,15 @@ test('shows what a vendor has been paid and is owed', async () => {
   ).toBeOnTheScreen();
 });
 
+test('lists "No vendor" last, although it has the highest spend', async () => {
+  await renderCosts({ vendor: [tiler], expense: [buildExpense()] });
+
+  await chooseSegment('Vendors');
+
+  const rows = await screen.findAllByText(/^(Ah Seng Tiling|No vendor)$/);
+  expect(rows.at(-1)).toHaveTextContent('No vendor');
+});
+
 test('adds a vendor', async () => {
   await renderVendors();
   await pressButton('Add vendor');

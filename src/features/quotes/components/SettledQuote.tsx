@@ -21,6 +21,7 @@ export function SettledQuote({
       projectId: quote.projectId,
       vendorId: quote.vendorId ?? undefined,
       categoryId: getStageCategoryId(quote),
+      isRefund: true,
     });
   return (
     <EmptyState
@@ -29,7 +30,7 @@ export function SettledQuote({
       title="Nothing is left to pay"
       message={
         isOverpaid
-          ? 'You have paid more than the quote. When money comes back, add it with Refund switched on, then tick it here.'
+          ? 'You have paid more than the quote. When money comes back, add the refund, then tick it here.'
           : undefined
       }
       action={

@@ -3,13 +3,14 @@ export type CostsSection = 'expenses' | 'changes' | 'quotes' | 'vendors';
 export type CostsTabParams = { section?: CostsSection };
 
 export type CostsRoutes = {
-  /** `changeOrderId`, `categoryId` and `vendorId` prefill a new expense. */
+  /** `changeOrderId`, `categoryId`, `vendorId` and `isRefund` prefill a new expense. */
   ExpenseForm: {
     projectId: string;
     expenseId?: string;
     changeOrderId?: string;
     categoryId?: string;
     vendorId?: string;
+    isRefund?: boolean;
   };
   CategoryExpenses: { projectId: string; categoryId: string };
   /** A null `vendorId` lists the expenses that have no vendor. */

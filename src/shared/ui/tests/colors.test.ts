@@ -15,6 +15,7 @@ const TEXT_PAIRS: [text: ColorToken, surface: ColorToken][] = [
       ] as const
     ).map((text): [ColorToken, ColorToken] => [text, surface]),
   ),
+  ['foreground', 'raised'],
   ['primaryForeground', 'primary'],
   ['primaryForeground', 'hero'],
   ['primaryForeground', 'destructiveFill'],
