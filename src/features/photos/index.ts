@@ -9,11 +9,7 @@ export { PhotoThumbnail } from './components/PhotoThumbnail';
 export { ProjectCover } from './components/ProjectCover';
 export { TaskPhotos } from './components/TaskPhotos';
 export { isUploaded, type PhotoItem } from './domain/photoItem';
-export {
-  useHasDraftPhotos,
-  usePendingPhotoCount,
-  usePhotos,
-} from './hooks/usePhotos';
+export { useHasDraftPhotos, usePhotos } from './hooks/usePhotos';
 export { PhotosScreen } from './screens/PhotosScreen';
 
 export const photosScreens = {

@@ -28,11 +28,6 @@ export function usePhotos(projectId: string): PhotoItem[] {
   );
 }
 
-/** The number of photos, in all projects, that signing out would lose. */
-export function usePendingPhotoCount(): number {
-  return usePendingPhotos().filter(photo => !photo.isDiscarded).length;
-}
-
 /** True while the form of an unsaved expense or defect has photos, which closing it would lose. */
 export function useHasDraftPhotos(parentId: string): boolean {
   const { library } = usePhotoSession();
