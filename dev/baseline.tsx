@@ -6,13 +6,13 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { createRoot } from 'react-dom/client';
 
+import { browserServices } from './browserServices';
 import { SessionProvider } from '../src/shared/hooks/SessionProvider';
 import { ServicesContext } from '../src/shared/hooks/useServices';
 import { ListRow } from '../src/shared/ui/ListRow';
 import { Screen } from '../src/shared/ui/Screen';
 import { ScreenList } from '../src/shared/ui/ScreenList';
 import { UiProvider } from '../src/shared/ui/UiProvider';
-import { browserServices } from './browserServices';
 
 const ROWS = Array.from({ length: 20 }, (_, index) => `Row ${index + 1}`);
 

@@ -2,9 +2,6 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { v4 as createUuid } from 'uuid';
 
 import { version } from '../package.json';
-import type { Services } from '../src/shared/application/ports/Services';
-import { appStateLifecycle } from '../src/shared/infrastructure/appStateLifecycle';
-import { xhrEventStream } from '../src/shared/infrastructure/xhrEventStream';
 import { browserConnectivity } from './standIns/browserConnectivity';
 import { BrowserDatePicker } from './standIns/BrowserDatePicker';
 import { browserFileStore, browserFileTransfer } from './standIns/browserFiles';
@@ -13,6 +10,9 @@ import { downloadShareSheet } from './standIns/downloadShareSheet';
 import { fileInputPhotoPicker } from './standIns/fileInputPhotoPicker';
 import { localStoragePermissions } from './standIns/localStoragePermissions';
 import { localStorageTokenStore } from './standIns/localStorageTokenStore';
+import type { Services } from '../src/shared/application/ports/Services';
+import { appStateLifecycle } from '../src/shared/infrastructure/appStateLifecycle';
+import { xhrEventStream } from '../src/shared/infrastructure/xhrEventStream';
 
 export const browserServices: Services = {
   apiBaseUrl: import.meta.env.VITE_API_BASE_URL ?? 'http://127.0.0.1:8000',

@@ -3,8 +3,8 @@ import './previewStyles';
 
 import { createRoot } from 'react-dom/client';
 
-import { App } from '../src/app/App';
 import { browserServices } from './browserServices';
+import { App } from '../src/app/App';
 
 createRoot(document.getElementById('root')!).render(
   <App services={browserServices} />,

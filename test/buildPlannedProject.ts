@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
+import { buildProject, catalogue } from './factories';
 import type { Project } from '../src/shared/api/records';
 import { calculateEstimate } from '../src/shared/domain/estimate/calculateEstimate';
 import { generateTasks } from '../src/shared/domain/schedule/generateTasks';
-import { buildProject, catalogue } from './factories';
 
 export function getPresetCategoryIds(
   presetId: string,

@@ -1,6 +1,6 @@
+import { buildProject } from './factories';
 import type { Task } from '../src/shared/api/records';
 import { calculateProjectSchedule } from '../src/shared/domain/schedule/calculateProjectSchedule';
-import { buildProject } from './factories';
 
 /** Schedules `tasks` from Monday 1 March 2027. */
 export function buildSchedule(tasks: Task[], today = '2027-03-01') {

@@ -2,8 +2,6 @@ import { randomUUID } from 'node:crypto';
 
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
-import { App } from '../src/app/App';
-import type { ProjectTabRoutes } from '../src/shared/ui/routes';
 import { createFakeAppLifecycle } from './fakes/fakeAppLifecycle';
 import { createFakeClock } from './fakes/fakeClock';
 import { createFakeConnectivity } from './fakes/fakeConnectivity';
@@ -18,6 +16,8 @@ import { createFakeShareSheet } from './fakes/fakeShareSheet';
 import { createFakeTokenStore } from './fakes/fakeTokenStore';
 import { API_BASE_URL, InMemoryApi } from './inMemoryApi/InMemoryApi';
 import { storeSession } from './storeSession';
+import { App } from '../src/app/App';
+import type { ProjectTabRoutes } from '../src/shared/ui/routes';
 
 export const USER_EMAIL = 'mei@example.com';
 

@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import { expect } from '@playwright/test';
 
+import { API_URL, SIGN_IN_CODE } from './environment';
 import type {
   EntityName,
   EntityRecord,
   SyncResponse,
 } from '../../src/shared/api/records';
-import { API_URL, SIGN_IN_CODE } from './environment';
 
 export type Records = { [Entity in EntityName]?: EntityRecord<Entity>[] };
 

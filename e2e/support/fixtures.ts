@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import { test as baseTest, expect, type Page } from '@playwright/test';
 
+import { SIGN_IN_CODE } from './environment';
+import { TestAccount } from './TestAccount';
 import type { Project } from '../../src/shared/api/records';
 import { addCalendarDays } from '../../src/shared/domain/calendar/calendarDate';
 import type { ProjectTabRoutes } from '../../src/shared/ui/routes';
 import { buildPlannedProject } from '../../test/buildPlannedProject';
-import { SIGN_IN_CODE } from './environment';
-import { TestAccount } from './TestAccount';
 
 export { expect };
 

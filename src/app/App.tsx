@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
+import { RootNavigator } from './RootNavigator';
 import { PhotosProvider } from '../features/photos';
 import type { Services } from '../shared/application/ports/Services';
 import { SessionProvider } from '../shared/hooks/SessionProvider';
 import { ServicesContext } from '../shared/hooks/useServices';
 import { UiProvider } from '../shared/ui/UiProvider';
-import { RootNavigator } from './RootNavigator';
 
 interface AppProps {
   services: Services;

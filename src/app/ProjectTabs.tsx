@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { ProjectTabBar } from './ProjectTabBar';
 import { AskScreen } from '../features/assistant';
 import { CostsScreen } from '../features/costs';
 import { DashboardScreen } from '../features/dashboard';
@@ -10,7 +11,6 @@ import { QuoteList } from '../features/quotes';
 import { TasksScreen } from '../features/tasks';
 import { TimelineScreen } from '../features/timeline';
 import type { ProjectTabRoutes, RootScreenProps } from '../shared/ui/routes';
-import { ProjectTabBar } from './ProjectTabBar';
 
 const Tab = createBottomTabNavigator<ProjectTabRoutes>();
 

@@ -2,13 +2,13 @@ import { createStaticNavigation } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { SignedInNavigator } from './SignedInNavigator';
 import { authScreens } from '../features/auth';
 import { useSession } from '../shared/hooks/useSession';
 import { ErrorState } from '../shared/ui/ErrorState';
 import { Screen } from '../shared/ui/Screen';
 import { ScreenScroll } from '../shared/ui/ScreenScroll';
 import { useNavigationTheme } from '../shared/ui/theme/useNavigationTheme';
-import { SignedInNavigator } from './SignedInNavigator';
 
 const SignedOutNavigation = createStaticNavigation(
   createNativeStackNavigator({

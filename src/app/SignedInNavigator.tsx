@@ -2,6 +2,7 @@ import { createStaticNavigation, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { ProjectTabs } from './ProjectTabs';
 import { accountScreens } from '../features/account';
 import { assistantScreens } from '../features/assistant';
 import { costsScreens } from '../features/costs';
@@ -12,7 +13,6 @@ import { projectsScreens } from '../features/projects';
 import { quotesScreens } from '../features/quotes';
 import { ProjectGate, SyncNotices, syncScreens } from '../features/sync';
 import { tasksScreens } from '../features/tasks';
-import { ProjectTabs } from './ProjectTabs';
 
 const Navigation = createStaticNavigation(
   createNativeStackNavigator({
