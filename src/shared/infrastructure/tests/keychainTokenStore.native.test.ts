@@ -10,9 +10,10 @@ jest.mock('react-native-keychain', () => {
     setGenericPassword: jest.fn(async (_username, password, { service }) =>
       passwords.set(service, password),
     ),
-    getGenericPassword: async ({ service }) =>
+    getGenericPassword: async ({ service }: { service: string }) =>
       passwords.has(service) && { password: passwords.get(service) },
-    resetGenericPassword: async ({ service }) => passwords.delete(service),
+    resetGenericPassword: async ({ service }: { service: string }) =>
+      passwords.delete(service),
   };
 });
 

@@ -1,4 +1,4 @@
-import NetInfo from '@react-native-community/netinfo';
+import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 
 import { createFakeAppLifecycle } from '../../../../test/fakes/fakeAppLifecycle';
 import { createNetInfoConnectivity } from '../netInfoConnectivity';
@@ -14,7 +14,7 @@ function setUpConnectivity() {
     'https://api.example.com',
     appLifecycle,
   );
-  const [emitState] = jest.mocked(NetInfo.addEventListener).mock.calls[0];
+  const [emitState] = jest.mocked(NetInfo.addEventListener).mock.calls[0]!;
   return { appLifecycle, connectivity, emitState };
 }
 
@@ -35,7 +35,7 @@ test.each([
 ])('isConnected %s gives isOnline %s', (isConnected, expected) => {
   const { connectivity, emitState } = setUpConnectivity();
 
-  emitState({ isConnected });
+  emitState({ isConnected } as NetInfoState);
 
   expect(connectivity.isOnline()).toBe(expected);
 });
@@ -45,7 +45,9 @@ test('notifies a listener only when the connection changes', () => {
   const listener = jest.fn();
   connectivity.subscribe(listener);
 
-  [true, false, false].forEach(isConnected => emitState({ isConnected }));
+  [true, false, false].forEach(isConnected =>
+    emitState({ isConnected } as NetInfoState),
+  );
 
   expect(listener).toHaveBeenCalledTimes(1);
 });
