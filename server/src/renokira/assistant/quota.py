@@ -1,6 +1,6 @@
 """The daily question limit, which resets at midnight in Singapore."""
 
-from datetime import date, datetime, timedelta, timezone
+from datetime import date
 from uuid import UUID
 
 from sqlalchemy import case, select, update
@@ -12,15 +12,10 @@ from renokira.assistant.schemas import QuestionQuota
 from renokira.errors import RateLimitedError
 
 DAILY_QUESTION_LIMIT = 50
-SINGAPORE_TIME = timezone(timedelta(hours=8))
 
 
 class DailyLimitError(RateLimitedError):
     code = "daily_limit_reached"
-
-
-def get_singapore_date(now: datetime) -> date:
-    return now.astimezone(SINGAPORE_TIME).date()
 
 
 async def consume_question(session: AsyncSession, user_id: UUID, day: date) -> None:

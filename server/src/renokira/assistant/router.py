@@ -5,7 +5,7 @@ from fastapi import APIRouter
 from sse_starlette import EventSourceResponse, ServerSentEvent
 
 from renokira.assistant.guide import read_articles
-from renokira.assistant.quota import get_singapore_date, read_quota
+from renokira.assistant.quota import read_quota
 from renokira.assistant.schemas import ChatEvent, Guide, Question, QuestionQuota
 from renokira.assistant.service import answer_question
 from renokira.auth.dependencies import CurrentUserId
@@ -13,6 +13,7 @@ from renokira.database import SessionDependency, SessionFactoryDependency
 from renokira.errors import declare_errors
 from renokira.projects.dependencies import OwnedProject
 from renokira.services import ServicesDependency
+from renokira.singapore_time import get_singapore_date
 
 SEND_TIMEOUT_SECONDS = 30
 

@@ -13,7 +13,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from renokira.assistant.language_model import LanguageModel, LanguageModelError
 from renokira.assistant.messages import calculate_creation_time, find_complete_reply, list_history
 from renokira.assistant.prompt import Prompt
-from renokira.assistant.quota import consume_question, get_singapore_date, refund_question
+from renokira.assistant.quota import consume_question, refund_question
 from renokira.assistant.retrieval import find_articles
 from renokira.assistant.schemas import ChatDelta, ChatDone, ChatEvent, ChatFailure, Question
 from renokira.assistant.summary import summarise_project
@@ -23,6 +23,7 @@ from renokira.errors import ApiError, InvalidFieldError, UnavailableError
 from renokira.records.schemas import ChatMessage, Project
 from renokira.records.writer import create_record
 from renokira.services import Services
+from renokira.singapore_time import get_singapore_date
 
 logger = structlog.get_logger()
 

@@ -5,11 +5,12 @@ from collections.abc import Collection
 from typing import Any
 from uuid import UUID
 
-from renokira.exports.formatting import convert_to_local_date, format_date
+from renokira.exports.formatting import format_date
 from renokira.exports.project_data import ProjectData
 from renokira.exports.project_heading import describe_project
 from renokira.photos.media_store import MediaStore, PhotoKey
 from renokira.records.schemas import Defect, Photo
+from renokira.singapore_time import get_singapore_date
 
 
 def get_image_name(photo: Photo) -> str:
@@ -43,7 +44,7 @@ def build_defect_document(data: ProjectData, image_names: Collection[str]) -> di
     for number, defect in enumerate(defects, start=1):
         name = defect.room.strip() or "Elsewhere"
         room = rooms.setdefault(get_room_key(defect), {"name": name, "defects": []})
-        reported = f"Reported {format_date(convert_to_local_date(defect.created_at))}"
+        reported = f"Reported {format_date(get_singapore_date(defect.created_at))}"
         room["defects"].append(
             {
                 "number": number,

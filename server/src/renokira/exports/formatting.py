@@ -1,10 +1,9 @@
 """Text as the app shows it, independent of the server's locale."""
 
 import re
-from datetime import date, datetime, timedelta, timezone
+from datetime import date
 from decimal import ROUND_HALF_UP, Decimal
 
-SINGAPORE = timezone(timedelta(hours=8))
 CONTROL_CHARACTERS = re.compile(r"[\x00-\x08\x0b-\x1f\x7f-\x9f]")
 
 
@@ -37,7 +36,3 @@ def format_day_and_month(day: date) -> str:
 
 def format_date(day: date) -> str:
     return f"{format_day_and_month(day)} {day.year}"
-
-
-def convert_to_local_date(instant: datetime) -> date:
-    return instant.astimezone(SINGAPORE).date()

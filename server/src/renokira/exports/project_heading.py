@@ -1,7 +1,8 @@
 from typing import Any
 
-from renokira.exports.formatting import convert_to_local_date, format_date, format_quantity
+from renokira.exports.formatting import format_date, format_quantity
 from renokira.exports.project_data import ProjectData
+from renokira.singapore_time import get_singapore_date
 
 
 def describe_project(data: ProjectData) -> dict[str, Any]:
@@ -15,5 +16,5 @@ def describe_project(data: ProjectData) -> dict[str, Any]:
     return {
         "name": project.name,
         "facts": [data.property_type.name, *facts] if data.property_type else facts,
-        "date": format_date(convert_to_local_date(data.created_at)),
+        "date": format_date(get_singapore_date(data.created_at)),
     }

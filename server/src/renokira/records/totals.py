@@ -4,7 +4,7 @@ from collections.abc import Iterable
 from datetime import date
 from decimal import Decimal
 
-from renokira.records.schemas import ChangeOrder, EstimateLine, Expense, Project
+from renokira.records.schemas import EstimateLine, Expense, Project
 
 
 def select_lines_in_scope(project: Project, lines: Iterable[EstimateLine]) -> list[EstimateLine]:
@@ -30,7 +30,3 @@ def sum_committed(expenses: Iterable[Expense]) -> Decimal:
 
 def sum_paid(expenses: Iterable[Expense]) -> Decimal:
     return sum_committed(expense for expense in expenses if expense.paid)
-
-
-def sum_approved_cost(orders: Iterable[ChangeOrder]) -> Decimal:
-    return sum((order.cost_delta for order in orders if order.status == "approved"), Decimal(0))

@@ -3,7 +3,11 @@ import type { EntityName, Photo } from '../../../shared/api/records';
 import { Emitter } from '../../../shared/application/Emitter';
 import type { UserSession } from '../../../shared/application/session/UserSession';
 import type { StoreEvent } from '../../../shared/application/store/LocalStore';
-import type { PendingPhoto, UploadFailure } from '../domain/photoItem';
+import {
+  getParentId,
+  type PendingPhoto,
+  type UploadFailure,
+} from '../domain/photoItem';
 
 /** The delay before each of the three retries. */
 const RETRY_DELAYS_MS = [2_000, 4_000, 8_000];
@@ -152,6 +156,9 @@ export class UploadQueue {
     if (syncEngine.getStatus().pendingCount > 0) {
       await syncEngine.syncNow();
     }
+    if (this.hasRejectedReference(photo)) {
+      return 'rejectedReference';
+    }
     const fields = Object.entries({ id: photo.id, ...photo.details }).filter(
       (entry): entry is [string, string] => entry[1] !== null,
     );
@@ -170,6 +177,15 @@ export class UploadQueue {
     return status === 201
       ? (JSON.parse(body) as Photo)
       : (PERMANENT_FAILURES[status] ?? 'transfer');
+  }
+
+  /** The server would answer 422, which otherwise means that the file is unusable. */
+  private hasRejectedReference({ projectId, details }: PendingPhoto): boolean {
+    const records = this.session.store.getProjectRecords(projectId);
+    return [projectId, details.taskId, getParentId(details)].some(id => {
+      const record = id ? records.getStored(id) : undefined;
+      return Boolean(record?.rejection && !record.server);
+    });
   }
 
   private async recordFailure(

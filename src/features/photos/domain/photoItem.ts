@@ -12,7 +12,8 @@ export type PhotoDetails = Pick<
   | 'takenAt'
 >;
 
-export type UploadFailure = 'transfer' | 'limit' | 'refused' | 'missingFile';
+export type UploadFailure =
+  'transfer' | 'limit' | 'refused' | 'missingFile' | 'rejectedReference';
 
 /** A photo that exists only on this device, as far as the device knows. */
 export interface PendingPhoto {

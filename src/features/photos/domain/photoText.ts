@@ -21,6 +21,8 @@ export const FAILURE_MESSAGES: Record<UploadFailure, string> = {
   transfer: 'It is safe on this phone. Check your connection and retry.',
   limit: describeLimit('photo'),
   refused: 'This file couldn’t be accepted. Delete it and add it again.',
+  rejectedReference:
+    'It is safe on this phone. Sort out the change that needs attention under Account, Sync, then retry.',
   missingFile:
     'The file is no longer on this phone. Delete it and add it again.',
 };

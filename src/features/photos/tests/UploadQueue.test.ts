@@ -160,6 +160,15 @@ it('continues with the next photo after a refused one', async () => {
   expect(phone.listServerPhotos()).toMatchObject([{ id }]);
 });
 
+it('does not blame the file when the server refused its task', async () => {
+  const task = buildTask({ predecessorIds: [buildTask().id] });
+  await phone.device.create('task', task);
+
+  await phone.addPhoto({ taskId: task.id });
+
+  expect(phone.listPending()).toMatchObject([{ failure: 'rejectedReference' }]);
+});
+
 it('reports a missing file without a request', async () => {
   await phone.setOnline(false);
   await phone.addPhoto();
