@@ -29,14 +29,17 @@ const VARIANTS: Record<string, Variant> = {
 const variantNames =
   process.env.SCREENSHOT_VARIANTS?.split(',') ?? Object.keys(VARIANTS);
 
-/** Multiplies the size of all text, as the phone's font scale setting does. */
+/**
+ * Multiplies the size of text, as the phone's font scale setting does. The tab bar is left alone,
+ * because it adapts to `fontScale`, which is always 1 in a browser.
+ */
 async function scaleText(page: Page, scale: number): Promise<void> {
   await page.evaluate(textScale => {
     const elements = [
       ...document.querySelectorAll<HTMLElement>(
         '[dir="auto"], input, textarea, select',
       ),
-    ];
+    ].filter(element => !element.closest('[role="tab"]'));
     const sizes = elements.map(element => {
       const { fontSize, lineHeight } = getComputedStyle(element);
       return [parseFloat(fontSize), parseFloat(lineHeight)] as const;

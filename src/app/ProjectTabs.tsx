@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
 import { ProjectTabBar } from './ProjectTabBar';
+import { TabVisibility } from './TabVisibility';
 import { AskScreen } from '../features/assistant';
 import { CostsScreen } from '../features/costs';
 import { DashboardScreen } from '../features/dashboard';
@@ -21,7 +22,8 @@ export function ProjectTabs(props: RootScreenProps<'Project'>): ReactElement {
     <Tab.Navigator
       key={projectId}
       backBehavior="none"
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <TabVisibility>{children}</TabVisibility>}
       tabBar={tabBarProps => <ProjectTabBar {...tabBarProps} />}
     >
       <Tab.Screen name="Overview">
