@@ -24,7 +24,7 @@ export function FailedUploadsBanner({
   return (
     <Banner
       tone="warning"
-      title={`${formatPhotoCount(failedPhotos.length)} only on this phone`}
+      title={`${formatPhotoCount(failedPhotos.length)} failed to upload`}
       action={{
         label: failedPhotos.length === 1 ? 'Retry' : 'Retry all',
         onPress: () => retryUploads(failedPhotos),
