@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 
-import type { ProjectSummary } from '../application/store/manifest';
 import { queryKeys } from './queryKeys';
 import { useUserSession } from './useSession';
+import type { ProjectSummary } from '../application/store/manifest';
 
 /**
  * The figures of the Projects list by project id, without loading any project's records. A summary
