@@ -27,3 +27,12 @@ textarea:focus {
 textarea {
   field-sizing: content;
 }
+
+/*
+ * A phone keeps the layout of a covered screen. React Navigation's web stack discards it with
+ * `display: none`, so every list in every tab would be measured again on each return.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
+}
