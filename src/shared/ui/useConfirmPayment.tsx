@@ -56,7 +56,7 @@ export function useConfirmPayment(
       unfinishedTask &&
         `This stage is due when ${unfinishedTask.name} is finished, and it is ${unfinishedTask.percentDone}% done.`,
       defectCount > 0 &&
-        'This is the last payment. Defects are harder to get fixed once you have paid in full.',
+        'This is the last stage. Defects are harder to get fixed once you have paid in full.',
     ];
     return confirm({
       title:
