@@ -57,9 +57,9 @@ def main() -> None:
     arguments = parse_arguments()
     check_database()
     structlog.configure(wrapper_class=structlog.make_filtering_bound_logger("warning"))
-    # uvicorn raises SIGTERM again after its shutdown; exiting lets the context managers unwind.
-    signal.signal(signal.SIGTERM, lambda *_: sys.exit(0))
     if arguments.temporary:
+        # uvicorn raises SIGTERM again after its shutdown; exiting lets the context managers unwind.
+        signal.signal(signal.SIGTERM, lambda *_: sys.exit(0))
         with create_temporary_database() as database_url, TemporaryDirectory() as media_directory:
             serve(arguments, database_url, Path(media_directory))
     else:
