@@ -1,3 +1,1 @@
 export { TimelineScreen } from './screens/TimelineScreen';
-
-export const timelineScreens = {};

@@ -5,6 +5,5 @@ export type PropertyType = components['schemas']['PropertyType'];
 export type PropertyGroup = PropertyType['group'];
 export type WorkCategory = components['schemas']['WorkCategory'];
 export type Benchmark = components['schemas']['Benchmark'];
-export type BenchmarkUnit = Benchmark['unit'];
 export type ScopePreset = components['schemas']['ScopePreset'];
 export type PublicHoliday = components['schemas']['PublicHoliday'];

@@ -8,7 +8,6 @@ export type SyncChange = NonNullable<SyncRequest['changes']>[number];
 /** A live record with all of its fields, or a tombstone. `isDeleted` tells them apart. */
 export type SyncRecord = SyncResponse['records'][number];
 export type Rejection = Schemas['Rejection'];
-export type RejectionCode = Rejection['code'];
 
 export type EntityName = Schemas['Tombstone']['entity'];
 
@@ -36,4 +35,3 @@ export type Photo = EntityRecord<'photo'>;
 export type ChatMessage = EntityRecord<'chatMessage'>;
 
 export type NoWorkPeriod = Project['noWorkPeriods'][number];
-export type QuoteItem = Quote['items'][number];
