@@ -25,6 +25,7 @@ export type RecordsByEntity = {
 export class InMemoryApi {
   readonly usersByEmail = new Map<string, User>();
   readonly usersByToken = new Map<string, User>();
+  readonly deletedUserIds = new Set<string>();
   readonly table: RecordTable;
   /** Each request so far, as `METHOD /path`. */
   readonly requestLog: string[] = [];
@@ -81,6 +82,18 @@ export class InMemoryApi {
     return { token, user };
   }
 
+  /** Deletes an account, as another device of the user would. */
+  deleteUser(user: User): void {
+    this.removeUser(user);
+    this.deletedUserIds.add(user.id);
+  }
+
+  /** Removes an account without a deletion marker, as restoring an older backup would. */
+  removeUser({ id, email }: User): void {
+    this.usersByEmail.delete(email);
+    this.table.listRows(id).forEach(row => this.table.rows.delete(row.id));
+  }
+
   /** Creates or overwrites records, as another device of the user would. */
   insertRecords(userId: string, records: RecordsByEntity): void {
     for (const [entity, list] of Object.entries(records)) {
@@ -108,11 +121,11 @@ export class InMemoryApi {
 
   private authenticate(request: Request): User {
     const user = this.usersByToken.get(getToken(request));
-    if (!user) {
-      throw new HttpError(401, 'unauthorized');
-    }
-    if (this.usersByEmail.get(user.email)?.id !== user.id) {
+    if (user && this.deletedUserIds.has(user.id)) {
       throw new HttpError(401, 'account_deleted');
+    }
+    if (!user || this.usersByEmail.get(user.email)?.id !== user.id) {
+      throw new HttpError(401, 'unauthorized');
     }
     return user;
   }

@@ -29,11 +29,18 @@ export function addAccountRoutes(api: InMemoryApi): void {
     api.usersByToken.delete(getToken(request));
   });
 
+  api.addRoute(
+    'GET',
+    '/auth/deletion-status/:userId',
+    ({ authenticate, params }) => {
+      authenticate();
+      return { isDeleted: api.deletedUserIds.has(params.userId!) };
+    },
+  );
+
   api.addRoute('GET', '/me', ({ authenticate }) => authenticate());
 
   api.addRoute('DELETE', '/me', ({ authenticate }) => {
-    const user = authenticate();
-    api.usersByEmail.delete(user.email);
-    api.table.listRows(user.id).forEach(({ id }) => api.table.rows.delete(id));
+    api.deleteUser(authenticate());
   });
 }

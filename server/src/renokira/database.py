@@ -45,10 +45,10 @@ def create_session_factory(engine: AsyncEngine) -> SessionFactory:
     return async_sessionmaker(engine, expire_on_commit=False)
 
 
-def migrate_database(database_url: str) -> None:
+def migrate_database(database_url: str, revision: str = "head") -> None:
     config = Config(attributes={"database_url": database_url})
     config.set_main_option("script_location", "renokira:migrations")
-    command.upgrade(config, "head")
+    command.upgrade(config, revision)
 
 
 async def get_session_factory(request: Request) -> SessionFactory:

@@ -9,7 +9,6 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from renokira.auth.codes import delete_old_codes
-from renokira.auth.deletion_markers import delete_expired_markers
 from renokira.auth.passkeys.challenges import delete_expired_challenges
 from renokira.auth.sessions import delete_expired_sessions
 from renokira.database import SessionFactory
@@ -26,7 +25,6 @@ async def delete_expired_credentials(session: AsyncSession, services: Services) 
     await delete_old_codes(session, now)
     await delete_expired_challenges(session, now)
     await delete_expired_sessions(session, now)
-    await delete_expired_markers(session, now)
 
 
 CLEANUP_JOBS: list[CleanupJob] = [delete_expired_credentials, delete_orphaned_files]

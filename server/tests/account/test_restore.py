@@ -1,11 +1,15 @@
 """An account that was created after the restored backup. `reset-sync` has not run yet."""
 
+from dataclasses import replace
+from uuid import UUID, uuid4
+
 import pytest
 from sqlalchemy import delete, select
 
+from renokira.photos.media_store import PhotoKey
 from renokira.records.sync_state import reset_sync
 from renokira.records.user import User
-from tests.fixtures.auth import EMAIL
+from tests.fixtures.auth import EMAIL, OTHER_EMAIL
 
 
 @pytest.fixture
@@ -54,12 +58,34 @@ async def test_an_address_that_registered_again_keeps_its_new_id(client, create_
 
 
 @pytest.mark.usefixtures("lost_user_id")
-async def test_an_expired_token_recreates_no_account(client, session_factory, clock):
+async def test_an_expired_token_also_recreates_the_account(client, session_factory, clock):
     clock.advance(days=90)
 
     await client.get("/me")
 
-    assert await list_emails(session_factory) == []
+    assert await list_emails(session_factory) == [EMAIL]
+
+
+async def test_a_lost_user_id_has_the_status_not_deleted(create_client, lost_user_id):
+    new_client = await create_client(EMAIL)
+
+    response = await new_client.get(f"/auth/deletion-status/{lost_user_id}")
+
+    assert response.json() == {"isDeleted": False}
+
+
+@pytest.mark.parametrize(("email", "expected_content"), [(EMAIL, b"image"), (OTHER_EMAIL, None)])
+async def test_only_the_same_address_receives_the_photo_files_of_a_lost_account(
+    client, create_client, services, lost_user_id, email, expected_content
+):
+    key = PhotoKey(UUID(lost_user_id), uuid4(), uuid4())
+    await services.media_store.write_photo(key, image=b"image", thumbnail=b"thumbnail")
+    new_client = await create_client(email)
+    new_key = replace(key, user_id=UUID((await new_client.get("/me")).json()["id"]))
+
+    await client.get("/me")
+
+    assert await services.media_store.read_photo(new_key, "image") == expected_content
 
 
 async def test_the_token_of_a_deleted_account_recreates_no_account(client, session_factory):

@@ -53,6 +53,13 @@ async def test_deleting_a_user_is_idempotent_and_keeps_other_users(store):
     assert await list_keys(store) == {OTHER_USER_KEY}
 
 
+async def test_a_transfer_merges_the_photos_into_those_of_the_target_user(store):
+    await store.transfer_user(OTHER_USER_KEY.user_id, KEY.user_id)
+
+    transferred_key = replace(OTHER_USER_KEY, user_id=KEY.user_id)
+    assert await list_keys(store) == {KEY, SAME_PROJECT_KEY, OTHER_PROJECT_KEY, transferred_key}
+
+
 async def test_listing_omits_photos_modified_after_the_cutoff(store):
     assert await store.list_photos(modified_before=datetime(2020, 1, 1, tzinfo=UTC)) == []
 

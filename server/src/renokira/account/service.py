@@ -17,7 +17,7 @@ async def delete_user(
     if user_id is None:
         await session.commit()
         return
-    add_deletion_marker(session, user_id, services.get_time())
+    add_deletion_marker(session, user_id)
     await session.commit()
     # If this fails, the clean-up job deletes the files.
     await services.media_store.delete_user(user_id)

@@ -30,7 +30,7 @@ async def get_current_user_id(
     claims: TokenClaimsDependency, session: SessionDependency, services: ServicesDependency
 ) -> UUID:
     """Query on the request's own session, which holds a connection until it commits or closes."""
-    await check_session(session, claims, services.get_time())
+    await check_session(session, services, claims)
     return claims.user_id
 
 

@@ -1,12 +1,10 @@
-from datetime import datetime, timedelta
+from datetime import datetime
 from uuid import UUID, uuid4
 
 from sqlalchemy import BigInteger, ForeignKey, Identity
 from sqlalchemy.orm import Mapped, mapped_column
 
 from renokira.database import Base
-
-SESSION_LIFETIME = timedelta(days=90)
 
 
 class SignInCode(Base):
@@ -38,7 +36,6 @@ class DeletionMarker(Base):
     __tablename__ = "deletion_markers"
 
     user_digest: Mapped[bytes] = mapped_column(primary_key=True)
-    expires_at: Mapped[datetime]
 
 
 class Passkey(Base):

@@ -1,11 +1,14 @@
-from fastapi import APIRouter
+from uuid import UUID
+
+from fastapi import APIRouter, Depends
 
 from renokira.auth.codes import redeem_code, send_code
-from renokira.auth.dependencies import ClientAddress, TokenClaimsDependency
+from renokira.auth.deletion_markers import has_deletion_marker
+from renokira.auth.dependencies import ClientAddress, TokenClaimsDependency, get_current_user_id
 from renokira.auth.messages import SIGN_IN_MESSAGE
 from renokira.auth.passkeys import router as passkeys
 from renokira.auth.passkeys import well_known
-from renokira.auth.schemas import CodeRequest, CodeSubmission, SignInResult
+from renokira.auth.schemas import CodeRequest, CodeSubmission, DeletionStatus, SignInResult
 from renokira.auth.sessions import get_or_create_user, revoke_session, start_session
 from renokira.database import SessionDependency
 from renokira.errors import declare_errors
@@ -54,3 +57,13 @@ async def verify_code(
 async def sign_out(claims: TokenClaimsDependency, session: SessionDependency) -> None:
     await revoke_session(session, claims.session_id)
     await session.commit()
+
+
+@router.get(
+    "/auth/deletion-status/{user_id}",
+    dependencies=[Depends(get_current_user_id)],
+    responses=declare_errors(401),
+)
+async def get_deletion_status(user_id: UUID, session: SessionDependency) -> DeletionStatus:
+    """Tell a device whether the user id that its address had before was deleted."""
+    return DeletionStatus(is_deleted=await has_deletion_marker(session, user_id))

@@ -39,3 +39,7 @@ class Account(Schema):
 class SignInResult(Schema):
     token: str
     user: Account
+
+
+class DeletionStatus(Schema):
+    is_deleted: bool

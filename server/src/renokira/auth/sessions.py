@@ -1,7 +1,7 @@
 """Session rows, and the signed tokens that name them."""
 
 from dataclasses import dataclass
-from datetime import UTC, datetime
+from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
 import jwt
@@ -10,12 +10,14 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from renokira.auth.deletion_markers import has_deletion_marker
-from renokira.auth.models import SESSION_LIFETIME, UserSession
+from renokira.auth.models import UserSession
 from renokira.auth.schemas import Account, SignInResult
 from renokira.errors import AccountDeletedError, UnauthorizedError
 from renokira.records.user import User
+from renokira.services import Services
 from renokira.settings import Settings
 
+SESSION_LIFETIME = timedelta(days=90)
 TOKEN_ALGORITHM = "HS256"
 
 
@@ -24,7 +26,6 @@ class TokenClaims:
     user_id: UUID
     session_id: UUID
     email: str
-    expires_at: datetime
 
 
 def load_signing_key(settings: Settings) -> jwt.Key:
@@ -72,7 +73,6 @@ def decode_token(token: str, settings: Settings) -> TokenClaims:
         user_id=UUID(claims["sub"]),
         session_id=UUID(claims["jti"]),
         email=claims["email"],
-        expires_at=datetime.fromtimestamp(claims["exp"], UTC),
     )
 
 
@@ -83,29 +83,32 @@ async def get_user(session: AsyncSession, user_id: UUID) -> User:
     return user
 
 
-async def recreate_lost_user(session: AsyncSession, claims: TokenClaims, now: datetime) -> None:
-    """Recreate a user that a restored backup lacks, unless the address has a new user. Commits.
+async def recover_lost_user(session: AsyncSession, services: Services, claims: TokenClaims) -> None:
+    """Prepare for the records of a user that a restored backup lacks. Commits.
 
-    The next sign-in then has the same user id, so the device keeps its records and pushes them.
+    The user is recreated with the same id. If the address already has a new user, the device
+    pushes its records to that one, which therefore receives the photo files.
     """
+    now = services.get_time()
     statement = insert(User).values(id=claims.user_id, email=claims.email, created_at=now)
     await session.execute(statement.on_conflict_do_nothing())
+    user_id = await session.scalar(select(User.id).where(User.email == claims.email))
     await session.commit()
+    if user_id is not None and user_id != claims.user_id:
+        await services.media_store.transfer_user(claims.user_id, user_id)
 
 
-async def check_session(session: AsyncSession, claims: TokenClaims, now: datetime) -> None:
+async def check_session(session: AsyncSession, services: Services, claims: TokenClaims) -> None:
     expires_at = await session.scalar(
         select(UserSession.expires_at).where(UserSession.id == claims.session_id)
     )
-    if expires_at is not None and now < expires_at:
+    if expires_at is not None and services.get_time() < expires_at:
         return
     # The user is read before the marker, because one transaction replaces one with the other.
     if await session.get(User, claims.user_id) is None:
         if await has_deletion_marker(session, claims.user_id):
             raise AccountDeletedError
-        # An expired token can outlast the marker of its deleted account.
-        if now < claims.expires_at:
-            await recreate_lost_user(session, claims, now)
+        await recover_lost_user(session, services, claims)
     raise UnauthorizedError("The session has expired or was revoked.")
 
 

@@ -44,6 +44,10 @@ class DiskMediaStore:
     async def delete_user(self, user_id: UUID) -> None:
         await delete_directory(self._root_directory / str(user_id))
 
+    async def transfer_user(self, source_user_id: UUID, target_user_id: UUID) -> None:
+        source = self._root_directory / str(source_user_id)
+        await to_thread.run_sync(move_files, source, self._root_directory / str(target_user_id))
+
     def _get_directory(self, key: PhotoKey) -> Path:
         return self._root_directory / str(key.user_id) / str(key.project_id) / str(key.photo_id)
 
@@ -71,3 +75,10 @@ async def write_file(path: Path, content: bytes) -> None:
 async def delete_directory(directory: Path) -> None:
     with suppress(FileNotFoundError):
         await to_thread.run_sync(shutil.rmtree, directory)
+
+
+def move_files(source_directory: Path, target_directory: Path) -> None:
+    for path in list(source_directory.rglob("*.jpg")):
+        # A concurrent request of the same device can move the file first.
+        with suppress(FileNotFoundError):
+            os.renames(path, target_directory / path.relative_to(source_directory))

@@ -28,3 +28,6 @@ class MediaStore(Protocol):
     async def delete_project(self, user_id: UUID, project_id: UUID) -> None: ...
 
     async def delete_user(self, user_id: UUID) -> None: ...
+
+    async def transfer_user(self, source_user_id: UUID, target_user_id: UUID) -> None:
+        """Move every photo of source_user_id to target_user_id."""

@@ -1,6 +1,6 @@
 import { Emitter } from '../../../shared/application/Emitter';
 import type { KeyValueStore } from '../../../shared/application/ports/KeyValueStore';
-import { getUserKey } from '../../../shared/application/store/storageKeys';
+import { getPendingPhotoKeyPrefix } from '../../../shared/application/store/storageKeys';
 import type { PendingPhoto } from '../domain/photoItem';
 
 /** The stored upload queue, with one key for each photo. Memory changes only after storage has. */
@@ -17,7 +17,7 @@ export class PendingPhotoStore {
     private readonly keyValueStore: KeyValueStore,
     userId: string,
   ) {
-    this.keyPrefix = getUserKey(userId, 'pendingPhoto:');
+    this.keyPrefix = getPendingPhotoKeyPrefix(userId);
   }
 
   async loadPhotos(): Promise<void> {

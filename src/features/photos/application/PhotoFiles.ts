@@ -1,7 +1,7 @@
 import { ApiError } from '../../../shared/application/api/ApiError';
 import type { Services } from '../../../shared/application/ports/Services';
 import type { UserSession } from '../../../shared/application/session/UserSession';
-import { getUserDirectory } from '../../../shared/application/store/storageKeys';
+import { getPhotoDirectory } from '../../../shared/application/store/storageKeys';
 import type { PhotoItem } from '../domain/photoItem';
 
 export type PhotoVariant = 'image' | 'thumbnail';
@@ -65,7 +65,7 @@ export class PhotoFiles {
   }
 
   private getDirectory(projectId: string): string {
-    return `${getUserDirectory(this.session.user.id)}/photos/${projectId}`;
+    return getPhotoDirectory(this.session.user.id, projectId);
   }
 
   private async downloadFile(apiPath: string, path: string): Promise<void> {

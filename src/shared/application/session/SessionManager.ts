@@ -1,6 +1,13 @@
+import { unwrapResponse } from '../api/ApiError';
 import { type ApiClient, createApiClient } from '../api/createApiClient';
 import { Emitter } from '../Emitter';
 import { Mutex } from '../Mutex';
+import {
+  deleteUserData,
+  listUserIds,
+  storeUserEmail,
+  transferUserData,
+} from './userData';
 import {
   openUserSession,
   type SessionServices,
@@ -8,13 +15,7 @@ import {
   type User,
   type UserSession,
 } from './UserSession';
-import { splitKeys } from '../store/splitKeys';
-import {
-  getManifestKey,
-  getUserDirectory,
-  getUserKey,
-  SESSION_KEY,
-} from '../store/storageKeys';
+import { SESSION_KEY } from '../store/storageKeys';
 
 export type SessionState =
   | { status: 'loading' }
@@ -46,18 +47,15 @@ export class SessionManager {
       await this.openSession(() => this.readCredentials());
     });
 
-  /** Rejects if the session cannot be stored. */
+  /** Rejects if the session cannot be stored, or a previous account's status cannot be fetched. */
   readonly signIn = (credentials: SignInResult): Promise<void> =>
     this.mutex.runExclusive(async () => {
       const { keyValueStore, tokenStore } = this.services;
       const previous = await this.readUser();
-      // The same address with a new id means that the account was deleted on another device.
-      if (
-        previous?.email === credentials.user.email &&
-        previous.id !== credentials.user.id
-      ) {
-        await this.deleteUserData(previous.id);
+      if (previous) {
+        await storeUserEmail(keyValueStore, previous);
       }
+      await this.resolvePreviousAccounts(credentials);
       // The user is written last, so a stored user is never paired with another's token.
       await keyValueStore.removeMany([SESSION_KEY]);
       await tokenStore.writeToken(credentials.token);
@@ -87,25 +85,33 @@ export class SessionManager {
     const user = await this.readUser();
     await this.closeUserSession({ status: 'signedOut', expiredEmail: null });
     if (user) {
-      await this.deleteUserData(user.id);
+      await deleteUserData(this.services, user.id);
     }
     await this.services.keyValueStore.removeMany([SESSION_KEY]);
     await this.services.tokenStore.clearToken();
   }
 
-  private async deleteUserData(userId: string): Promise<void> {
-    const { fileStore, keyValueStore, shareSheet } = this.services;
-    const prefix = getUserKey(userId, '');
-    const keys = (await keyValueStore.getAllKeys()).filter(key =>
-      key.startsWith(prefix),
-    );
-    // The manifest goes first, so an interrupted deletion leaves an empty store, not a partial one.
-    await keyValueStore.removeMany([getManifestKey(userId)]);
-    for (const batch of splitKeys(keys)) {
-      await keyValueStore.removeMany(batch);
+  /**
+   * The device can hold data of the same address under another user id. That account was either
+   * deleted, or lost in a restore of the server, in which case the new account receives its data.
+   */
+  private async resolvePreviousAccounts({
+    token,
+    user,
+  }: SignInResult): Promise<void> {
+    const userIds = await listUserIds(this.services.keyValueStore, user.email);
+    for (const previousId of userIds.filter(id => id !== user.id)) {
+      const { isDeleted } = unwrapResponse(
+        await this.publicApiClient.GET('/auth/deletion-status/{user_id}', {
+          params: { path: { user_id: previousId } },
+          headers: { Authorization: `Bearer ${token}` },
+        }),
+      );
+      if (!isDeleted) {
+        await transferUserData(this.services, previousId, user.id);
+      }
+      await deleteUserData(this.services, previousId);
     }
-    await fileStore.deletePath(getUserDirectory(userId));
-    await shareSheet.deleteSharedFiles();
   }
 
   private async readUser(): Promise<User | null> {

@@ -11,6 +11,14 @@ export function getUserDirectory(userId: string): string {
   return `users/${userId}`;
 }
 
+export function getPhotoDirectory(userId: string, projectId: string): string {
+  return `${getUserDirectory(userId)}/photos/${projectId}`;
+}
+
+export function getPendingPhotoKeyPrefix(userId: string): string {
+  return getUserKey(userId, 'pendingPhoto:');
+}
+
 export function getManifestKey(userId: string): string {
   return getUserKey(userId, 'manifest');
 }

@@ -42,7 +42,8 @@ async function signInWithQueue() {
     ).rejects.toThrow();
     await jest.advanceTimersByTimeAsync(0);
   };
-  return { api, services, manager, expireSession, userId: credentials.user.id };
+  const { user } = credentials;
+  return { api, services, manager, expireSession, user, userId: user.id };
 }
 
 describe('SessionManager', () => {
@@ -149,8 +150,8 @@ describe('SessionManager', () => {
   });
 
   test('clears the device when the server says that the account was deleted', async () => {
-    const { api, manager, services } = await signInWithQueue();
-    api.usersByEmail.clear();
+    const { api, manager, services, user } = await signInWithQueue();
+    api.deleteUser(user);
 
     await jest.advanceTimersByTimeAsync(1_000);
 
@@ -162,10 +163,10 @@ describe('SessionManager', () => {
   });
 
   test('clears the device when an upload is first to find the account deleted', async () => {
-    const { api, manager, services } = await signInWithQueue();
+    const { api, manager, services, user } = await signInWithQueue();
     const { reportUnauthorized, syncEngine } = getUserSession(manager);
     syncEngine.stop();
-    api.usersByEmail.clear();
+    api.deleteUser(user);
 
     reportUnauthorized();
     await jest.advanceTimersByTimeAsync(1_000);
@@ -174,14 +175,14 @@ describe('SessionManager', () => {
   });
 
   test('erases an account that another device deleted when its address signs in again', async () => {
-    const { api, manager, services, expireSession, userId } =
+    const { api, manager, services, expireSession, user } =
       await signInWithQueue();
-    api.usersByEmail.clear();
+    api.deleteUser(user);
     await expireSession();
 
     await manager.signIn(api.createSession(EMAIL));
 
-    expect([...services.values.keys()].join()).not.toContain(userId);
+    expect([...services.values.keys()].join()).not.toContain(user.id);
   });
 
   test('leaves only the catalogue on the device after sign-out', async () => {
@@ -222,5 +223,96 @@ describe('SessionManager', () => {
     );
 
     expect([...services.values.keys()]).toEqual(['catalogue']);
+  });
+});
+
+describe('after a restore that lacks the account', () => {
+  async function loseAccount() {
+    const device = await signInWithQueue();
+    await getUserSession(device.manager).syncEngine.syncNow();
+    device.api.removeUser(device.user);
+    await device.expireSession();
+    return device;
+  }
+
+  test('the records are pushed to the new account of the same address', async () => {
+    const { api, manager } = await loseAccount();
+    const credentials = api.createSession(EMAIL);
+
+    await manager.signIn(credentials);
+    await getUserSession(manager).syncEngine.syncNow();
+
+    expect(api.listRecords(credentials.user.id, 'project')).toMatchObject([
+      { id: PROJECT_ID },
+    ]);
+  });
+
+  test('a photo that waits for its upload moves to the new account', async () => {
+    const { api, manager, services, userId } = await loseAccount();
+    services.values.set(`user:${userId}:pendingPhoto:1`, '{"id":"1"}');
+    await services.fileStore.importFile(
+      'file:///camera.jpg',
+      `users/${userId}/photos/${PROJECT_ID}/1.image.jpg`,
+    );
+    const credentials = api.createSession(EMAIL);
+    const newId = credentials.user.id;
+
+    await manager.signIn(credentials);
+
+    expect(services.values.get(`user:${newId}:pendingPhoto:1`)).toBe(
+      '{"id":"1"}',
+    );
+    expect([...services.fileStore.files.keys()]).toEqual([
+      `users/${newId}/photos/${PROJECT_ID}/1.image.jpg`,
+    ]);
+  });
+
+  test('no key of the lost user id remains', async () => {
+    const { api, manager, services, userId } = await loseAccount();
+
+    await manager.signIn(api.createSession(EMAIL));
+
+    expect([...services.values.keys()].join()).not.toContain(userId);
+  });
+
+  test('another address receives none of the records', async () => {
+    const { api, manager } = await loseAccount();
+
+    await manager.signIn(api.createSession('raj@example.com'));
+
+    expect(getUserSession(manager).store.listProjects()).toEqual([]);
+  });
+
+  test('the records return after another address has used the device', async () => {
+    const { api, manager } = await loseAccount();
+    await manager.signIn(api.createSession('raj@example.com'));
+    await manager.signOut();
+
+    await manager.signIn(api.createSession(EMAIL));
+
+    expect(getUserSession(manager).store.listProjects()).toHaveLength(1);
+  });
+
+  test('the records survive a sign-in that cannot reach the server', async () => {
+    const { api, manager } = await loseAccount();
+    api.isReachable = false;
+    await expect(manager.signIn(api.createSession(EMAIL))).rejects.toThrow();
+    api.isReachable = true;
+
+    await manager.signIn(api.createSession(EMAIL));
+
+    expect(getUserSession(manager).store.listProjects()).toHaveLength(1);
+  });
+
+  test('the next sign-in completes a transfer that storage interrupted', async () => {
+    const { api, manager, services } = await loseAccount();
+    jest
+      .spyOn(services.fileStore, 'listFiles')
+      .mockRejectedValueOnce(new Error('I/O error'));
+    await expect(manager.signIn(api.createSession(EMAIL))).rejects.toThrow();
+
+    await manager.signIn(api.createSession(EMAIL));
+
+    expect(getUserSession(manager).store.countRecords('edited')).toBe(1);
   });
 });

@@ -126,6 +126,20 @@ describe.each([
     });
   });
 
+  test('reports as deleted only the id of a deleted account', async () => {
+    const deleted = await signIn(backend);
+    await sendRequest('DELETE', '/me', deleted.token);
+    const { token } = await signIn(backend, deleted.user.email);
+
+    const responses = await Promise.all(
+      [deleted.user.id, randomUUID()].map(id =>
+        sendRequest('GET', `/auth/deletion-status/${id}`, token),
+      ),
+    );
+
+    expect(responses.map(({ body }) => body.isDeleted)).toEqual([true, false]);
+  });
+
   test('gives a deleted account a new id and no projects', async () => {
     const { token, user } = await createProject();
 

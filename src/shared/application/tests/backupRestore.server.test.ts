@@ -10,6 +10,7 @@ import { createRealBackend, signIn } from '../../../../test/backends';
 import { buildTask, buildVendor } from '../../../../test/factories';
 import { TestDevice } from '../../../../test/TestDevice';
 import { SessionManager } from '../session/SessionManager';
+import type { SignInResult } from '../session/UserSession';
 
 const runCommand = promisify(execFile);
 
@@ -126,6 +127,17 @@ test('a device that syncs before reset-sync has run keeps its later edits and de
   }
 });
 
+async function signInAndSync(
+  manager: SessionManager,
+  credentials: SignInResult,
+): Promise<void> {
+  await manager.signIn(credentials);
+  const state = manager.getState();
+  assert(state.status === 'signedIn');
+  await state.userSession.syncEngine.syncNow();
+  await manager.stop();
+}
+
 test('a device brings back an account that was created after the backup', async () => {
   const backend = createRealBackend(server.url);
   const backup = await dumpDatabase();
@@ -137,11 +149,7 @@ test('a device brings back an account that was created after the backup', async 
   await manager.signIn(credentials);
   await waitUntilSignedOut(manager);
   await resetSync();
-  await manager.signIn(await signIn(backend, email));
-  const state = manager.getState();
-  assert(state.status === 'signedIn');
-  await state.userSession.syncEngine.syncNow();
-  await manager.stop();
+  await signInAndSync(manager, await signIn(backend, email));
 
   const newDevice = await TestDevice.open(
     backend,
@@ -149,4 +157,29 @@ test('a device brings back an account that was created after the backup', async 
   );
   await newDevice.sync();
   expect(await newDevice.list('expense')).toMatchObject([{ amount: 100 }]);
+});
+
+test('devices bring back a lost account whose address signed in on a new device first', async () => {
+  const backend = createRealBackend(server.url);
+  const backup = await dumpDatabase();
+  const { first, second, credentials, projectId, expenseId } =
+    await openDevicePair(backend);
+  const { email } = credentials.user;
+  await second.writer.update('expense', projectId, expenseId, { amount: 120 });
+  await restoreDatabase(backup);
+  await resetSync();
+  const newDevice = await TestDevice.open(
+    backend,
+    await signIn(backend, email),
+  );
+
+  for (const device of [first, second]) {
+    const manager = new SessionManager(device.services);
+    await manager.signIn(credentials);
+    await waitUntilSignedOut(manager);
+    await signInAndSync(manager, await signIn(backend, email));
+  }
+
+  await newDevice.sync();
+  expect(await newDevice.list('expense')).toMatchObject([{ amount: 120 }]);
 });
