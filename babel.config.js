@@ -32,6 +32,8 @@ module.exports = api => {
   return {
     presets: ['module:@react-native/babel-preset', 'nativewind/babel'],
     plugins: [
+      // Memoises components and hooks. It must see the source before any other plugin.
+      'babel-plugin-react-compiler',
       // zod's ES module build uses `export * as`, which the preset does not transform.
       '@babel/plugin-transform-export-namespace-from',
       ['module:react-native-dotenv', { allowUndefined: false, quiet: true }],

@@ -36,3 +36,8 @@ textarea {
   display: flex !important;
   content-visibility: hidden;
 }
+
+/* A phone detaches the tabs that are not selected. On the web they would be painted behind it. */
+[style*='z-index: -1'] > [aria-hidden='true'] {
+  content-visibility: hidden;
+}

@@ -24,14 +24,14 @@ const extensions = [
 /** Some React Native libraries publish JSX in `.js` files. */
 const moduleTypes = { '.js': 'jsx' } as const;
 
-/** Without the worklets Babel plugin, `useAnimatedStyle` never updates. */
-const workletsPlugin: Plugin = {
-  name: 'worklets',
+/** The plugins of babel.config.js that change how the app runs. Without the second, `useAnimatedStyle` never updates. */
+const babelPlugin: Plugin = {
+  name: 'babel',
   enforce: 'pre',
   async transform(code, filename) {
     const isAppSource =
       /\.tsx?$/.test(filename) && !filename.includes('node_modules');
-    if (!isAppSource || !/reanimated|gesture-handler|worklet/.test(code)) {
+    if (!isAppSource) {
       return null;
     }
     const result = await transformAsync(code, {
@@ -44,7 +44,7 @@ const workletsPlugin: Plugin = {
           ? ['typescript', 'jsx']
           : ['typescript'],
       },
-      plugins: ['react-native-worklets/plugin'],
+      plugins: ['babel-plugin-react-compiler', 'react-native-worklets/plugin'],
     });
     return { code: result?.code ?? code, map: result?.map };
   },
@@ -52,7 +52,7 @@ const workletsPlugin: Plugin = {
 
 export default defineConfig(({ mode }) => ({
   root: resolvePath('.'),
-  plugins: [workletsPlugin, react({ jsxImportSource: 'nativewind' })],
+  plugins: [babelPlugin, react({ jsxImportSource: 'nativewind' })],
   define: { __DEV__: mode !== 'production', global: 'globalThis' },
   resolve: {
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],

@@ -2,6 +2,7 @@ import {
   BottomTabBarHeightCallbackContext,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
+import type { Route } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import Calculator from 'lucide-react-native/icons/calculator';
 import ChartGantt from 'lucide-react-native/icons/chart-gantt';
@@ -10,7 +11,7 @@ import Image from 'lucide-react-native/icons/image';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Wallet from 'lucide-react-native/icons/wallet';
-import { type ReactElement, useContext } from 'react';
+import { memo, type ReactElement, useContext } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '../shared/ui/Icon';
@@ -32,15 +33,57 @@ const TAB_ICONS: Record<keyof ProjectTabRoutes, LucideIcon> = {
 const MIN_LABELLED_WIDTH = 360;
 const LABEL_STYLE = { fontSize: 10 };
 
+interface TabButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
+  route: Route<string>;
+  isSelected: boolean;
+}
+
+const TabButton = memo(function TabButton({
+  route,
+  navigation,
+  isSelected,
+}: TabButtonProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoomForLabels = width / fontScale >= MIN_LABELLED_WIDTH;
+  const color = isSelected ? 'primaryText' : 'mutedForeground';
+  return (
+    <Pressable
+      role="tab"
+      aria-label={route.name}
+      aria-selected={isSelected}
+      onPress={() => navigation.navigate(route.name, route.params)}
+      className={joinClasses(
+        'min-h-14 items-center gap-0.5 pb-1.5 pt-2 active:opacity-60',
+        hasRoomForLabels ? 'flex-1' : 'min-w-10 flex-auto',
+      )}
+    >
+      <Icon
+        icon={TAB_ICONS[route.name as keyof ProjectTabRoutes]}
+        color={color}
+        size={22}
+      />
+      {hasRoomForLabels || isSelected ? (
+        <Text
+          variant="caption"
+          weight="semibold"
+          color={color}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          style={LABEL_STYLE}
+        >
+          {route.name}
+        </Text>
+      ) : null}
+    </Pressable>
+  );
+});
+
 export function ProjectTabBar({
   state,
   navigation,
   insets,
 }: BottomTabBarProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
-  const hasRoomForLabels = width / fontScale >= MIN_LABELLED_WIDTH;
-
   return (
     <View
       role="tablist"
@@ -48,41 +91,14 @@ export function ProjectTabBar({
       style={{ paddingBottom: insets.bottom }}
       onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
     >
-      {state.routes.map((route, index) => {
-        const isSelected = index === state.index;
-        const color = isSelected ? 'primaryText' : 'mutedForeground';
-        return (
-          <Pressable
-            key={route.key}
-            role="tab"
-            aria-label={route.name}
-            aria-selected={isSelected}
-            onPress={() => navigation.navigate(route.name, route.params)}
-            className={joinClasses(
-              'min-h-14 items-center gap-0.5 pb-1.5 pt-2 active:opacity-60',
-              hasRoomForLabels ? 'flex-1' : 'min-w-10 flex-auto',
-            )}
-          >
-            <Icon
-              icon={TAB_ICONS[route.name as keyof ProjectTabRoutes]}
-              color={color}
-              size={22}
-            />
-            {hasRoomForLabels || isSelected ? (
-              <Text
-                variant="caption"
-                weight="semibold"
-                color={color}
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.3}
-                style={LABEL_STYLE}
-              >
-                {route.name}
-              </Text>
-            ) : null}
-          </Pressable>
-        );
-      })}
+      {state.routes.map((route, index) => (
+        <TabButton
+          key={route.key}
+          route={route}
+          navigation={navigation}
+          isSelected={index === state.index}
+        />
+      ))}
     </View>
   );
 }

@@ -1,4 +1,8 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import {
+  notifyManager,
+  QueryClient,
+  QueryClientProvider,
+} from '@tanstack/react-query';
 import {
   type ReactElement,
   type ReactNode,
@@ -17,6 +21,9 @@ import { SessionManager } from '../application/session/SessionManager';
 interface SessionProviderProps {
   children: ReactNode;
 }
+
+// With the default timer, a closing form could uncover its list one frame before the saved record.
+notifyManager.setScheduler(queueMicrotask);
 
 function createQueryClient(): QueryClient {
   return new QueryClient({

@@ -35,14 +35,15 @@ export function Chip({
   isDisabled = false,
   icon,
   onLayout,
-  accessibilityLabel = variant === 'removable' ? `Remove ${label}` : label,
+  accessibilityLabel,
 }: ChipProps): ReactElement {
   const { role, content } = VARIANTS[variant];
   const color = isSelected ? 'primaryForeground' : content;
+  const defaultLabel = variant === 'removable' ? `Remove ${label}` : label;
   return (
     <Pressable
       role={role}
-      aria-label={accessibilityLabel}
+      aria-label={accessibilityLabel ?? defaultLabel}
       aria-checked={role === 'button' ? undefined : isSelected}
       onLayout={onLayout}
       disabled={isDisabled}

@@ -113,8 +113,13 @@ export function useChartViewport(plot: Plot): ChartViewport {
   }, [plot, dayWidth, offset]);
 
   const showDay = useCallback(
-    (day: number, nextDayWidth = dayWidth.get()) => {
-      const next = getViewportAt(day, plot.width / 4, nextDayWidth, plot);
+    (day: number, nextDayWidth?: number) => {
+      const next = getViewportAt(
+        day,
+        plot.width / 4,
+        nextDayWidth ?? dayWidth.get(),
+        plot,
+      );
       scheduleOnUI(() => {
         animateTo(dayWidth, next.dayWidth, motionCount);
         animateTo(offset, next.offset, motionCount);

@@ -32,10 +32,15 @@ export function useDiscardGuard(hasEdits: boolean): LeaveScreen {
     });
   });
 
-  return (navigate = () => navigation.goBack()) => {
-    if (!isLeavingRef.current) {
-      isLeavingRef.current = true;
+  return navigate => {
+    if (isLeavingRef.current) {
+      return;
+    }
+    isLeavingRef.current = true;
+    if (navigate) {
       navigate();
+    } else {
+      navigation.goBack();
     }
   };
 }

@@ -26,10 +26,11 @@ export interface SaveFormOptions<
   onSaved?: () => void;
 }
 
+/** The React Compiler would cache `formState` and `watch`: use `useFormState` and `useWatch`. */
 export interface SaveForm<
   Values extends FieldValues,
   Output extends FieldValues,
-> extends UseFormReturn<Values, unknown, Output> {
+> extends Omit<UseFormReturn<Values, unknown, Output>, 'formState' | 'watch'> {
   /** Validates and saves. A call during a save is ignored. */
   submit: () => void;
   isDirty: boolean;
@@ -63,12 +64,15 @@ export function useSaveForm<
       values,
     );
     setSaveError(null);
+    let result;
     try {
-      if ((await onSave(values, changes)) !== false) {
-        onSaved?.();
-      }
+      result = await onSave(values, changes);
     } catch (error) {
       setSaveError(getWriteErrorMessage(error));
+      return;
+    }
+    if (result !== false) {
+      onSaved?.();
     }
   }
 
