@@ -159,6 +159,10 @@ export default defineConfig(
           { object: 'navigator', property: 'onLine' },
           { object: 'Object', property: 'groupBy' },
         ].map(member => ({ ...member, message: MISSING_ON_PHONE })),
+        {
+          property: 'watch',
+          message: 'The React Compiler would cache the result: use useWatch.',
+        },
       ],
     },
   },

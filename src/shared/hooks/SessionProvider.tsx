@@ -23,7 +23,7 @@ interface SessionProviderProps {
 }
 
 // With the default timer, a closing form could uncover its list one frame before the saved record.
-notifyManager.setScheduler(queueMicrotask);
+notifyManager.setScheduler(notify => void Promise.resolve().then(notify));
 
 function createQueryClient(): QueryClient {
   return new QueryClient({

@@ -26,11 +26,10 @@ export interface SaveFormOptions<
   onSaved?: () => void;
 }
 
-/** The React Compiler would cache `formState` and `watch`: use `useFormState` and `useWatch`. */
 export interface SaveForm<
   Values extends FieldValues,
   Output extends FieldValues,
-> extends Omit<UseFormReturn<Values, unknown, Output>, 'formState' | 'watch'> {
+> extends UseFormReturn<Values, unknown, Output> {
   /** Validates and saves. A call during a save is ignored. */
   submit: () => void;
   isDirty: boolean;
