@@ -10,7 +10,7 @@ import { CategoryIcon } from '../../../shared/ui/CategoryIcon';
 import { Icon } from '../../../shared/ui/Icon';
 import { ProgressBar } from '../../../shared/ui/ProgressBar';
 import { Text } from '../../../shared/ui/Text';
-import { formatShare } from '../domain/formatCounts';
+import { formatShare } from '../domain/formatShare';
 
 interface CategoryRowProps {
   name: string;

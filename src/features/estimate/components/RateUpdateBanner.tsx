@@ -7,6 +7,7 @@ import {
   findRateUpdates,
   type RateUpdates,
 } from '../../../shared/domain/estimate/findRateUpdates';
+import { formatCount } from '../../../shared/domain/formatCount';
 import { useCatalogue } from '../../../shared/hooks/useCatalogue';
 import { useEstimate } from '../../../shared/hooks/useEstimate';
 import { useProject } from '../../../shared/hooks/useProject';
@@ -16,7 +17,6 @@ import { showNotice } from '../../../shared/ui/notices';
 import { useConfirm } from '../../../shared/ui/useConfirm';
 import { useWriteAction } from '../../../shared/ui/useWriteAction';
 import { describeTotalChange } from '../domain/describeTotalChange';
-import { formatItemCount } from '../domain/formatCounts';
 import { toGeneratedLineEdits, toLineUpdateEdit } from '../domain/lineEdits';
 import { useLineWriter } from '../hooks/useLineWriter';
 
@@ -68,7 +68,7 @@ export function RateUpdateBanner({
     <Banner
       icon={RefreshCw}
       title="Update to latest rates"
-      message={`Our rates have changed for ${formatItemCount(lineCount)}.`}
+      message={`Our rates have changed for ${formatCount(lineCount, 'item')}.`}
       onPress={() => runWrite(() => updateRates(rateUpdates))}
     />
   );

@@ -6,7 +6,7 @@ import { formatMoney } from '../../../shared/domain/money/formatMoney';
 import { Banner } from '../../../shared/ui/Banner';
 import { Button, type ButtonProps } from '../../../shared/ui/Button';
 import { Text } from '../../../shared/ui/Text';
-import { formatCategoryCount } from '../domain/formatCounts';
+import { formatCategoryCount } from '../domain/formatCategoryCount';
 import type { ScopeDraft } from '../hooks/useScopeDraft';
 
 interface ScopeFooterProps {

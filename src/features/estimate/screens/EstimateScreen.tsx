@@ -9,6 +9,7 @@ import {
 } from '../../../shared/application/store/recordLimits';
 import { getCategoryName } from '../../../shared/domain/estimate/catalogueLookup';
 import { createCustomLine } from '../../../shared/domain/estimate/createLine';
+import { formatCount } from '../../../shared/domain/formatCount';
 import { useCatalogue } from '../../../shared/hooks/useCatalogue';
 import { useEstimate } from '../../../shared/hooks/useEstimate';
 import { useProject } from '../../../shared/hooks/useProject';
@@ -30,7 +31,7 @@ import { EstimateSummary } from '../components/EstimateSummary';
 import { LineRow } from '../components/LineRow';
 import { OverrideSheet } from '../components/OverrideSheet';
 import { listEstimateRows, type EstimateRow } from '../domain/estimateRows';
-import { formatCategoryCount, formatItemCount } from '../domain/formatCounts';
+import { formatCategoryCount } from '../domain/formatCategoryCount';
 import { sortByBenchmarkCost } from '../domain/sortByBenchmarkCost';
 
 interface LineEditor {
@@ -158,7 +159,7 @@ export function EstimateScreen({
             <EstimateSummary projectId={projectId} />
             <SectionHeader
               variant="overline"
-              title={`${formatCategoryCount(estimate.categories.length)} · ${formatItemCount(estimate.lines.length)}`}
+              title={`${formatCategoryCount(estimate.categories.length)} · ${formatCount(estimate.lines.length, 'item')}`}
               action={{
                 label: isAllCollapsed ? 'Expand all' : 'Collapse all',
                 onPress: () =>

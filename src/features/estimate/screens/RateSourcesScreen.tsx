@@ -5,6 +5,7 @@ import { getAgeFactor } from '../../../shared/domain/estimate/ageFactor';
 import { ESTIMATE_RANGE_PERCENT } from '../../../shared/domain/estimate/calculateEstimate';
 import { formatArea } from '../../../shared/domain/estimate/floorArea';
 import { TIER_NAMES } from '../../../shared/domain/estimate/tiers';
+import { formatCount } from '../../../shared/domain/formatCount';
 import { formatMoney } from '../../../shared/domain/money/formatMoney';
 import { GST_PERCENT } from '../../../shared/domain/totals/calculateQuoteTotal';
 import { useCatalogue } from '../../../shared/hooks/useCatalogue';
@@ -19,7 +20,7 @@ import { Screen } from '../../../shared/ui/Screen';
 import { ScreenScroll } from '../../../shared/ui/ScreenScroll';
 import { SectionHeader } from '../../../shared/ui/SectionHeader';
 import { Text } from '../../../shared/ui/Text';
-import { formatItemCount, formatShare } from '../domain/formatCounts';
+import { formatShare } from '../domain/formatShare';
 import { summariseSources } from '../domain/summariseSources';
 import { TIER_DESCRIPTIONS } from '../domain/tierDescriptions';
 
@@ -80,7 +81,7 @@ export function RateSourcesScreen({
                 <ListRow
                   key={source}
                   title={source}
-                  subtitle={`${formatItemCount(lineCount)} · ${formatMoney(amountCents)} · ${formatShare(amountCents, totalCents)}`}
+                  subtitle={`${formatCount(lineCount, 'item')} · ${formatMoney(amountCents)} · ${formatShare(amountCents, totalCents)}`}
                 >
                   <ProgressBar
                     fraction={amountCents / totalCents}

@@ -1,13 +1,3 @@
-import { formatCount } from '../../../shared/domain/formatCount';
-
-export function formatCategoryCount(count: number): string {
-  return formatCount(count, 'category', 'categories');
-}
-
-export function formatItemCount(count: number): string {
-  return formatCount(count, 'item');
-}
-
 /** "32%" of `totalCents`. A share that would round to 0 reads "<1%". */
 export function formatShare(cents: number, totalCents: number): string {
   if (cents === 0) {
