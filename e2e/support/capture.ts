@@ -30,39 +30,41 @@ const variantNames =
   process.env.SCREENSHOT_VARIANTS?.split(',') ?? Object.keys(VARIANTS);
 
 /**
- * Multiplies the size of text, as the phone's font scale setting does. The tab bar is left alone,
- * because it adapts to `fontScale`, which is always 1 in a browser.
+ * Multiplies the size of text, as the phone's font scale setting does, and returns the function
+ * that restores it. The tab bar is left alone, because it adapts to `fontScale`, which is always 1
+ * in a browser.
  */
-async function scaleText(page: Page, scale: number): Promise<void> {
-  await page.evaluate(textScale => {
-    const elements = [
-      ...document.querySelectorAll<HTMLElement>(
-        '[dir="auto"], input, textarea, select',
-      ),
-    ].filter(element => !element.closest('[role="tab"]'));
-    const sizes = elements.map(element => {
-      const { fontSize, lineHeight } = getComputedStyle(element);
-      return [parseFloat(fontSize), parseFloat(lineHeight)] as const;
-    });
-    elements.forEach((element, index) => {
-      const [fontSize, lineHeight] = sizes[index]!;
-      if (textScale === 1) {
-        Object.assign(
-          element.style,
-          JSON.parse(element.dataset.originalStyle ?? '{}'),
-        );
-        return;
-      }
-      element.dataset.originalStyle = JSON.stringify({
-        fontSize: element.style.fontSize,
-        lineHeight: element.style.lineHeight,
+async function scaleText(
+  page: Page,
+  scale: number,
+): Promise<() => Promise<void>> {
+  const originalStyles = await page.evaluateHandle(textScale => {
+    // Nested text is a span with its own font size.
+    const selector = '[dir="auto"], [dir="auto"] span, input, textarea, select';
+    // Every size is read before any is written, since a span can inherit its parent's.
+    const entries = [...document.querySelectorAll<HTMLElement>(selector)]
+      .filter(element => !element.closest('[role="tab"]'))
+      .map(element => {
+        const { fontSize, lineHeight } = getComputedStyle(element);
+        return { element, fontSize, lineHeight };
       });
-      element.style.fontSize = `${fontSize * textScale}px`;
-      element.style.lineHeight = Number.isNaN(lineHeight)
-        ? ''
-        : `${lineHeight * textScale}px`;
+    return entries.map(({ element: { style }, fontSize, lineHeight }) => {
+      const original = {
+        fontSize: style.fontSize,
+        lineHeight: style.lineHeight,
+      };
+      style.fontSize = `calc(${fontSize} * ${textScale})`;
+      if (lineHeight !== 'normal') {
+        style.lineHeight = `calc(${lineHeight} * ${textScale})`;
+      }
+      return { style, original };
     });
   }, scale);
+  await waitForLayout(page);
+  return () =>
+    originalStyles.evaluate(entries =>
+      entries.forEach(({ style, original }) => Object.assign(style, original)),
+    );
 }
 
 async function waitForLayout(page: Page): Promise<void> {
@@ -103,16 +105,13 @@ export async function capture(page: Page, name: string): Promise<void> {
   for (const variantName of variantNames) {
     const variant = VARIANTS[variantName]!;
     await applyVariant(page, variant);
-    if (variant.textScale) {
-      await scaleText(page, variant.textScale);
-      await waitForLayout(page);
-    }
+    const restoreText = variant.textScale
+      ? await scaleText(page, variant.textScale)
+      : undefined;
     await page.screenshot({
       path: `${OUTPUT_DIRECTORY}/${variantName}/${name}.png`,
     });
-    if (variant.textScale) {
-      await scaleText(page, 1);
-    }
+    await restoreText?.();
     if (variantName === variant.colorScheme) {
       await expectNoAxeViolations(page, `${variantName}/${name}`);
     }
