@@ -1,6 +1,7 @@
 import { capture } from '../support/capture';
 import { API_URL } from '../support/environment';
-import { expect, pressButton, test } from '../support/fixtures';
+import { expect, openTab, pressButton, test } from '../support/fixtures';
+import { drawPhoto, pickPhotos } from '../support/photos';
 import { addCycle, openUnlinkedTasks } from '../support/rejections';
 
 test('sync states', async ({ account, context, page }) => {
@@ -31,6 +32,26 @@ test('sync states', async ({ account, context, page }) => {
   await pressButton(page, 'Discard change');
   await expect(page.getByText('Everything is synced')).toBeVisible();
   await capture(page, 'sync-done');
+});
+
+test('photos waiting', async ({ account, context, page }) => {
+  const [task] = await openUnlinkedTasks(page, account);
+  await context.setOffline(true);
+  await page.getByLabel(`Mark ${task.name} done`).click();
+  await openTab(page, 'Photos');
+  await pressButton(page, 'Add photo');
+  const photo = await drawPhoto(page, 400, 300);
+  await pickPhotos(page, 'Choose from gallery', [photo, photo]);
+  await pressButton(page, 'Save');
+  await pressButton(page, /^Offline/);
+  await expect(page.getByText('Not uploaded yet')).toBeVisible();
+  await capture(page, 'sync-photos-offline');
+
+  await page.route('**/photos', route => route.abort());
+  await context.setOffline(false);
+  await expect(page.getByText('Almost everything is synced')).toBeVisible();
+  await expect(page.getByText('Your changes are synced')).toBeHidden();
+  await capture(page, 'sync-photos-waiting');
 });
 
 test('project deleted on another device', async ({

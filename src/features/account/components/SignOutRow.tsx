@@ -1,16 +1,21 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactElement } from 'react';
 
+import { describeUnsyncedWork } from '../../../shared/domain/describeUnsyncedWork';
+import { useSyncStatus } from '../../../shared/hooks/useSyncStatus';
 import { IconTile } from '../../../shared/ui/IconTile';
 import { ListRow } from '../../../shared/ui/ListRow';
 import { useConfirm } from '../../../shared/ui/useConfirm';
 import { useSignOut } from '../hooks/useSignOut';
-import { useUnsyncedWork } from '../hooks/useUnsyncedWork';
 
 export function SignOutRow(): ReactElement {
   const confirm = useConfirm();
   const signOut = useSignOut();
-  const unsyncedWork = useUnsyncedWork();
+  const { pendingCount, rejectedCount, pendingPhotoCount } = useSyncStatus();
+  const unsyncedWork = describeUnsyncedWork(
+    pendingCount + rejectedCount,
+    pendingPhotoCount,
+  );
 
   async function confirmSignOut() {
     const isConfirmed =

@@ -12,10 +12,10 @@ import { ScreenScroll } from '../../../shared/ui/ScreenScroll';
 import { SectionHeader } from '../../../shared/ui/SectionHeader';
 import { Text } from '../../../shared/ui/Text';
 import { PasskeySection, PrivacySheet } from '../../auth';
+import { SyncStateRow } from '../../sync';
 import { ExportRow } from '../components/ExportRow';
 import { ProfileRow } from '../components/ProfileRow';
 import { SignOutRow } from '../components/SignOutRow';
-import { SyncStateRow } from '../components/SyncStateRow';
 
 export function AccountScreen(): ReactElement {
   const navigation = useRootNavigation();

@@ -24,17 +24,16 @@ async function expectSignInScreen() {
   expect(await screen.findByLabelText('E-mail')).toHaveDisplayValue('');
 }
 
-test.each([
-  USER_EMAIL,
-  'Everything is saved to your account',
-  'RenoKira 1.0.0',
-])('Account shows "%s"', async text => {
-  await renderApp();
+test.each([USER_EMAIL, 'Everything is synced', 'RenoKira 1.0.0'])(
+  'Account shows "%s"',
+  async text => {
+    await renderApp();
 
-  await pressButton('Account');
+    await pressButton('Account');
 
-  expect(await screen.findByText(text)).toBeOnTheScreen();
-});
+    expect(await screen.findByText(text)).toBeOnTheScreen();
+  },
+);
 
 test('the sync row counts the changes that are waiting', async () => {
   await openAccountWithOfflineEdit();

@@ -2,6 +2,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { EntityIcon } from './EntityIcon';
 import type { RejectedRecord } from '../../../shared/application/sync/rejections';
 import { useRecordWriter } from '../../../shared/hooks/useRecordWriter';
 import { Banner } from '../../../shared/ui/Banner';
@@ -40,13 +41,16 @@ export function RejectionCard({
 
   return (
     <Card className="mb-3 gap-3">
-      <View className="gap-0.5">
-        <Text variant="heading" numberOfLines={2}>
-          {title}
-        </Text>
-        <Text variant="footnote" color="mutedForeground" numberOfLines={1}>
-          {subtitle}
-        </Text>
+      <View className="flex-row items-center gap-3">
+        <EntityIcon entity={record.entity} />
+        <View className="flex-1">
+          <Text weight="semibold" numberOfLines={2}>
+            {title}
+          </Text>
+          <Text variant="footnote" color="mutedForeground" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        </View>
       </View>
       <Banner tone="warning" message={reason} />
       <View className="flex-row gap-3">

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { EntityIcon } from './EntityIcon';
 import {
   isDeleted,
   type StoredRecord,
@@ -26,10 +27,13 @@ export function WaitingRow({
   record,
   position,
 }: WaitingRowProps): ReactElement {
+  const { title, subtitle } = useRecordText(record);
   return (
     <ListCardItem position={position}>
       <ListRow
-        {...useRecordText(record)}
+        leading={<EntityIcon entity={record.entity} />}
+        title={title}
+        subtitle={subtitle}
         trailing={<Badge label={getChangeLabel(record)} />}
       />
     </ListCardItem>

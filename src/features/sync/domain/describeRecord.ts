@@ -1,5 +1,6 @@
 import type { EntityName } from '../../../shared/api/records';
 import {
+  type Fields,
   getFields,
   type StoredRecord,
 } from '../../../shared/application/store/StoredRecord';
@@ -35,6 +36,14 @@ export interface RecordText {
   subtitle: string;
 }
 
+function describeKind(entity: EntityName, fields: Fields): string {
+  if (entity !== 'expense' || typeof fields.amount !== 'number') {
+    return ENTITY_LABELS[entity];
+  }
+  const noun = fields.isRefund ? 'refund' : 'expense';
+  return `${formatMoney(toCents(fields.amount))} ${noun}`;
+}
+
 export function describeRecord(
   record: StoredRecord,
   projectName: string | undefined,
@@ -43,10 +52,7 @@ export function describeRecord(
   const fields = getFields(record);
   const name = TITLE_FIELDS.map(field => fields[field]).find(Boolean) as
     string | undefined;
-  const kind =
-    entity === 'expense' && typeof fields.amount === 'number'
-      ? `${formatMoney(toCents(fields.amount))} expense`
-      : ENTITY_LABELS[entity];
+  const kind = describeKind(entity, fields);
   return {
     title: name ?? kind,
     subtitle: [name && kind, entity !== 'project' && projectName]

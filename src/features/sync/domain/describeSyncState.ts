@@ -6,8 +6,11 @@ import { formatDate } from '../../../shared/domain/calendar/formatDate';
 import { describeUnsyncedWork } from '../../../shared/domain/describeUnsyncedWork';
 import { formatCount } from '../../../shared/domain/formatCount';
 
+export type SyncState =
+  'offline' | 'failed' | 'syncing' | 'rejected' | 'synced';
+
 export interface SyncStateText {
-  state: 'offline' | 'failed' | 'syncing' | 'rejected' | 'synced';
+  state: SyncState;
   title: string;
   message: string;
 }
@@ -40,7 +43,7 @@ export function describeSyncState(status: SyncStatus): SyncStateText {
     return { state: 'syncing', title: 'Syncing', message };
   }
   if (rejectedCount > 0) {
-    const message = 'Edit or discard what needs attention to finish.';
+    const message = 'Edit or discard each change below.';
     return { state: 'rejected', title: 'Almost everything is synced', message };
   }
   if (status.pendingPhotoCount > 0) {

@@ -1,21 +1,11 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { LocalStore } from '../../../shared/application/store/LocalStore';
-import {
-  getQueueState,
-  type StoredRecord,
-} from '../../../shared/application/store/StoredRecord';
-import {
-  listRejections,
-  type RejectedRecord,
-} from '../../../shared/application/sync/rejections';
+import { getQueueState } from '../../../shared/application/store/StoredRecord';
+import { listRejections } from '../../../shared/application/sync/rejections';
 import { queryKeys } from '../../../shared/hooks/queryKeys';
 import { useUserSession } from '../../../shared/hooks/useSession';
-
-export interface UnsyncedRecords {
-  rejected: RejectedRecord[];
-  waiting: StoredRecord[];
-}
+import type { UnsyncedRecords } from '../domain/buildSyncRows';
 
 async function readUnsyncedRecords(
   store: LocalStore,

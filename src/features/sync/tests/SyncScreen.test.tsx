@@ -9,6 +9,7 @@ import {
   fillField,
   pressButton,
   renderApp,
+  renderProject,
   USER_EMAIL,
 } from '../../../../test/renderApp';
 import { storeSession } from '../../../../test/storeSession';
@@ -68,6 +69,22 @@ describe('Sync screen', () => {
       await screen.findByText('$650 expense · Tampines flat'),
     ).toBeOnTheScreen();
     expect(screen.getByText('Edited')).toBeOnTheScreen();
+  });
+
+  test('lists a photo that is waiting', async () => {
+    const { setOnline } = await renderProject('Photos', {
+      records: { project: [buildProject()] },
+    });
+    act(() => setOnline(false));
+    await pressButton('Add photo');
+    await pressButton('Take photo');
+    await pressButton('Save');
+    await screen.findByRole('heading', { name: 'Photos' });
+
+    await pressButton(/^Offline · 1 photo/);
+
+    expect(await screen.findByText('1 photo')).toBeOnTheScreen();
+    expect(screen.queryByText('No changes waiting')).not.toBeOnTheScreen();
   });
 
   test('syncs on request once the server is reachable again', async () => {
