@@ -10,8 +10,15 @@ export function useDeleteAccount(): UseMutationResult<void, Error, void> {
   return useMutation({
     async mutationFn() {
       unwrapResponse(await apiClient.DELETE('/me'));
-      await signOut();
-      showNotice('Your data has been deleted');
+      // Signing out unmounts the screen, so only a notice can report its failure.
+      await signOut().then(
+        () => showNotice('Your data has been deleted'),
+        () =>
+          showNotice(
+            'Your account is deleted, but some data is still on this phone',
+            'error',
+          ),
+      );
     },
   });
 }

@@ -1,7 +1,6 @@
 import House from 'lucide-react-native/icons/house';
 import Images from 'lucide-react-native/icons/images';
 import UserRound from 'lucide-react-native/icons/user-round';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -17,7 +16,10 @@ import { ListCard } from '../../../shared/ui/ListCard';
 import { ListRow } from '../../../shared/ui/ListRow';
 import { Screen } from '../../../shared/ui/Screen';
 import { ScreenScroll } from '../../../shared/ui/ScreenScroll';
+import { SectionHeader } from '../../../shared/ui/SectionHeader';
 import { Text } from '../../../shared/ui/Text';
+import { OfflineBanner } from '../../sync';
+import { ExportRow } from '../components/ExportRow';
 import { useDeleteAccount } from '../hooks/useDeleteAccount';
 
 const CONFIRMATION_TEXT = 'DELETE';
@@ -39,11 +41,7 @@ export function DeleteAccountScreen(): ReactElement {
       footer={
         <>
           {isOnline ? null : (
-            <Banner
-              tone="warning"
-              icon={WifiOff}
-              message="You're offline. Connect to delete your data."
-            />
+            <OfflineBanner message="Connect to delete your data." />
           )}
           {isOnline && deletion.isError ? (
             <Banner
@@ -70,8 +68,8 @@ export function DeleteAccountScreen(): ReactElement {
         </>
       }
     >
-      <ScreenScroll spacing="form">
-        <View className="gap-1">
+      <ScreenScroll>
+        <View className="gap-1 pb-1">
           <Text role="heading" variant="title">
             This can't be undone
           </Text>
@@ -101,6 +99,14 @@ export function DeleteAccountScreen(): ReactElement {
             subtitle={email}
           />
         </ListCard>
+        {projectCount > 0 ? (
+          <>
+            <SectionHeader title="Keep a copy first" variant="overline" />
+            <ListCard>
+              <ExportRow />
+            </ListCard>
+          </>
+        ) : null}
       </ScreenScroll>
     </Screen>
   );

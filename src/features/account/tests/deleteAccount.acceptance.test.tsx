@@ -86,6 +86,19 @@ test('a failed deletion says so and keeps the projects', async () => {
   expect(api.listRecords(userId, 'project')).toHaveLength(2);
 });
 
+test('a deletion that cannot clear the device says so', async () => {
+  const { services } = await openDeletionScreen();
+  jest
+    .spyOn(services.fileStore, 'deletePath')
+    .mockRejectedValue(new Error('I/O error'));
+
+  await confirmDeletion();
+
+  expect(
+    await screen.findByText(/^Your account is deleted, but some data/),
+  ).toBeOnTheScreen();
+});
+
 test('offline, the screen asks for a connection', async () => {
   const { setOnline } = await openDeletionScreen();
 
