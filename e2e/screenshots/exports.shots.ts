@@ -1,3 +1,4 @@
+import { buildDefect } from '../../test/factories';
 import { capture } from '../support/capture';
 import {
   buildUniqueProject,
@@ -8,6 +9,7 @@ import {
   signIn,
   test,
 } from '../support/fixtures';
+import { drawDemoPhotos, pickPhotos } from '../support/photos';
 
 const EXPORTS = '**/projects/*/exports/*';
 
@@ -42,4 +44,26 @@ test('share sheet', async ({ page, account }) => {
   await pressButton(page, 'Share');
   await expect(page.getByText("You're offline")).toBeVisible();
   await capture(page, 'share-offline');
+});
+
+test('a defect photo that is not uploaded', async ({ page, account }) => {
+  const plan = buildUniqueProject();
+  const { id: projectId, name } = plan.project[0];
+  const defect = buildDefect({ projectId, description: 'Hollow tile' });
+  await account.saveRecords({ ...plan, defect: [defect] });
+  await page.route('**/photos', route => route.abort());
+  await signIn(page, account.email);
+  await openProject(page, name, 'Tasks');
+  await page.getByRole('radio', { name: /^Defects/ }).click();
+  await pressButton(page, /^Hollow tile/);
+  await pressButton(page, 'Add photo');
+  await pickPhotos(page, 'Take photo', (await drawDemoPhotos()).slice(-1));
+  await expect(
+    page.getByRole('button', { name: 'Defect photo' }),
+  ).toBeVisible();
+  await pressButton(page, 'Back');
+
+  await pressButton(page, 'Share');
+  await expect(page.getByText("aren't uploaded yet")).toBeVisible();
+  await capture(page, 'share-photos-waiting');
 });

@@ -1,65 +1,15 @@
-import type { LucideIcon } from 'lucide-react-native';
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
-import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import FileText from 'lucide-react-native/icons/file-text';
 import { useState, type ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
 
+import { DocumentRow } from './DocumentRow';
+import { useIsOnline } from '../../../shared/hooks/useIsOnline';
 import { useProject } from '../../../shared/hooks/useProject';
 import { useRecords } from '../../../shared/hooks/useRecords';
-import { useSyncStatus } from '../../../shared/hooks/useSyncStatus';
-import { Badge } from '../../../shared/ui/Badge';
 import { Banner } from '../../../shared/ui/Banner';
-import { IconTile } from '../../../shared/ui/IconTile';
 import { ListCard } from '../../../shared/ui/ListCard';
-import { ListRow } from '../../../shared/ui/ListRow';
-import { useThemeColors } from '../../../shared/ui/theme/useThemeColors';
 import { isUploaded, usePhotos } from '../../photos';
+import { OfflineBanner } from '../../sync';
 import { getDocumentFile, type DocumentKind } from '../domain/documents';
 import { useShareFile } from '../hooks/useShareFile';
-
-interface DocumentOption {
-  title: string;
-  description: string;
-  format: string;
-  icon: LucideIcon;
-}
-
-const OPTIONS: Record<DocumentKind, DocumentOption> = {
-  estimate: {
-    title: 'Estimate and timeline',
-    description: 'With prices, for your family',
-    format: 'PDF',
-    icon: FileText,
-  },
-  scope: {
-    title: 'Request for quotation',
-    description: 'Without prices, for contractors',
-    format: 'PDF',
-    icon: ClipboardList,
-  },
-  calendar: {
-    title: 'Calendar file',
-    description: 'Every task, for a calendar app',
-    format: 'ICS',
-    icon: CalendarPlus,
-  },
-  expenses: {
-    title: 'Expenses',
-    description: 'For Excel, Numbers or Sheets',
-    format: 'CSV',
-    icon: FileSpreadsheet,
-  },
-  defects: {
-    title: 'Defect list',
-    description: 'By room, with photos',
-    format: 'PDF',
-    icon: ClipboardCheck,
-  },
-};
 
 interface DocumentListProps {
   projectId: string;
@@ -72,14 +22,13 @@ export function DocumentList({
   documents,
   onShared,
 }: DocumentListProps): ReactElement {
-  const colors = useThemeColors();
   const project = useProject(projectId);
   const hasExpenses = useRecords('expense', projectId).length > 0;
   const hasDefects = useRecords('defect', projectId).length > 0;
   const hasWaitingDefectPhotos = usePhotos(projectId).some(
     photo => photo.kind === 'defect' && !isUploaded(photo),
   );
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
   const { mutate, isPending, isError } = useShareFile();
   const [chosenKind, setChosenKind] = useState<DocumentKind | null>(null);
 
@@ -98,14 +47,7 @@ export function DocumentList({
 
   return (
     <>
-      {isOnline ? null : (
-        <Banner
-          tone="warning"
-          icon={CloudOff}
-          title="You're offline"
-          message="Connect to the internet to prepare a file."
-        />
-      )}
+      {isOnline ? null : <OfflineBanner message="Connect to prepare a file." />}
       {isOnline && isError && chosenKind ? (
         <Banner
           tone="destructive"
@@ -122,35 +64,16 @@ export function DocumentList({
         />
       ) : null}
       <ListCard>
-        {documents.map(kind => {
-          const { title, description, format, icon } = OPTIONS[kind];
-          const isPreparing = isPending && kind === chosenKind;
-          const subtitle = emptyMessages[kind] ?? description;
-          return (
-            <ListRow
-              key={kind}
-              title={title}
-              subtitle={isPreparing ? 'Preparing…' : subtitle}
-              leading={<IconTile icon={icon} />}
-              trailing={
-                isPreparing ? (
-                  <ActivityIndicator
-                    aria-label="Preparing"
-                    color={colors.primaryText}
-                  />
-                ) : (
-                  <Badge label={format} />
-                )
-              }
-              isDisabled={
-                !isOnline ||
-                emptyMessages[kind] !== undefined ||
-                (isPending && !isPreparing)
-              }
-              onPress={isPreparing ? undefined : () => shareDocument(kind)}
-            />
-          );
-        })}
+        {documents.map(kind => (
+          <DocumentRow
+            key={kind}
+            kind={kind}
+            emptyMessage={emptyMessages[kind]}
+            isPreparing={isPending ? kind === chosenKind : null}
+            isDisabled={!isOnline || isPending}
+            onPress={() => shareDocument(kind)}
+          />
+        ))}
       </ListCard>
     </>
   );

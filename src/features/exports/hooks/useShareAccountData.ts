@@ -1,6 +1,6 @@
 import { useShareFile } from './useShareFile';
-import { useUserSession } from '../../../shared/hooks/useSession';
-import { useSyncStatus } from '../../../shared/hooks/useSyncStatus';
+import { useIsOnline } from '../../../shared/hooks/useIsOnline';
+import { useProjects } from '../../../shared/hooks/useProjects';
 import { showNotice } from '../../../shared/ui/notices';
 import { ACCOUNT_DATA_FILE } from '../domain/documents';
 
@@ -11,15 +11,15 @@ interface AccountDataSharing {
 }
 
 export function useShareAccountData(): AccountDataSharing {
-  const { store } = useUserSession();
-  const { isOnline } = useSyncStatus();
+  const projects = useProjects();
+  const isOnline = useIsOnline();
   const { mutate, isPending } = useShareFile();
 
   function shareAccountData() {
     if (!isOnline) {
       showNotice('Connect to the internet to export your data', 'info');
     } else if (!isPending) {
-      const projectIds = store.listProjects().map(project => project.id);
+      const projectIds = projects.map(project => project.id);
       mutate(
         { file: ACCOUNT_DATA_FILE, projectIds },
         {

@@ -79,6 +79,22 @@ it('shares nothing when the sheet is closed during the download', async () => {
   expect(app.sharedFiles).toEqual([]);
 });
 
+it('keeps a second download apart from an abandoned one', async () => {
+  const app = await openShareSheet();
+  delayDownload(app);
+  const downloadFile = jest.spyOn(app.services.fileTransfer, 'downloadFile');
+  await pressButton(ESTIMATE);
+  await waitFor(() => expect(downloadFile).toHaveBeenCalledTimes(1));
+  await pressButton('Close');
+
+  await pressButton('Share');
+  await pressButton(ESTIMATE);
+
+  await waitFor(() => expect(downloadFile).toHaveBeenCalledTimes(2));
+  const paths = downloadFile.mock.calls.map(([{ path }]) => path);
+  expect(paths[1]).not.toBe(paths[0]);
+});
+
 it('shares the file after Retry', async () => {
   const { api, sharedFiles } = await openShareSheet();
   api.addRoute('GET', ROUTE, () => {
