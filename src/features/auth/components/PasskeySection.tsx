@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 
+import { AddPasskeyRow } from './AddPasskeyRow';
 import { toCalendarDate } from '../../../shared/domain/calendar/calendarDate';
 import { formatShortDate } from '../../../shared/domain/calendar/formatDate';
 import { useToday } from '../../../shared/hooks/useToday';
@@ -16,7 +17,6 @@ import { SkeletonState } from '../../../shared/ui/Skeleton';
 import { useConfirm } from '../../../shared/ui/useConfirm';
 import { useCanUsePasskeys } from '../hooks/useCanUsePasskeys';
 import {
-  useAddPasskey,
   usePasskeys,
   useRemovePasskey,
   type PasskeySummary,
@@ -46,7 +46,6 @@ function describePasskey(
 
 function PasskeyList() {
   const { data: passkeys, isFetching, refetch } = usePasskeys();
-  const addPasskey = useAddPasskey();
   const removePasskey = useRemovePasskey();
   const confirm = useConfirm();
   const today = useToday();
@@ -93,17 +92,9 @@ function PasskeyList() {
           }
         />
       ))}
-      <ListRow
+      <AddPasskeyRow
         leading={<IconTile icon={Plus} />}
-        title="Add a passkey"
-        titleColor="primaryText"
-        subtitle={
-          passkeys.length === 0
-            ? 'Sign in with your face or fingerprint instead of a code.'
-            : undefined
-        }
-        isDisabled={addPasskey.isPending}
-        onPress={() => addPasskey.mutate()}
+        isFirstPasskey={passkeys.length === 0}
       />
     </ListCard>
   );

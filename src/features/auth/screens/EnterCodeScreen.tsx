@@ -80,7 +80,7 @@ export function EnterCodeScreen({
             </Text>
             <Text color="mutedForeground">
               We sent a code to <Text weight="semibold">{email}</Text>. It
-              expires in 10 minutes. Not there? Look in your spam folder.
+              expires in 10 minutes.
             </Text>
           </View>
           <CodeInput code={code} error={codeError} onChange={changeCode} />
@@ -100,6 +100,13 @@ export function EnterCodeScreen({
               isLoading={codeRequest.isPending}
               onPress={resendCode}
             />
+            <Text
+              variant="footnote"
+              color="mutedForeground"
+              className="text-center"
+            >
+              No e-mail? Look in your spam folder.
+            </Text>
           </View>
         </View>
       </ScreenScroll>
