@@ -11,6 +11,11 @@ export const TOPIC_NAMES: Record<GuideTopic, string> = {
   works: 'Work and materials',
 };
 
+export const TOPICS = Object.keys(TOPIC_NAMES) as GuideTopic[];
+
+/** More than two lines hold on any phone. */
+const MAX_EXCERPT_LENGTH = 200;
+
 /** Returns the articles that contain every word of `searchText`. */
 export function filterArticles(
   articles: readonly GuideArticle[],
@@ -21,4 +26,30 @@ export function filterArticles(
     const text = `${title} ${keywords} ${body}`.toLowerCase();
     return words.every(word => text.includes(word));
   });
+}
+
+export interface GuideSection {
+  topic: GuideTopic;
+  articles: GuideArticle[];
+}
+
+/** Returns the topics that have an article, in display order, each sorted by title. */
+export function groupArticles(
+  articles: readonly GuideArticle[],
+): GuideSection[] {
+  return TOPICS.map(topic => ({
+    topic,
+    articles: articles
+      .filter(article => article.topic === topic)
+      .sort((first, second) => first.title.localeCompare(second.title)),
+  })).filter(section => section.articles.length > 0);
+}
+
+/** Returns the start of a Markdown `body` as one line, without bold and list markers. */
+export function createExcerpt(body: string): string {
+  return body
+    .replace(/\*\*|^(?:-|\d+\.) /gm, '')
+    .replace(/(\w)\n+/g, '$1. ')
+    .replace(/\s+/g, ' ')
+    .slice(0, MAX_EXCERPT_LENGTH);
 }

@@ -14,8 +14,8 @@ import { SectionHeader } from '../../../shared/ui/SectionHeader';
 import { Text } from '../../../shared/ui/Text';
 import { GuideLoadState } from '../components/GuideLoadState';
 import { Markdown } from '../components/Markdown';
-import { TopicIcon } from '../components/TopicIcon';
-import { type GuideArticle, TOPIC_NAMES } from '../domain/guide';
+import { TopicLabel } from '../components/TopicLabel';
+import type { GuideArticle } from '../domain/guide';
 import { useGuide } from '../hooks/useGuide';
 
 function openSource(url: string): void {
@@ -40,13 +40,8 @@ function ArticleBody({ article }: { article?: GuideArticle }): ReactElement {
   }
   return (
     <>
-      <View className="gap-3 pb-3 pt-1">
-        <View className="flex-row items-center gap-2">
-          <TopicIcon topic={article.topic} />
-          <Text variant="overline" color="mutedForeground">
-            {TOPIC_NAMES[article.topic]}
-          </Text>
-        </View>
+      <View className="gap-3 pb-3">
+        <TopicLabel topic={article.topic} />
         <Text role="heading" variant="title">
           {article.title}
         </Text>

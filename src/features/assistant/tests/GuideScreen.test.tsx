@@ -42,6 +42,26 @@ it('finds an article by a keyword', async () => {
   expect(screen.queryByText('GST on renovation')).toBeNull();
 });
 
+it('lists only the articles of a chosen topic', async () => {
+  await renderAsk();
+  await pressButton('Renovation guide');
+
+  fireEvent.press(await screen.findByRole('radio', { name: 'Money' }));
+
+  expect(screen.getByText('GST on renovation')).toBeOnTheScreen();
+  expect(screen.queryByText('Replacing windows')).toBeNull();
+});
+
+it('shows all articles again after a search without a match', async () => {
+  await renderAsk();
+  await pressButton('Renovation guide');
+  await fillField('Search the guide', 'swimming');
+
+  await pressButton('Show all articles');
+
+  expect(screen.getByText('Replacing windows')).toBeOnTheScreen();
+});
+
 it('downloads the guide on Retry', async () => {
   const { server } = await renderAsk([], { isGuideAvailable: false });
   await pressButton('Renovation guide');
