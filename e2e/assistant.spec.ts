@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { calculateEstimate } from '../src/shared/domain/estimate/calculateEstimate';
 import { formatMoney } from '../src/shared/domain/money/formatMoney';
 import { buildExpense, catalogue } from '../test/factories';
+import { sendQuestion } from './support/assistant';
 import {
   buildUniqueProject,
   expect,
@@ -20,11 +21,6 @@ let records: ReturnType<typeof buildUniqueProject>;
 async function openAsk(page: Page, email: string): Promise<void> {
   await signIn(page, email);
   await openProject(page, records.project[0].name, 'Ask');
-}
-
-async function sendQuestion(page: Page, text = QUESTION): Promise<void> {
-  await page.getByLabel('Your question').fill(text);
-  await pressButton(page, 'Send');
 }
 
 test.beforeEach(async ({ page, account }) => {
@@ -50,7 +46,7 @@ test("a reply has the same figures as the app's own totals", async ({
     catalogue,
   });
 
-  await sendQuestion(page);
+  await sendQuestion(page, QUESTION);
 
   await expect(page.getByText('Committed: $1,700.50')).toBeVisible();
   await expect(page.getByText('Paid: $1,300.50')).toBeVisible();
@@ -67,7 +63,7 @@ test('a question is posted once and counted once', async ({ page }) => {
     }
   });
 
-  await sendQuestion(page);
+  await sendQuestion(page, QUESTION);
 
   await expect(page.getByText('49 questions left today')).toBeVisible();
   expect(methods).toEqual(['POST']);
@@ -86,7 +82,7 @@ test('the conversation reaches a second device', async ({
   account,
   secondDevice,
 }) => {
-  await sendQuestion(page);
+  await sendQuestion(page, QUESTION);
   await expect(page.getByLabel(SOURCE)).toBeVisible();
 
   await openAsk(secondDevice, account.email);
@@ -96,7 +92,7 @@ test('the conversation reaches a second device', async ({
 });
 
 test('a cited article opens offline', async ({ page, context }) => {
-  await sendQuestion(page);
+  await sendQuestion(page, QUESTION);
   await expect(page.getByLabel(SOURCE)).toBeVisible();
   await context.setOffline(true);
 
@@ -112,7 +108,7 @@ test('Retry after a lost connection stores the question once', async ({
   account,
 }) => {
   await page.route('**/chat', route => route.abort(), { times: 1 });
-  await sendQuestion(page);
+  await sendQuestion(page, QUESTION);
   await expect(page.getByText('The assistant is unavailable')).toBeVisible();
 
   await pressButton(page, 'Retry');

@@ -38,7 +38,11 @@ export function ExchangeItem({
       {status === 'stopped' ? (
         <Banner
           tone="neutral"
-          message={replyText ? 'This reply was cut short' : 'No reply yet'}
+          message={
+            replyText
+              ? 'This reply was cut short'
+              : 'This question has no reply'
+          }
           action={retryAction}
         />
       ) : null}

@@ -79,10 +79,11 @@ export const Markdown = memo(function Markdown({
   text,
   variant,
 }: MarkdownProps): ReactElement {
+  // A renderer numbers its keys from creation, so a cached one would remount the text on each delta.
+  'use no memo';
   const { foreground, muted, border } = useThemeColors();
   const textStyle = { ...TEXT_STYLES[variant], color: foreground };
   const blocks = useMarkdown(text, {
-    // A renderer numbers its keys from creation, so a reused one would remount the text.
     renderer: new TextOnlyRenderer(textStyle),
     styles: createStyles(textStyle),
     theme: {

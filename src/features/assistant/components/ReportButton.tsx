@@ -3,15 +3,15 @@ import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
 
 import type { ChatMessage } from '../../../shared/api/records';
-import { getWriteErrorMessage } from '../../../shared/application/store/recordLimits';
 import { useRecordWriter } from '../../../shared/hooks/useRecordWriter';
 import { Icon } from '../../../shared/ui/Icon';
-import { showNotice } from '../../../shared/ui/notices';
 import { Text } from '../../../shared/ui/Text';
 import { useConfirm } from '../../../shared/ui/useConfirm';
+import { useWriteAction } from '../../../shared/ui/useWriteAction';
 
 export function ReportButton({ reply }: { reply: ChatMessage }): ReactElement {
   const confirm = useConfirm();
+  const runWrite = useWriteAction();
   const writer = useRecordWriter();
 
   async function reportReply(): Promise<void> {
@@ -21,15 +21,10 @@ export function ReportButton({ reply }: { reply: ChatMessage }): ReactElement {
         'Tell us if it is wrong, unsafe or offensive. We may read the reply and your question.',
       confirmLabel: 'Send report',
     });
-    if (!isConfirmed) {
-      return;
-    }
-    try {
+    if (isConfirmed) {
       await writer.update('chatMessage', reply.projectId, reply.id, {
         isReported: true,
       });
-    } catch (error) {
-      showNotice(getWriteErrorMessage(error), 'error');
     }
   }
 
@@ -38,7 +33,7 @@ export function ReportButton({ reply }: { reply: ChatMessage }): ReactElement {
       role="button"
       aria-label={reply.isReported ? 'Reported' : 'Report this reply'}
       disabled={reply.isReported}
-      onPress={() => void reportReply()}
+      onPress={() => runWrite(reportReply)}
       className="min-h-11 flex-row items-center gap-1 px-1 active:opacity-60"
     >
       <Icon icon={Flag} color="mutedForeground" size={13} />

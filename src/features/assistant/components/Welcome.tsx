@@ -1,11 +1,15 @@
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { EmptyState } from '../../../shared/ui/EmptyState';
 import { Icon } from '../../../shared/ui/Icon';
 import { ListCard } from '../../../shared/ui/ListCard';
 import { ListRow } from '../../../shared/ui/ListRow';
 import { ScreenScroll } from '../../../shared/ui/ScreenScroll';
+
+/** Below this, the full-size illustration would push the suggestions off the screen. */
+const COMPACT_WINDOW_HEIGHT = 780;
 
 interface WelcomeProps {
   suggestions: string[];
@@ -19,9 +23,11 @@ export function Welcome({
   isDisabled,
   onSelect,
 }: WelcomeProps): ReactElement {
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   return (
     <ScreenScroll>
       <EmptyState
+        size={isCompact ? 'compact' : 'regular'}
         illustration="chat"
         title="Ask about this renovation"
         message="The AI assistant reads your costs and schedule, and a guide to Singapore's rules."

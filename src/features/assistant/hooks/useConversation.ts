@@ -21,8 +21,8 @@ export interface Conversation {
   isStreaming: boolean;
   remainingCount: number | undefined;
   /** Asking again with the same id is a retry. Resolves when the reply has ended. */
-  ask: (question: Question) => Promise<ReplyOutcome['type']>;
-  stop: () => void;
+  sendQuestion: (question: Question) => Promise<ReplyOutcome['type']>;
+  stopReply: () => void;
 }
 
 export function useConversation(projectId: string): Conversation {
@@ -65,7 +65,9 @@ export function useConversation(projectId: string): Conversation {
     return outcome;
   }
 
-  async function ask(question: Question): Promise<ReplyOutcome['type']> {
+  async function sendQuestion(
+    question: Question,
+  ): Promise<ReplyOutcome['type']> {
     controllerRef.current?.abort();
     const controller = new AbortController();
     controllerRef.current = controller;
@@ -94,8 +96,8 @@ export function useConversation(projectId: string): Conversation {
     exchanges,
     isStreaming: exchanges.at(-1)?.status === 'streaming',
     remainingCount: quota.remainingCount,
-    ask,
-    stop() {
+    sendQuestion,
+    stopReply() {
       controllerRef.current?.abort();
       setStatus('stopped');
     },

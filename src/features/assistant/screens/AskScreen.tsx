@@ -1,9 +1,9 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Clock from 'lucide-react-native/icons/clock';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
+import { formatCount } from '../../../shared/domain/formatCount';
 import { useIsOnline } from '../../../shared/hooks/useIsOnline';
 import { useServices } from '../../../shared/hooks/useServices';
 import { Banner } from '../../../shared/ui/Banner';
@@ -13,6 +13,7 @@ import { IconButton } from '../../../shared/ui/IconButton';
 import type { ProjectTabProps } from '../../../shared/ui/routes';
 import { useRootNavigation } from '../../../shared/ui/routes/useRootNavigation';
 import { Screen } from '../../../shared/ui/Screen';
+import { OfflineBanner } from '../../sync';
 import { Composer } from '../components/Composer';
 import { ExchangeList } from '../components/ExchangeList';
 import { Welcome } from '../components/Welcome';
@@ -21,18 +22,16 @@ import { useGuide } from '../hooks/useGuide';
 import { useSuggestions } from '../hooks/useSuggestions';
 
 function describeQuota(remainingCount: number | undefined): string {
-  if (remainingCount === undefined) {
-    return 'Knows this project';
-  }
-  const noun = remainingCount === 1 ? 'question' : 'questions';
-  return `${remainingCount} ${noun} left today`;
+  return remainingCount === undefined
+    ? 'Knows this project'
+    : `${formatCount(remainingCount, 'question')} left today`;
 }
 
 export function AskScreen({ projectId }: ProjectTabProps<'Ask'>): ReactElement {
   const navigation = useRootNavigation();
   const { createId } = useServices();
   const isOnline = useIsOnline();
-  const { exchanges, isStreaming, remainingCount, ask, stop } =
+  const { exchanges, isStreaming, remainingCount, sendQuestion, stopReply } =
     useConversation(projectId);
   const suggestions = useSuggestions(projectId, exchanges);
   const [draft, setDraft] = useState('');
@@ -42,9 +41,10 @@ export function AskScreen({ projectId }: ProjectTabProps<'Ask'>): ReactElement {
   const isLimitReached = remainingCount === 0 && !isStreaming;
   const isAskingPossible = isOnline && !isLimitReached && !isStreaming;
   const hasExchanges = exchanges.length > 0;
+  const hasFailed = exchanges.at(-1)?.status === 'failed';
 
   async function askQuestion(text: string, id = createId()): Promise<void> {
-    if ((await ask({ id, text })) === 'limitReached') {
+    if ((await sendQuestion({ id, text })) === 'limitReached') {
       setDraft(current => current || text);
     }
   }
@@ -68,12 +68,7 @@ export function AskScreen({ projectId }: ProjectTabProps<'Ask'>): ReactElement {
       footer={
         <>
           {isOnline ? null : (
-            <Banner
-              tone="warning"
-              icon={WifiOff}
-              title="You're offline"
-              message="Reconnect to ask a question."
-            />
+            <OfflineBanner message="Connect to ask a question." />
           )}
           {isOnline && isLimitReached ? (
             <Banner
@@ -89,7 +84,7 @@ export function AskScreen({ projectId }: ProjectTabProps<'Ask'>): ReactElement {
             isSendDisabled={!isAskingPossible}
             isStreaming={isStreaming}
             onSend={sendDraft}
-            onStop={stop}
+            onStop={stopReply}
           />
         </>
       }
@@ -110,7 +105,7 @@ export function AskScreen({ projectId }: ProjectTabProps<'Ask'>): ReactElement {
           onSelect={text => void askQuestion(text)}
         />
       )}
-      {hasExchanges && isAskingPossible ? (
+      {hasExchanges && isAskingPossible && !hasFailed ? (
         <View className="px-4 py-2">
           <ChipRow>
             {suggestions.map(text => (

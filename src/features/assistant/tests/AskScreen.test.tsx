@@ -21,6 +21,16 @@ describe('asking', () => {
     expect(screen.getByText('Usually, yes')).toBeOnTheScreen();
   });
 
+  it('keeps a finished paragraph mounted while the reply grows', async () => {
+    const connection = await (await renderAsk()).sendQuestion();
+    act(() => connection.sendEvent('delta', { text: 'Usually.\n\nCheck' }));
+    const paragraph = screen.getByText('Usually.');
+
+    act(() => connection.sendEvent('delta', { text: ' the quote.' }));
+
+    expect(paragraph).toBeOnTheScreen();
+  });
+
   it('posts once and closes the stream after a reply', async () => {
     const { sendQuestion, connections } = await renderAsk();
 
