@@ -19,10 +19,20 @@ test('the home screen shows the name RenoKira', () => {
   expect(infoPlist).toMatch(/CFBundleDisplayName<\/key>\s+<string>RenoKira</);
 });
 
-test('the app delegate starts the component that index.js registers', () => {
-  expect(readText('RenoKira/AppDelegate.swift')).toContain(
+test('the scene delegate starts the component that index.js registers', () => {
+  expect(readText('RenoKira/SceneDelegate.swift')).toContain(
     `withModuleName: "${appJson.name}"`,
   );
+});
+
+test('Info.plist names the scene delegate, as the iOS 27 SDK requires', () => {
+  expect(infoPlist).toMatch(
+    /UISceneDelegateClassName<\/key>\s+<string>\$\(PRODUCT_MODULE_NAME\)\.SceneDelegate</,
+  );
+});
+
+test('the scene delegate is compiled into the app', () => {
+  expect(xcodeProject).toContain('/* SceneDelegate.swift in Sources */,');
 });
 
 test.each([
