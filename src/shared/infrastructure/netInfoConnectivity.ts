@@ -1,5 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 
+import { Emitter } from '../application/Emitter';
 import type { AppLifecycle } from '../application/ports/AppLifecycle';
 import type { Connectivity } from '../application/ports/Connectivity';
 
@@ -16,13 +17,13 @@ export function createNetInfoConnectivity(
   });
 
   let isOnline = true;
-  const listeners = new Set<() => void>();
+  const changes = new Emitter();
 
   NetInfo.addEventListener(({ isConnected }) => {
     const hasConnection = isConnected !== false;
     if (hasConnection !== isOnline) {
       isOnline = hasConnection;
-      listeners.forEach(listener => listener());
+      changes.emit();
     }
   });
 
@@ -33,11 +34,5 @@ export function createNetInfoConnectivity(
     }
   });
 
-  return {
-    isOnline: () => isOnline,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-  };
+  return { isOnline: () => isOnline, subscribe: changes.subscribe };
 }

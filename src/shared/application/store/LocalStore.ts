@@ -5,13 +5,14 @@ import {
   EMPTY_PROJECT_ENTRY,
   type Manifest,
   parseManifest,
+  PROJECT_SLOT,
   type ProjectEntry,
   type ProjectSummary,
   type SyncState,
 } from './manifest';
 import { planProjectWrite, type ProjectWrite } from './planProjectWrite';
-import { ProjectRecords } from './ProjectRecords';
-import { readRecords } from './readRecords';
+import { ProjectRecords, type SlottedRecord } from './ProjectRecords';
+import { readJsonValues } from './readJsonValues';
 import { getManifestKey, getRecordKey } from './storageKeys';
 import type { QueueState, StoredRecord } from './StoredRecord';
 import type { KeyValueStore } from '../ports/KeyValueStore';
@@ -58,11 +59,14 @@ export class LocalStore {
   ): Promise<LocalStore> {
     const json = await keyValueStore.getItem(getManifestKey(userId));
     const store = new LocalStore(keyValueStore, userId, parseManifest(json));
-    const keys = store
-      .listProjectIds()
-      .map(id => [store.getKey(id, 0), 0] as const);
-    for (const entry of await readRecords(keyValueStore, new Map(keys))) {
-      store.getOrCreateProject(entry.record.projectId).putRecords([entry]);
+    const records = await readJsonValues<StoredRecord>(
+      keyValueStore,
+      store.listProjectIds().map(id => store.getKey(id, PROJECT_SLOT)),
+    );
+    for (const record of records.filter(value => value !== null)) {
+      store
+        .getOrCreateProject(record.projectId)
+        .putRecords([{ slot: PROJECT_SLOT, record }]);
     }
     return store;
   }
@@ -160,7 +164,7 @@ export class LocalStore {
         throw new Error('The local store is closed.');
       }
       await this.readChildren(projectIds);
-      await this.commit(buildUpdate());
+      await this.commitUpdate(buildUpdate());
     });
   }
 
@@ -179,11 +183,16 @@ export class LocalStore {
   private async readChildren(projectIds: string[]): Promise<void> {
     for (const projectId of projectIds) {
       if (!this.isProjectLoaded(projectId)) {
-        const keys = this.listChildSlots(projectId).map(
-          slot => [this.getKey(projectId, slot), slot] as const,
+        const slots = this.listChildSlots(projectId);
+        const records = await readJsonValues<StoredRecord>(
+          this.keyValueStore,
+          slots.map(slot => this.getKey(projectId, slot)),
         );
-        const records = await readRecords(this.keyValueStore, new Map(keys));
-        this.getOrCreateProject(projectId).putRecords(records);
+        this.getOrCreateProject(projectId).putRecords(
+          slots
+            .map((slot, index) => ({ slot, record: records[index] }))
+            .filter((entry): entry is SlottedRecord => entry.record !== null),
+        );
         this.unloadedProjectIds.delete(projectId);
       }
     }
@@ -193,7 +202,7 @@ export class LocalStore {
     return getRecordKey(this.userId, projectId, slot);
   }
 
-  private async commit(update: StoreUpdate): Promise<void> {
+  private async commitUpdate(update: StoreUpdate): Promise<void> {
     const writes = this.planWrites(update.records ?? []);
     const projects = { ...this.manifest.projects };
     writes.forEach(({ entry }, projectId) => (projects[projectId] = entry));
@@ -204,7 +213,7 @@ export class LocalStore {
     const syncState = { ...this.manifest.syncState, ...update.syncState };
     const manifest = { ...this.manifest, syncState, projects };
 
-    await this.keyValueStore.setMany(this.serialise(manifest, writes));
+    await this.keyValueStore.setMany(this.serialiseWrites(manifest, writes));
 
     this.manifest = manifest;
     this.events.emit(
@@ -226,7 +235,7 @@ export class LocalStore {
     );
   }
 
-  private serialise(
+  private serialiseWrites(
     manifest: Manifest,
     writes: Map<string, ProjectWrite>,
   ): Record<string, string> {

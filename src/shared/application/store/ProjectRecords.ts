@@ -14,10 +14,31 @@ export interface SlottedRecord {
   record: StoredRecord;
 }
 
+type Reference = string | string[] | null | undefined;
+
+function hasReferenceTo(
+  { entity, server, pending }: StoredRecord,
+  targetIds: Set<string>,
+): boolean {
+  for (const name in REFERENCE_FIELDS[entity]) {
+    const reference = (pending?.fields[name] ??
+      server?.fields[name]) as Reference;
+    const isMatch = Array.isArray(reference)
+      ? reference.some(id => targetIds.has(id))
+      : Boolean(reference && targetIds.has(reference));
+    if (isMatch) {
+      return true;
+    }
+  }
+  return false;
+}
+
 /** One project's records in memory, and the views of them that screens read. */
 export class ProjectRecords {
   private readonly stored = new Map<string, SlottedRecord>();
   private readonly unsynced = new Map<string, StoredRecord>();
+  /** The stored records that are deleted or discarded. */
+  private readonly hiddenIds = new Set<string>();
   private readonly views = new Map<EntityName, Map<string, Fields>>();
   private readonly lists = new Map<EntityName, Fields[]>();
 
@@ -67,56 +88,55 @@ export class ProjectRecords {
 
   /** Adds or replaces records. Returns the entities whose views changed. */
   putRecords(entries: SlottedRecord[]): Set<EntityName> {
-    const staleRecords = entries.map(({ record }) => record);
-    const hasVisibilityChange = staleRecords.some(
-      record => this.isHidden(record.id) === isVisible(record),
-    );
-    for (const entry of entries) {
-      const { record } = entry;
-      this.stored.set(record.id, entry);
-      if (record.pending) {
-        this.unsynced.set(record.id, record);
-      } else {
-        this.unsynced.delete(record.id);
-      }
-    }
+    const records = entries.map(({ record }) => record);
+    const toggledIds = records
+      .filter(record => this.hiddenIds.has(record.id) === isVisible(record))
+      .map(({ id }) => id);
+    // Listed first, so that loading a project does not search the records that it adds.
+    const referrerIds = this.listReferrerIds(new Set(toggledIds));
+    entries.forEach(entry => this.indexRecord(entry));
+
+    const referrers = referrerIds.map(id => this.getStored(id)!);
     const changedEntities = new Set<EntityName>();
-    const candidates = hasVisibilityChange
-      ? [...staleRecords, ...this.listReferrers(staleRecords)]
-      : staleRecords;
-    for (const record of candidates) {
+    for (const record of records.concat(referrers)) {
       if (this.refreshView(record)) {
-        this.lists.delete(record.entity);
         changedEntities.add(record.entity);
       }
     }
+    changedEntities.forEach(entity => this.lists.delete(entity));
     return changedEntities;
   }
 
+  private indexRecord(entry: SlottedRecord): void {
+    const { record } = entry;
+    this.stored.set(record.id, entry);
+    if (record.pending) {
+      this.unsynced.set(record.id, record);
+    } else {
+      this.unsynced.delete(record.id);
+    }
+    if (isVisible(record)) {
+      this.hiddenIds.delete(record.id);
+    } else {
+      this.hiddenIds.add(record.id);
+    }
+  }
+
   private getViews(entity: EntityName): Map<string, Fields> {
-    const views = this.views.get(entity) ?? new Map<string, Fields>();
-    this.views.set(entity, views);
+    let views = this.views.get(entity);
+    if (!views) {
+      views = new Map();
+      this.views.set(entity, views);
+    }
     return views;
   }
 
-  private isHidden(id: string): boolean {
-    const record = this.getStored(id);
-    return record !== undefined && !isVisible(record);
-  }
-
-  /** Returns the records of every entity that can refer to one of `targets`. */
-  private listReferrers(targets: StoredRecord[]): StoredRecord[] {
-    const targetEntities = new Set(targets.map(({ entity }) => entity));
-    const referrerEntities = new Set(
-      Object.entries(REFERENCE_FIELDS)
-        .filter(([, references]) =>
-          Object.values(references).some(name => targetEntities.has(name)),
-        )
-        .map(([entity]) => entity),
-    );
-    return referrerEntities.size === 0
+  private listReferrerIds(targetIds: Set<string>): string[] {
+    return targetIds.size === 0
       ? []
-      : this.listStored().filter(({ entity }) => referrerEntities.has(entity));
+      : this.listStored()
+          .filter(record => hasReferenceTo(record, targetIds))
+          .map(({ id }) => id);
   }
 
   /** Returns true if the record's view changed. */
@@ -140,10 +160,10 @@ export class ProjectRecords {
     view.id = record.id;
     view.projectId = record.projectId;
     for (const name in REFERENCE_FIELDS[record.entity]) {
-      const reference = view[name] as string | string[] | null;
+      const reference = view[name] as Reference;
       if (Array.isArray(reference)) {
-        view[name] = reference.filter(id => !this.isHidden(id));
-      } else if (reference && this.isHidden(reference)) {
+        view[name] = reference.filter(id => !this.hiddenIds.has(id));
+      } else if (reference && this.hiddenIds.has(reference)) {
         view[name] = null;
       }
     }

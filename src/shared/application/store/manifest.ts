@@ -47,7 +47,9 @@ export type SyncState = z.infer<typeof syncStateSchema>;
 /** The root of a user's store. Every write includes it. */
 export type Manifest = z.infer<typeof manifestSchema>;
 
-/** Slot 0 is reserved for the project's own record, which a pull can deliver after its children. */
+/** Reserved for the project's own record, which a pull can deliver after its children. */
+export const PROJECT_SLOT = 0;
+
 export const EMPTY_PROJECT_ENTRY: ProjectEntry = {
   slotCount: 1,
   counts: { synced: 0, edited: 0, derived: 0, rejected: 0 },

@@ -1,5 +1,9 @@
 import { SUMMARY_ENTITIES } from './entityRules';
-import { EMPTY_PROJECT_ENTRY, type ProjectEntry } from './manifest';
+import {
+  EMPTY_PROJECT_ENTRY,
+  PROJECT_SLOT,
+  type ProjectEntry,
+} from './manifest';
 import type { ProjectRecords, SlottedRecord } from './ProjectRecords';
 import { getQueueState, isDeleted, type StoredRecord } from './StoredRecord';
 
@@ -24,7 +28,7 @@ export function planProjectWrite(
     };
     return {
       entry: { ...EMPTY_PROJECT_ENTRY, counts },
-      records: [{ slot: 0, record: ownRecord }],
+      records: [{ slot: PROJECT_SLOT, record: ownRecord }],
       isProjectDeletion: true,
     };
   }
@@ -41,7 +45,7 @@ export function planProjectWrite(
     }
     const slot =
       record === ownRecord
-        ? 0
+        ? PROJECT_SLOT
         : (project.getSlot(record.id) ?? next.slotCount++);
     return { slot, record };
   });

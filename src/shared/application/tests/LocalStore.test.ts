@@ -171,6 +171,21 @@ describe('LocalStore', () => {
     expect(await readReferences()).toEqual([null, [kept.id]]);
   });
 
+  test('reads a reference again after the deletion of its record is discarded', async () => {
+    const { device } = await openInMemoryDevice();
+    const vendor = buildVendor();
+    await device.create('vendor', vendor);
+    await device.create('expense', buildExpense({ vendorId: vendor.id }));
+    await device.sync();
+    await device.writer.delete('vendor', PROJECT_ID, vendor.id);
+
+    await device.writer.discardEdits({ ...vendor, entity: 'vendor' });
+
+    expect(await device.list('expense')).toMatchObject([
+      { vendorId: vendor.id },
+    ]);
+  });
+
   test("erases a deleted project's records from storage", async () => {
     const { device } = await openInMemoryDevice();
     await device.create('expense', buildExpense({ note: 'Private note' }));
