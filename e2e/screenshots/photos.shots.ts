@@ -119,6 +119,10 @@ test('viewing photos', async ({ page, account }) => {
   await pressButton(page, 'Next photo');
   await capture(page, 'photos-viewer-long-caption');
 
+  await pressButton(page, 'More');
+  await capture(page, 'photos-viewer-full-caption');
+
+  await pressButton(page, 'Less');
   await pressButton(page, 'Delete photo');
   await capture(page, 'photos-delete');
 
@@ -169,7 +173,7 @@ test('uploads and downloads in trouble', async ({ page, context, account }) => {
   await context.setOffline(true);
   await page.getByRole('radio', { name: 'Inspiration' }).first().click();
   await pressButton(page, /Teal shower wall/);
-  await expect(page.getByText('Couldn’t load the full photo')).toBeVisible();
+  await expect(page.getByText("Couldn't load the full photo")).toBeVisible();
   await capture(page, 'photos-viewer-offline');
 
   await pressButton(page, 'Back');

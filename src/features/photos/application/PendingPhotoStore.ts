@@ -1,5 +1,6 @@
 import { Emitter } from '../../../shared/application/Emitter';
 import type { KeyValueStore } from '../../../shared/application/ports/KeyValueStore';
+import { readJsonValues } from '../../../shared/application/store/readJsonValues';
 import { getPendingPhotoKeyPrefix } from '../../../shared/application/store/storageKeys';
 import type { PendingPhoto } from '../domain/photoItem';
 
@@ -22,14 +23,11 @@ export class PendingPhotoStore {
 
   async loadPhotos(): Promise<void> {
     const keys = await this.keyValueStore.getAllKeys();
-    const values = await this.keyValueStore.getMany(
+    const photos = await readJsonValues<PendingPhoto>(
+      this.keyValueStore,
       keys.filter(key => key.startsWith(this.keyPrefix)),
     );
-    this.setPhotos(
-      Object.values(values).flatMap(json =>
-        json ? (JSON.parse(json) as PendingPhoto) : [],
-      ),
-    );
+    this.setPhotos(photos.filter(photo => photo !== null));
   }
 
   findPhoto(photoId: string): PendingPhoto | undefined {

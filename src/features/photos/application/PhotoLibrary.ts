@@ -1,17 +1,16 @@
 import { PendingPhotoStore } from './PendingPhotoStore';
 import { PhotoFiles, type PhotoIdentity } from './PhotoFiles';
+import { PhotoReconciler } from './PhotoReconciler';
 import type { Photo } from '../../../shared/api/records';
 import { Mutex } from '../../../shared/application/Mutex';
 import type { Services } from '../../../shared/application/ports/Services';
 import type { UserSession } from '../../../shared/application/session/UserSession';
-import { diffFields } from '../../../shared/application/store/diffFields';
 import {
   RECORD_LIMITS,
   RecordLimitError,
 } from '../../../shared/application/store/recordLimits';
 import {
   getParentId,
-  isAttachment,
   mergePhotos,
   type PendingPhoto,
   type PhotoDetails,
@@ -35,6 +34,7 @@ export type PhotoServices = Pick<
  */
 export class PhotoLibrary {
   private readonly mutex = new Mutex();
+  private readonly reconciler: PhotoReconciler;
   private isLoaded = false;
   private isOpen = false;
 
@@ -50,6 +50,7 @@ export class PhotoLibrary {
       services.keyValueStore,
       session.user.id,
     );
+    this.reconciler = new PhotoReconciler(session, this.pending, this.files);
   }
 
   /** Reads the stored queue, which every other operation also does first. */
@@ -70,10 +71,12 @@ export class PhotoLibrary {
     { isDraft = false } = {},
   ): Promise<string> {
     return this.runOperation(async () => {
-      await this.session.store.loadProjects([projectId]);
+      const { store } = this.session;
+      await store.loadProjects([projectId]);
       const photos = mergePhotos(
-        this.getRecords(projectId).listRecords('photo'),
-        this.listPendingPhotos(projectId),
+        store.getProjectRecords(projectId).listRecords('photo'),
+        this.pending.listPhotos(),
+        projectId,
       );
       if (photos.length >= RECORD_LIMITS.photo.maximum) {
         throw new RecordLimitError('photo');
@@ -132,10 +135,29 @@ export class PhotoLibrary {
   /** True while the photo's form is unsaved: New photo, or its expense or defect. */
   isUnsaved({ projectId, details, isDraft }: PendingPhoto): boolean {
     const parentId = getParentId(details);
-    return (
-      isDraft || (!!parentId && !this.getRecords(projectId).getStored(parentId))
-    );
+    const records = this.session.store.getProjectRecords(projectId);
+    return isDraft || (!!parentId && !records.getStored(parentId));
   }
+
+  /** True while the expense or defect `parentId` has photos and is not saved. */
+  hasUnsavedPhotos(parentId: string): boolean {
+    return this.pending
+      .listPhotos()
+      .some(
+        photo =>
+          !photo.isDiscarded &&
+          getParentId(photo.details) === parentId &&
+          this.isUnsaved(photo),
+      );
+  }
+
+  /** Calls `listener` when a pending photo or a record changes. Returns the unsubscribe function. */
+  readonly subscribe = (listener: () => void): (() => void) => {
+    const unsubscribers = [this.pending, this.session.store].map(source =>
+      source.subscribe(listener),
+    );
+    return () => unsubscribers.forEach(unsubscribe => unsubscribe());
+  };
 
   /**
    * Drops the unsaved photos among `ids`, which are ids of photos or of their parents. An expired
@@ -143,7 +165,7 @@ export class PhotoLibrary {
    */
   discardUnsavedPhotos(ids: readonly string[]): Promise<void> {
     return this.runOperation(() =>
-      this.removePendingPhotos(
+      this.reconciler.removePendingPhotos(
         photo =>
           this.isOpen &&
           ids.includes(getParentId(photo.details) ?? photo.id) &&
@@ -155,10 +177,15 @@ export class PhotoLibrary {
   /** Call after a sync, which has delivered any attempt that reached the server. */
   removeDiscardedPhotos(uploadingPhotoId: string | undefined): Promise<void> {
     return this.runOperation(() =>
-      this.removePendingPhotos(
+      this.reconciler.removePendingPhotos(
         ({ id, isDiscarded }) => isDiscarded && id !== uploadingPhotoId,
       ),
     );
+  }
+
+  /** Unlike `reconcileProject`, this reads no directory unless it removes a photo. */
+  removeObsoletePhotos(): Promise<void> {
+    return this.runOperation(() => this.reconciler.removeObsoletePhotos());
   }
 
   async completeUpload(record: Photo): Promise<void> {
@@ -171,7 +198,7 @@ export class PhotoLibrary {
 
   /** Brings a project's pending photos, attachments and files in line with its records. */
   reconcileProject(projectId: string): Promise<void> {
-    return this.runOperation(() => this.reconcile(projectId));
+    return this.runOperation(() => this.reconciler.reconcileProject(projectId));
   }
 
   private runOperation<Result>(
@@ -197,7 +224,7 @@ export class PhotoLibrary {
       await this.pending.putPhoto({ ...photo, details, isDraft: false });
     }
     for (const projectId of projectIds) {
-      await this.reconcile(projectId);
+      await this.reconciler.reconcileProject(projectId);
     }
   }
 
@@ -211,71 +238,5 @@ export class PhotoLibrary {
         await this.pending.putPhoto({ ...photo, ...changes });
       }
     });
-  }
-
-  private getRecords(projectId: string) {
-    return this.session.store.getProjectRecords(projectId);
-  }
-
-  private listPendingPhotos(projectId: string): PendingPhoto[] {
-    return this.pending.listPhotos().filter(p => p.projectId === projectId);
-  }
-
-  private async removePendingPhotos(
-    isRemoved: (photo: PendingPhoto) => boolean,
-  ): Promise<void> {
-    for (const photo of this.pending.listPhotos().filter(isRemoved)) {
-      await this.forwardEdits(photo);
-      await this.pending.removePhoto(photo.id);
-      await this.deleteUnusedFiles(photo.projectId);
-    }
-  }
-
-  /** Applies to the record, if there is one, what the user changed after the upload started. */
-  private async forwardEdits(photo: PendingPhoto): Promise<void> {
-    const { id, projectId } = photo;
-    const { writer } = this.session;
-    const record = this.getRecords(projectId).getRecord('photo', id);
-    if (record) {
-      const changes = diffFields(record, photo.edits);
-      await (photo.isDiscarded
-        ? writer.delete('photo', projectId, id)
-        : writer.update('photo', projectId, id, changes));
-    }
-  }
-
-  private async reconcile(projectId: string): Promise<void> {
-    await this.removePendingPhotos(
-      photo => photo.projectId === projectId && this.isSettled(photo),
-    );
-    // A reference to a deleted expense or defect reads as null.
-    const orphans = this.getRecords(projectId)
-      .listRecords('photo')
-      .filter(photo => isAttachment(photo) && !getParentId(photo));
-    for (const { id } of orphans) {
-      await this.session.writer.delete('photo', projectId, id);
-    }
-    await this.deleteUnusedFiles(projectId);
-  }
-
-  /** True if the server has the photo, or if its project or its parent has been deleted. */
-  private isSettled({ id, projectId, details }: PendingPhoto): boolean {
-    const records = this.getRecords(projectId);
-    const parentId = getParentId(details);
-    const parent = parentId ? records.getStored(parentId) : undefined;
-    return (
-      records.isProjectDeleted() ||
-      records.getStored(id) !== undefined ||
-      (parent !== undefined && !records.getRecord(parent.entity, parent.id))
-    );
-  }
-
-  private deleteUnusedFiles(projectId: string): Promise<void> {
-    return this.files.deleteUnusedFiles(
-      projectId,
-      photoId =>
-        !!this.pending.findPhoto(photoId) ||
-        !!this.getRecords(projectId).getRecord('photo', photoId),
-    );
   }
 }

@@ -1,25 +1,15 @@
 import type { PhotoLibrary, PhotoServices } from './PhotoLibrary';
-import type { EntityName, Photo } from '../../../shared/api/records';
+import { sendPhoto } from './sendPhoto';
+import type { EntityName } from '../../../shared/api/records';
 import { Emitter } from '../../../shared/application/Emitter';
 import type { UserSession } from '../../../shared/application/session/UserSession';
 import type { StoreEvent } from '../../../shared/application/store/LocalStore';
-import {
-  getParentId,
-  type PendingPhoto,
-  type UploadFailure,
-} from '../domain/photoItem';
+import type { PendingPhoto, UploadFailure } from '../domain/photoItem';
 
 /** The delay before each of the three retries. */
 const RETRY_DELAYS_MS = [2_000, 4_000, 8_000];
 
-/** Repeating the request cannot change these responses. */
-const PERMANENT_FAILURES: Partial<Record<number, UploadFailure>> = {
-  409: 'limit',
-  413: 'refused',
-  422: 'refused',
-};
-
-const RELATED_ENTITIES: EntityName[] = ['photo', 'expense', 'defect'];
+const PARENT_ENTITIES: EntityName[] = ['expense', 'defect'];
 
 /** Uploads pending photos one at a time, while the device is online and the app is active. */
 export class UploadQueue {
@@ -47,10 +37,12 @@ export class UploadQueue {
       services.appLifecycle.subscribe(() => this.handleDeviceChange()),
       session.store.subscribe(event => this.handleStoreWrite(event)),
       session.syncEngine.subscribeToSuccess(() =>
-        this.resumeAfter(library.removeDiscardedPhotos(this.current?.photoId)),
+        this.resumeUploads(
+          library.removeDiscardedPhotos(this.current?.photoId),
+        ),
       ),
     ];
-    this.resumeAfter(library.open());
+    this.resumeUploads(library.open());
   }
 
   stop(): void {
@@ -71,9 +63,9 @@ export class UploadQueue {
     return this.library.setUploadState(photoId, state);
   }
 
-  /** A step rejects only when device storage fails. The next successful sync resumes the queue. */
-  private resumeAfter(step = Promise.resolve()): void {
-    step.then(() => this.uploadNextPhoto()).catch(() => undefined);
+  /** `prerequisite` rejects only when device storage fails. The next successful sync resumes the queue. */
+  private resumeUploads(prerequisite = Promise.resolve()): void {
+    prerequisite.then(() => this.uploadNextPhoto()).catch(() => undefined);
   }
 
   private canUpload(): boolean {
@@ -95,24 +87,30 @@ export class UploadQueue {
     this.session.syncEngine.setPendingPhotoCount(
       photos.filter(photo => !photo.isDiscarded).length,
     );
-    this.resumeAfter();
+    this.resumeUploads();
   }
 
   private handleDeviceChange(): void {
     this.isInterrupted = true;
     this.cancelRetryDelay();
-    this.resumeAfter();
+    this.resumeUploads();
   }
 
   private handleStoreWrite(event: StoreEvent): void {
-    const relevantChanges = event.filter(
-      ({ entity, projectId }) =>
-        RELATED_ENTITIES.includes(entity) ||
-        !this.session.store.findProject(projectId),
-    );
-    new Set(relevantChanges.map(({ projectId }) => projectId)).forEach(
-      projectId => this.resumeAfter(this.library.reconcileProject(projectId)),
-    );
+    const { library, session } = this;
+    const changedProjectIds = event
+      .filter(
+        ({ entity, projectId }) =>
+          entity === 'photo' || !session.store.findProject(projectId),
+      )
+      .map(({ projectId }) => projectId);
+    for (const projectId of new Set(changedProjectIds)) {
+      this.resumeUploads(library.reconcileProject(projectId));
+    }
+    // Saving a parent releases its pending photos, and deleting it makes them obsolete.
+    if (event.some(({ entity }) => PARENT_ENTITIES.includes(entity))) {
+      this.resumeUploads(library.removeObsoletePhotos());
+    }
   }
 
   private setCurrent(current: UploadQueue['current']): void {
@@ -126,66 +124,41 @@ export class UploadQueue {
     }
     const photo = this.library.pending
       .listPhotos()
-      .find(p => !p.failure && !p.isDiscarded && !this.library.isUnsaved(p));
+      .find(
+        item =>
+          !item.failure && !item.isDiscarded && !this.library.isUnsaved(item),
+      );
     if (!photo) {
       return;
     }
     this.isInterrupted = false;
     this.setCurrent({ photoId: photo.id, fraction: 0 });
     try {
-      const result = await this.sendPhoto(photo).catch(
-        () => 'transfer' as const,
-      );
-      await (typeof result === 'string'
-        ? this.recordFailure(photo, result)
-        : this.library.completeUpload(result));
+      await this.uploadPhoto(photo);
     } finally {
       this.setCurrent(null);
     }
     await this.uploadNextPhoto();
   }
 
-  private async sendPhoto(photo: PendingPhoto): Promise<Photo | UploadFailure> {
-    const { files } = this.library;
-    const { syncEngine, token } = this.session;
-    // React Native reports an unreadable file as a network failure.
-    if (!(await files.findUri(photo, 'image'))) {
-      return 'missingFile';
-    }
-    // The server must have the project, and the record that the photo refers to.
-    if (syncEngine.getStatus().pendingCount > 0) {
-      await syncEngine.syncNow();
-    }
-    if (this.hasRejectedReference(photo)) {
-      return 'rejectedReference';
-    }
-    const fields = Object.entries({ id: photo.id, ...photo.details }).filter(
-      (entry): entry is [string, string] => entry[1] !== null,
-    );
-    const { status, body } = await this.services.fileTransfer.uploadFile({
-      url: `${this.services.apiBaseUrl}/projects/${photo.projectId}/photos`,
-      token,
-      path: files.getPath(photo, 'image'),
-      fields: Object.fromEntries(fields),
+  private async uploadPhoto(photo: PendingPhoto): Promise<void> {
+    const { library, services, session } = this;
+    const result = await sendPhoto(photo, {
+      files: library.files,
+      services,
+      session,
       onProgress: fraction => this.setCurrent({ photoId: photo.id, fraction }),
       signal: this.controller.signal,
-    });
-    if (status === 401) {
-      this.stop();
-      this.session.reportUnauthorized();
-    }
-    return status === 201
-      ? (JSON.parse(body) as Photo)
-      : (PERMANENT_FAILURES[status] ?? 'transfer');
-  }
+    }).catch(() => 'transfer' as const);
 
-  /** The server would answer 422, which otherwise means that the file is unusable. */
-  private hasRejectedReference({ projectId, details }: PendingPhoto): boolean {
-    const records = this.session.store.getProjectRecords(projectId);
-    return [projectId, details.taskId, getParentId(details)].some(id => {
-      const record = id ? records.getStored(id) : undefined;
-      return Boolean(record?.rejection && !record.server);
-    });
+    if (result === 'unauthorized') {
+      this.stop();
+      session.reportUnauthorized();
+    } else if (typeof result === 'string') {
+      await this.recordFailure(photo, result);
+    } else {
+      await library.completeUpload(result);
+    }
   }
 
   private async recordFailure(
@@ -201,7 +174,7 @@ export class UploadQueue {
     if (delayMs) {
       this.retryTimer = setTimeout(() => {
         this.retryTimer = undefined;
-        this.resumeAfter();
+        this.resumeUploads();
       }, delayMs);
     }
     await this.library.setUploadState(photo.id, {

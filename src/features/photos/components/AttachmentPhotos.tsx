@@ -6,6 +6,7 @@ import { FieldFrame } from '../../../shared/ui/FieldFrame';
 import { useWriteAction } from '../../../shared/ui/useWriteAction';
 import { createDetails } from '../domain/photoItem';
 import { useDiscardOnUnmount } from '../hooks/useDiscardOnUnmount';
+import { useHasDraftPhotos } from '../hooks/usePhotos';
 import { usePhotoSession } from '../hooks/usePhotoSession';
 import { usePhotoSource } from '../hooks/usePhotoSource';
 
@@ -32,6 +33,7 @@ export function AttachmentPhotos({
   const { clock } = useServices();
   const { library } = usePhotoSession();
   const runWrite = useWriteAction();
+  const isDraft = useHasDraftPhotos(parentId);
   const filter = {
     kind,
     expenseId: kind === 'receipt' ? parentId : null,
@@ -57,6 +59,7 @@ export function AttachmentPhotos({
         filter={filter}
         addLabel={LABELS[kind].add}
         source={source}
+        isDraft={isDraft}
       />
     </FieldFrame>
   );

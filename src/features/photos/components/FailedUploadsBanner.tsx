@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { formatCount } from '../../../shared/domain/formatCount';
 import { Banner } from '../../../shared/ui/Banner';
 import type { PhotoItem } from '../domain/photoItem';
-import { formatPhotoCount } from '../domain/photoText';
 import { useRetryUploads } from '../hooks/useUpload';
 
 /** Shown for several failures, or for one whose tile is outside `visiblePhotos`, such as a receipt. */
@@ -24,7 +24,7 @@ export function FailedUploadsBanner({
   return (
     <Banner
       tone="warning"
-      title={`${formatPhotoCount(failedPhotos.length)} failed to upload`}
+      title={`${formatCount(failedPhotos.length, 'photo')} failed to upload`}
       action={{
         label: failedPhotos.length === 1 ? 'Retry' : 'Retry all',
         onPress: () => retryUploads(failedPhotos),

@@ -44,7 +44,7 @@ export function PhotoSourceSheet({
           description:
             cameraStatus === 'unavailable'
               ? 'Not available on this device'
-              : undefined,
+              : 'Use the camera now',
           icon: Camera,
           isDisabled:
             cameraStatus === 'blocked' || cameraStatus === 'unavailable',

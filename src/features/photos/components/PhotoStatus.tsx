@@ -42,7 +42,7 @@ export function PhotoStatus({
     <Banner
       tone="neutral"
       icon={ImageOff}
-      title="Couldn’t load the full photo"
+      title="Couldn't load the full photo"
       message="Check your connection."
       action={{ label: 'Retry', onPress: () => void image.refetch() }}
     />

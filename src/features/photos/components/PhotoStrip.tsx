@@ -19,6 +19,7 @@ interface PhotoStripProps {
   filter: PhotoFilter;
   addLabel: string;
   source: PhotoSource;
+  isDraft?: boolean;
 }
 
 /** The photos of one task, expense or defect, with a button that adds more. */
@@ -27,6 +28,7 @@ export function PhotoStrip({
   filter,
   addLabel,
   source,
+  isDraft,
 }: PhotoStripProps): ReactElement {
   const navigation = useRootNavigation();
   const photos = filterPhotos(usePhotos(projectId), filter);
@@ -39,7 +41,12 @@ export function PhotoStrip({
       ) : (
         <TileGrid>
           {photos.slice(0, MAX_TILE_COUNT).map(photo => (
-            <PhotoTile key={photo.id} photo={photo} filter={filter} />
+            <PhotoTile
+              key={photo.id}
+              photo={photo}
+              filter={filter}
+              isDraft={isDraft}
+            />
           ))}
           <AddPhotoButton shape="tile" {...addProps} />
         </TileGrid>

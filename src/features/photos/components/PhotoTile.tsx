@@ -13,11 +13,14 @@ interface PhotoTileProps {
   photo: PhotoItem;
   /** Selects the photos that the viewer swipes through. */
   filter: PhotoFilter;
+  /** Set while the photo's form is unsaved, so that its upload cannot start. */
+  isDraft?: boolean;
 }
 
 export const PhotoTile = memo(function PhotoTile({
   photo,
   filter,
+  isDraft = false,
 }: PhotoTileProps): ReactElement {
   const navigation = useRootNavigation();
   const { id: photoId, projectId } = photo;
@@ -38,7 +41,7 @@ export const PhotoTile = memo(function PhotoTile({
           </View>
         ) : null}
       </Pressable>
-      {isUploaded(photo) ? null : <UploadOverlay photo={photo} />}
+      {isDraft || isUploaded(photo) ? null : <UploadOverlay photo={photo} />}
     </View>
   );
 });

@@ -1,9 +1,9 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Pressable, ScrollView, View } from 'react-native';
 
 import { PhotoThumbnail } from './PhotoThumbnail';
-import { IconButton } from '../../../shared/ui/IconButton';
+import { Icon } from '../../../shared/ui/Icon';
 import type { PhotoItem } from '../domain/photoItem';
 
 interface PickedPhotosProps {
@@ -24,19 +24,22 @@ export function PickedPhotos({
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
         contentContainerClassName="gap-2 px-4"
       >
         {photos.map((photo, index) => (
           <View key={photo.id}>
             <PhotoThumbnail photo={photo} className="h-32 w-32 rounded-card" />
-            <View className="absolute right-1 top-1">
-              <IconButton
-                icon={X}
-                variant="overlay"
-                label={`Remove photo ${index + 1}`}
-                onPress={() => onRemove(photo)}
-              />
-            </View>
+            <Pressable
+              role="button"
+              aria-label={`Remove photo ${index + 1}`}
+              onPress={() => onRemove(photo)}
+              className="absolute right-0 top-0 h-11 w-11 items-center justify-center active:opacity-60"
+            >
+              <View className="rounded-full bg-overlay/75 p-1.5">
+                <Icon icon={X} color="primaryForeground" size={16} />
+              </View>
+            </Pressable>
           </View>
         ))}
       </ScrollView>

@@ -1,13 +1,17 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { Badge } from '../../../shared/ui/Badge';
-import { Button } from '../../../shared/ui/Button';
+import { Icon } from '../../../shared/ui/Icon';
 import { ProgressBar } from '../../../shared/ui/ProgressBar';
 import { Text } from '../../../shared/ui/Text';
 import type { PhotoItem } from '../domain/photoItem';
 import { useRetryUploads, useUploadProgress } from '../hooks/useUpload';
+
+/** A tile does not grow with the text size. */
+const MAX_FONT_SCALE = 1.3;
 
 function OverlayLabel({ label }: { label: string }): ReactElement {
   return (
@@ -16,11 +20,34 @@ function OverlayLabel({ label }: { label: string }): ReactElement {
         variant="caption"
         weight="semibold"
         color="primaryForeground"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         className="text-center"
       >
         {label}
       </Text>
     </View>
+  );
+}
+
+function RetryButton({ onPress }: { onPress: () => void }): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      aria-label="Retry"
+      onPress={() => onPress()}
+      className="min-h-11 justify-center active:opacity-70"
+    >
+      <View className="flex-row items-center gap-1 rounded-full bg-primary px-3 py-1.5">
+        <Icon icon={RotateCw} color="primaryForeground" size={14} />
+        <Text
+          variant="label"
+          color="primaryForeground"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          Retry
+        </Text>
+      </View>
+    </Pressable>
   );
 }
 
@@ -33,14 +60,10 @@ export function UploadOverlay({ photo }: { photo: PhotoItem }): ReactElement {
     return (
       <View
         pointerEvents="box-none"
-        className="absolute inset-0 items-center justify-center gap-1.5 rounded-control bg-overlay/70 p-1"
+        className="absolute inset-0 items-center justify-center rounded-control bg-overlay/70 px-1 pt-2"
       >
         <OverlayLabel label="Not uploaded" />
-        <Button
-          label="Retry"
-          size="small"
-          onPress={() => retryUploads([photo])}
-        />
+        <RetryButton onPress={() => retryUploads([photo])} />
       </View>
     );
   }

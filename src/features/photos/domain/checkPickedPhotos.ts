@@ -1,9 +1,9 @@
-import { formatPhotoCount } from './photoText';
 import {
   MAX_PHOTO_EDGE_PIXELS,
   type PickedPhoto,
 } from '../../../shared/application/ports/PhotoPicker';
 import { describeLimit } from '../../../shared/application/store/recordLimits';
+import { formatCount } from '../../../shared/domain/formatCount';
 
 /** The server's limit for a request is 10 MiB, which leaves room for the text fields. */
 const MAX_FILE_BYTES = 10_000_000;
@@ -30,7 +30,7 @@ export function checkPickedPhotos(
     return { uris, warning: describeLimit('photo') };
   }
   if (oversizedCount > 0) {
-    const warning = `Left out ${formatPhotoCount(oversizedCount)} that couldn’t be made smaller. Try a screenshot instead.`;
+    const warning = `Left out ${formatCount(oversizedCount, 'photo')} that couldn't be made smaller. Try a screenshot instead.`;
     return { uris, warning };
   }
   return { uris, warning: null };

@@ -60,15 +60,16 @@ export function isUploaded(photo: PhotoItem): boolean {
   return photo.blobUrl !== null;
 }
 
-/** Newest first. A pending photo hides its record, which a sync can deliver first. */
+/** Returns the photos of `projectId`, newest first. A pending photo hides its record, which a sync can deliver first. */
 export function mergePhotos(
   records: readonly Photo[],
   pendingPhotos: readonly PendingPhoto[],
+  projectId: string,
 ): PhotoItem[] {
   const pendingIds = new Set(pendingPhotos.map(({ id }) => id));
   const pendingItems = pendingPhotos
-    .filter(({ isDiscarded }) => !isDiscarded)
-    .map(({ id, projectId, details, failure }) => ({
+    .filter(photo => photo.projectId === projectId && !photo.isDiscarded)
+    .map(({ id, details, failure }) => ({
       ...details,
       id,
       projectId,
@@ -98,8 +99,8 @@ export function getParentId(details: PhotoDetails): string | null {
 }
 
 const RECOVERY_CAPTIONS: Partial<Record<PhotoDetails['kind'], string>> = {
-  receipt: 'Receipt from an expense that wasn’t saved',
-  defect: 'From a defect that wasn’t saved',
+  receipt: "Receipt from an expense that wasn't saved",
+  defect: "From a defect that wasn't saved",
 };
 
 /** Returns the details that show a photo in the gallery after its unsaved form was lost. */

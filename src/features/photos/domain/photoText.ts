@@ -20,16 +20,12 @@ export const SOURCE_OPTIONS = [
 export const FAILURE_MESSAGES: Record<UploadFailure, string> = {
   transfer: 'It is safe on this phone. Check your connection and retry.',
   limit: describeLimit('photo'),
-  refused: 'This file couldn’t be accepted. Delete it and add it again.',
+  refused: "This file couldn't be accepted. Delete it and add it again.",
   rejectedReference:
     'It is safe on this phone. Sort out the change that needs attention under Account, Sync, then retry.',
   missingFile:
     'The file is no longer on this phone. Delete it and add it again.',
 };
-
-export function formatPhotoCount(photoCount: number): string {
-  return photoCount === 1 ? '1 photo' : `${photoCount} photos`;
-}
 
 /** The spoken equivalent of a photo. */
 export function describePhoto({ kind, source, caption }: PhotoItem): string {

@@ -91,6 +91,7 @@ export function usePagerGestures({
   const pinch = usePinchGesture({
     testID: 'photo-pinch',
     onUpdate: ({ scaleChange, focalX, focalY }) => {
+      'worklet';
       hasPinched.set(true);
       position.set(index);
       zoom.set(calculateZoom(zoom.get().scale * scaleChange, focalX, focalY));
@@ -101,9 +102,11 @@ export function usePagerGestures({
     testID: 'photo-pan',
     averageTouches: true,
     onBegin: () => {
+      'worklet';
       hasPinched.set(false);
     },
     onUpdate: ({ changeX, changeY, translationX }) => {
+      'worklet';
       const { scale, x, y } = zoom.get();
       if (scale > 1 || hasPinched.get()) {
         zoom.set(clampZoom(scale, x + changeX, y + changeY));
@@ -112,6 +115,7 @@ export function usePagerGestures({
       }
     },
     onDeactivate: event => {
+      'worklet';
       if (zoom.get().scale === 1 && !hasPinched.get()) {
         const target = getSwipeTarget(event, { index, pageCount, width });
         position.set(withTiming(target, TIMING));
@@ -124,6 +128,7 @@ export function usePagerGestures({
     numberOfTaps: 2,
     maxDistance: 24,
     onActivate: ({ x, y }) => {
+      'worklet';
       const targetScale = zoom.get().scale > 1 ? 1 : DOUBLE_TAP_SCALE;
       zoom.set(withTiming(calculateZoom(targetScale, x, y), TIMING));
     },

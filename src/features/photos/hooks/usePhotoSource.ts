@@ -68,9 +68,9 @@ export function usePhotoSource(
     } else if (result.status === 'denied') {
       setIsSheetOpen(true);
     } else if (result.status === 'unavailable') {
-      showNotice('The camera isn’t available. Use your gallery.', 'error');
+      showNotice("The camera isn't available. Use your gallery.", 'error');
     } else if (result.status === 'failed') {
-      showNotice('Couldn’t get that photo. Please try again.', 'error');
+      showNotice("Couldn't get that photo. Please try again.", 'error');
     }
   }
 
@@ -98,7 +98,7 @@ export function usePhotoSource(
       setLastDenied(null);
       camera.openSettings().catch(() => {
         setIsSheetOpen(false);
-        showNotice('Open your phone’s Settings, then RenoKira.', 'info');
+        showNotice("Open your phone's Settings, then RenoKira.", 'info');
       });
     },
     pickPhotos: source =>

@@ -1,40 +1,26 @@
-import { useMemo, useSyncExternalStore } from 'react';
+import { useSyncExternalStore } from 'react';
 
 import { usePhotoSession } from './usePhotoSession';
+import { createSharedSelector } from '../../../shared/hooks/createSharedSelector';
 import { useRecords } from '../../../shared/hooks/useRecords';
-import {
-  getParentId,
-  mergePhotos,
-  type PendingPhoto,
-  type PhotoItem,
-} from '../domain/photoItem';
+import { mergePhotos, type PhotoItem } from '../domain/photoItem';
 
-function usePendingPhotos(): readonly PendingPhoto[] {
-  const { pending } = usePhotoSession().library;
-  return useSyncExternalStore(pending.subscribe, pending.listPhotos);
-}
+const selectPhotos = createSharedSelector(mergePhotos);
 
-/** A project's photos of every kind, uploaded or not, newest first. */
+/** A project's photos of every kind, uploaded or not, newest first. Computed once per change. */
 export function usePhotos(projectId: string): PhotoItem[] {
-  const records = useRecords('photo', projectId);
-  const pendingPhotos = usePendingPhotos();
-  return useMemo(
-    () =>
-      mergePhotos(
-        records,
-        pendingPhotos.filter(photo => photo.projectId === projectId),
-      ),
-    [records, pendingPhotos, projectId],
+  const { pending } = usePhotoSession().library;
+  return selectPhotos(
+    useRecords('photo', projectId),
+    useSyncExternalStore(pending.subscribe, pending.listPhotos),
+    projectId,
   );
 }
 
 /** True while the form of an unsaved expense or defect has photos, which closing it would lose. */
 export function useHasDraftPhotos(parentId: string): boolean {
   const { library } = usePhotoSession();
-  return usePendingPhotos().some(
-    photo =>
-      !photo.isDiscarded &&
-      getParentId(photo.details) === parentId &&
-      library.isUnsaved(photo),
+  return useSyncExternalStore(library.subscribe, () =>
+    library.hasUnsavedPhotos(parentId),
   );
 }

@@ -1,10 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { type ReactElement, useEffect, useState } from 'react';
-import { StatusBar, View } from 'react-native';
+import { StatusBar } from 'react-native';
 
 import { formatDate } from '../../../shared/domain/calendar/formatDate';
 import { useToday } from '../../../shared/hooks/useToday';
@@ -13,10 +11,10 @@ import { showNotice } from '../../../shared/ui/notices';
 import type { RootScreenProps } from '../../../shared/ui/routes';
 import { useRootNavigation } from '../../../shared/ui/routes/useRootNavigation';
 import { Screen } from '../../../shared/ui/Screen';
-import { Text } from '../../../shared/ui/Text';
 import { ThemeProvider } from '../../../shared/ui/theme/ThemeProvider';
 import { useConfirm } from '../../../shared/ui/useConfirm';
 import { useWriteAction } from '../../../shared/ui/useWriteAction';
+import { PagerControls } from '../components/PagerControls';
 import { PhotoCaption } from '../components/PhotoCaption';
 import { PhotoPager } from '../components/PhotoPager';
 import { PhotoStatus } from '../components/PhotoStatus';
@@ -38,7 +36,7 @@ export function PhotoViewerScreen({
   const { library } = usePhotoSession();
   const photos = filterPhotos(usePhotos(projectId), filter);
 
-  // The id follows the photo when others are added. The index finds its successor when it goes.
+  // The id follows the photo when others are added. The index selects its successor after a deletion.
   const [selection, setSelection] = useState(() => ({
     id: photoId,
     index: photos.findIndex(({ id }) => id === photoId),
@@ -58,6 +56,7 @@ export function PhotoViewerScreen({
     return null;
   }
   const index = photos.indexOf(photo);
+  const hasSeveralPhotos = photos.length > 1;
 
   function selectPhoto(nextIndex: number) {
     const nextPhoto = photos[nextIndex];
@@ -84,6 +83,9 @@ export function PhotoViewerScreen({
       {isFocused ? <StatusBar barStyle="light-content" /> : null}
       <Screen
         title={formatDate(getTakenDate(photo), today)}
+        subtitle={
+          hasSeveralPhotos ? `${index + 1} of ${photos.length}` : undefined
+        }
         shouldShowSyncStatus={false}
         actions={
           <>
@@ -109,34 +111,17 @@ export function PhotoViewerScreen({
         footer={
           <>
             <PhotoStatus photo={photo} />
-            <PhotoCaption photo={photo} />
+            <PhotoCaption key={photo.id} photo={photo} />
           </>
         }
       >
         <PhotoPager photos={photos} photo={photo} onIndexChange={selectPhoto} />
-        {photos.length > 1 ? (
-          <View className="flex-row items-center justify-center gap-3 py-1">
-            <IconButton
-              icon={ChevronLeft}
-              label="Previous photo"
-              isDisabled={index === 0}
-              onPress={() => selectPhoto(index - 1)}
-            />
-            <Text
-              variant="label"
-              color="mutedForeground"
-              aria-live="polite"
-              isTabular
-            >
-              {`${index + 1} of ${photos.length}`}
-            </Text>
-            <IconButton
-              icon={ChevronRight}
-              label="Next photo"
-              isDisabled={index === photos.length - 1}
-              onPress={() => selectPhoto(index + 1)}
-            />
-          </View>
+        {hasSeveralPhotos ? (
+          <PagerControls
+            photos={photos}
+            index={index}
+            onIndexChange={selectPhoto}
+          />
         ) : null}
       </Screen>
     </ThemeProvider>

@@ -182,7 +182,7 @@ describe('attachments', () => {
     expect(phone.listServerPhotos()).toMatchObject([
       {
         kind: 'progress',
-        caption: 'Receipt from an expense that wasn’t saved',
+        caption: "Receipt from an expense that wasn't saved",
       },
     ]);
   });
@@ -229,6 +229,15 @@ describe('files', () => {
     await phone.library.files.loadUri(photo, 'thumbnail', photo.thumbnailUrl);
 
     expect(phone.api.requestLog).not.toContain(`GET ${photo.thumbnailUrl}`);
+  });
+
+  it('lists no directory when an expense is saved', async () => {
+    const listFiles = jest.spyOn(phone.services.fileStore, 'listFiles');
+
+    await phone.device.create('expense', buildExpense());
+    await advanceTime();
+
+    expect(listFiles).not.toHaveBeenCalled();
   });
 
   it('ends the session when a download answers 401', async () => {

@@ -190,7 +190,7 @@ describe('adding', () => {
     await pressButton('Take photo');
 
     expect(
-      await screen.findByText(/couldn’t be made smaller/),
+      await screen.findByText(/couldn't be made smaller/),
     ).toBeOnTheScreen();
     expect(screen.queryByText('New photo')).toBeNull();
   });
@@ -223,6 +223,25 @@ describe('the viewer', () => {
 
     expect(await screen.findByText('2 of 2')).toBeOnTheScreen();
     expect(screen.getByText('Wiring')).toBeOnTheScreen();
+  });
+
+  it('shows the photo whose thumbnail is pressed', async () => {
+    await renderPhotos(GALLERY);
+    await pressButton('Progress photo: Tiles');
+
+    await pressButton('Show photo 3');
+
+    expect(await screen.findByText('Sofa')).toBeOnTheScreen();
+  });
+
+  it('shows all of a long caption after More', async () => {
+    const caption = 'The grout will lighten as it dries.'.repeat(5);
+    await renderPhotos([buildPhoto({ caption })]);
+    await pressButton(`Progress photo: ${caption}`);
+
+    await pressButton('More');
+
+    expect(screen.getByText(caption)).not.toHaveProp('numberOfLines');
   });
 
   it('saves an edited caption', async () => {
@@ -266,12 +285,12 @@ describe('the viewer', () => {
     const app = await renderPhotos(GALLERY);
     await act(async () => app.setOnline(false));
     await pressButton('Progress photo: Tiles');
-    await screen.findByText('Couldn’t load the full photo');
+    await screen.findByText("Couldn't load the full photo");
 
     await act(async () => app.setOnline(true));
 
     await waitFor(() =>
-      expect(screen.queryByText('Couldn’t load the full photo')).toBeNull(),
+      expect(screen.queryByText("Couldn't load the full photo")).toBeNull(),
     );
     await waitFor(() =>
       expect(app.api.requestLog).toContain(`GET ${GALLERY[0]!.blobUrl}`),

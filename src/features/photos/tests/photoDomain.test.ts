@@ -1,4 +1,4 @@
-import { buildPhoto } from '../../../../test/factories';
+import { buildPhoto, PROJECT_ID } from '../../../../test/factories';
 import { buildGridRows } from '../domain/buildGridRows';
 import { checkPickedPhotos } from '../domain/checkPickedPhotos';
 import { filterPhotos } from '../domain/filterPhotos';
@@ -31,7 +31,7 @@ describe('mergePhotos', () => {
     const older = buildPhotoOn('2027-02-01');
     const newer = buildPhotoOn('2027-02-02');
 
-    expect(mergePhotos([older, newer], [])).toEqual([newer, older]);
+    expect(mergePhotos([older, newer], [], PROJECT_ID)).toEqual([newer, older]);
   });
 });
 
