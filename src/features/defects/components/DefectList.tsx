@@ -55,6 +55,7 @@ export function DefectList({ projectId }: { projectId: string }): ReactElement {
   const photos = usePhotos(projectId);
   const [filter, setFilter] = useState<Filter>('all');
   const rows = useMemo(() => buildRows(defects, filter), [defects, filter]);
+  const hasRows = rows.length > 0;
   const counts = countByStatus(defects);
   const addAction = {
     label: 'Add defect',
@@ -102,7 +103,7 @@ export function DefectList({ projectId }: { projectId: string }): ReactElement {
   return (
     <>
       <ScreenList
-        hasFloatingButton
+        hasFloatingButton={hasRows}
         isRefreshable
         data={rows}
         keyExtractor={row => row.key}
@@ -137,7 +138,7 @@ export function DefectList({ projectId }: { projectId: string }): ReactElement {
           />
         }
       />
-      <FloatingButton {...addAction} />
+      {hasRows ? <FloatingButton {...addAction} /> : null}
     </>
   );
 }

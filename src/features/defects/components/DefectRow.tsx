@@ -1,25 +1,16 @@
-import CheckCheck from 'lucide-react-native/icons/check-check';
-import Circle from 'lucide-react-native/icons/circle';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { DefectStatusButton } from './DefectStatusButton';
 import type { Defect } from '../../../shared/api/records';
-import { useRecordWriter } from '../../../shared/hooks/useRecordWriter';
 import { Badge } from '../../../shared/ui/Badge';
-import { IconButton } from '../../../shared/ui/IconButton';
 import { IconTile } from '../../../shared/ui/IconTile';
 import { ListRow } from '../../../shared/ui/ListRow';
-import { showNotice } from '../../../shared/ui/notices';
 import { useRootNavigation } from '../../../shared/ui/routes/useRootNavigation';
 import { Text } from '../../../shared/ui/Text';
-import { useWriteAction } from '../../../shared/ui/useWriteAction';
 import { type PhotoItem, PhotoThumbnail } from '../../photos';
-import {
-  type DefectStatus,
-  getNextStatus,
-  STATUS_LABELS,
-} from '../domain/defectStatus';
+import { STATUS_LABELS } from '../domain/defectStatus';
 
 const STATUS_TONES = {
   open: 'warning',
@@ -40,14 +31,6 @@ export function DefectRow({
 }: DefectRowProps): ReactElement {
   const { id, projectId, description, status } = defect;
   const navigation = useRootNavigation();
-  const writer = useRecordWriter();
-  const runWrite = useWriteAction();
-  const nextStatus = getNextStatus(status);
-
-  async function saveStatus(newStatus: DefectStatus) {
-    await writer.update('defect', projectId, id, { status: newStatus });
-    showNotice(`Marked as ${newStatus}`);
-  }
 
   return (
     <ListRow
@@ -62,16 +45,7 @@ export function DefectRow({
           <IconTile icon={Wrench} tone="neutral" size="large" />
         )
       }
-      accessory={
-        nextStatus ? (
-          <IconButton
-            icon={status === 'open' ? Circle : CheckCheck}
-            variant={status === 'open' ? 'muted' : 'tonal'}
-            label={`Mark as ${nextStatus}: ${description}`}
-            onPress={() => runWrite(() => saveStatus(nextStatus))}
-          />
-        ) : undefined
-      }
+      accessory={<DefectStatusButton defect={defect} />}
       onPress={() =>
         navigation.navigate('DefectForm', { projectId, defectId: id })
       }

@@ -12,7 +12,7 @@ function describeCounts({ open, fixed }: Counts) {
   if (open > 0) {
     return {
       title: `${open} to fix`,
-      advice: 'Have defects fixed before you make the last payment.',
+      advice: 'Get defects fixed before your last payment.',
     };
   }
   if (fixed > 0) {

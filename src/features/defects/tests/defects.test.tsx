@@ -60,6 +60,14 @@ it('saves a new defect with its vendor and its photo', async () => {
   ]);
 });
 
+it('shows no upload state on the photo of an unsaved defect', async () => {
+  await renderDefects();
+
+  await openFormAndTakePhoto();
+
+  expect(screen.queryByText('Waiting')).toBeNull();
+});
+
 it('requires a room and a description', async () => {
   await renderDefects();
   await pressButton('Add defect');
