@@ -6,28 +6,34 @@ const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 const LARGE_TEXT_SCALE = 1.3;
 
 interface Variant {
+  name: string;
   colorScheme: 'light' | 'dark';
   width: number;
   height: number;
   textScale?: number;
 }
 
-const VARIANTS: Record<string, Variant> = {
-  light: { colorScheme: 'light', width: 390, height: 844 },
-  dark: { colorScheme: 'dark', width: 390, height: 844 },
-  '320': { colorScheme: 'light', width: 320, height: 640 },
-  '430': { colorScheme: 'dark', width: 430, height: 932 },
-  'large-text': {
-    colorScheme: 'light',
-    width: 390,
-    height: 844,
-    textScale: LARGE_TEXT_SCALE,
-  },
+const DEFAULT_VARIANT: Variant = {
+  name: 'light',
+  colorScheme: 'light',
+  width: 390,
+  height: 844,
 };
 
+/** The tallest viewport is last, because it clamps the scroll offset for every later variant. */
+const VARIANTS: Variant[] = [
+  DEFAULT_VARIANT,
+  { ...DEFAULT_VARIANT, name: 'dark', colorScheme: 'dark' },
+  { ...DEFAULT_VARIANT, name: 'large-text', textScale: LARGE_TEXT_SCALE },
+  { name: '320', colorScheme: 'light', width: 320, height: 640 },
+  { name: '430', colorScheme: 'dark', width: 430, height: 932 },
+];
+
 /** SCREENSHOT_VARIANTS, a comma-separated list of variant names, limits a run. */
-const variantNames =
-  process.env.SCREENSHOT_VARIANTS?.split(',') ?? Object.keys(VARIANTS);
+const selectedNames = process.env.SCREENSHOT_VARIANTS?.split(',');
+const selectedVariants = VARIANTS.filter(
+  ({ name }) => selectedNames?.includes(name) ?? true,
+);
 
 /**
  * Multiplies the size of text, as the phone's font scale setting does, and returns the function
@@ -102,19 +108,18 @@ async function expectNoAxeViolations(page: Page, label: string): Promise<void> {
 
 /** Saves the current screen as build/screenshots/<variant>/<name>.png, and checks both themes with axe. */
 export async function capture(page: Page, name: string): Promise<void> {
-  for (const variantName of variantNames) {
-    const variant = VARIANTS[variantName]!;
+  for (const variant of selectedVariants) {
     await applyVariant(page, variant);
     const restoreText = variant.textScale
       ? await scaleText(page, variant.textScale)
       : undefined;
     await page.screenshot({
-      path: `${OUTPUT_DIRECTORY}/${variantName}/${name}.png`,
+      path: `${OUTPUT_DIRECTORY}/${variant.name}/${name}.png`,
     });
     await restoreText?.();
-    if (variantName === variant.colorScheme) {
-      await expectNoAxeViolations(page, `${variantName}/${name}`);
+    if (variant.name === variant.colorScheme) {
+      await expectNoAxeViolations(page, `${variant.name}/${name}`);
     }
   }
-  await applyVariant(page, VARIANTS.light!);
+  await applyVariant(page, DEFAULT_VARIANT);
 }
