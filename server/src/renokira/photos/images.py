@@ -13,6 +13,8 @@ from renokira.errors import ApiError
 MAX_PIXEL_COUNT = 50_000_000
 MAX_EDGE_PIXELS = 2_000
 THUMBNAIL_EDGE_PIXELS = 640
+# Beyond this ratio, the thumbnail's short edge would be below one pixel.
+MAX_ASPECT_RATIO = THUMBNAIL_EDGE_PIXELS
 JPEG_QUALITY = 82
 # The JPEG decoder also opens MPO, which some phone cameras write.
 ACCEPTED_FORMATS = ("JPEG", "PNG", "HEIF", "WEBP", "GIF")
@@ -57,6 +59,9 @@ def decode_image(file: BinaryIO) -> Image.Image:
             # Only the header has been read at this point.
             if image.width * image.height > MAX_PIXEL_COUNT:
                 raise ImageTooLargeError
+            if max(image.size) > min(image.size) * MAX_ASPECT_RATIO:
+                message = f"file has an aspect ratio above {MAX_ASPECT_RATIO}:1."
+                raise InvalidImageError(message, field="file")
             image.thumbnail((MAX_EDGE_PIXELS, MAX_EDGE_PIXELS), Image.Resampling.LANCZOS)
             return ImageOps.exif_transpose(image)
     except Image.DecompressionBombError:
