@@ -68,6 +68,17 @@ async def test_database_error_is_logged_by_class_and_sqlstate(failed_response, r
     assert (line["error_type"], line["sqlstate"]) == ("IntegrityError", "23505")
 
 
+async def test_operational_error_is_logged_with_its_sqlstate(app, anonymous_client, read_log):
+    @app.get("/disk-full")
+    async def raise_disk_full(session: SessionDependency):
+        await session.execute(text("DO $$ BEGIN RAISE disk_full; END $$"))
+
+    await anonymous_client.get("/disk-full")
+
+    line = read_log()[0]
+    assert (line["event"], line["sqlstate"]) == ("database_unavailable", "53100")
+
+
 async def test_error_message_is_not_logged(failed_response, read_log):
     lines = read_log()
 

@@ -112,6 +112,10 @@ def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(InterfaceError)
     @app.exception_handler(PoolTimeoutError)
     async def handle_database_outage(request: Request, error: Exception) -> JSONResponse:
-        # The error's text can contain users' data, so only its class is logged.
-        logger.error("database_unavailable", error_type=type(error).__name__)
+        # The error's text can contain users' data, so only its class and SQLSTATE are logged.
+        logger.error(
+            "database_unavailable",
+            error_type=type(error).__name__,
+            sqlstate=getattr(error.__cause__, "sqlstate", None),
+        )
         return await handle_api_error(request, UnavailableError("The database is unavailable."))
