@@ -3,12 +3,9 @@
 from dataclasses import dataclass, field
 from datetime import UTC, date, datetime, timedelta
 from typing import Any
-from uuid import UUID, uuid4, uuid5
+from uuid import uuid4
 
 Json = dict[str, Any]
-
-# The app derives a line's id from this namespace, its project id and its benchmark id.
-LINE_ID_NAMESPACE = UUID("6f1c1d0e-8a54-4c53-9d0b-3b7a5e2f41c8")
 
 PERCENT_DONE_BY_CATEGORY = {
     **dict.fromkeys(["design", "preliminaries", "hacking", "rewiring", "repiping"], 100),
@@ -44,30 +41,30 @@ class DemoProject:
         return record_id
 
     def add_plan(self, preset_id: str, progress: dict[str, int], **fields: object) -> list[str]:
-        """Add the project, its estimate lines and its tasks. Return its category ids."""
+        """Add the project and its tasks, and return its category ids.
+
+        The app takes the estimate lines from the catalogue, because none is saved.
+        """
         category_ids: list[str] = next(
             preset["categoryIds"]
             for preset in self.catalogue["scopePresets"]
             if (preset["id"], preset["group"]) == (preset_id, "hdb")
         )
         self.add_record("project", self.id, tier="standard", categoryIds=category_ids, **fields)
-        for benchmark in self.catalogue["benchmarks"]:
-            is_for_type = benchmark["propertyTypeId"] == fields["propertyTypeId"]
-            if is_for_type and benchmark["categoryId"] in category_ids:
-                line_id = uuid5(LINE_ID_NAMESPACE, f"{self.id}:{benchmark['id']}")
-                copy = {name: benchmark[name] for name in benchmark.keys() - {"id", "source"}}
-                self.add_record("estimateLine", str(line_id), benchmarkId=benchmark["id"], **copy)
         self.add_tasks(category_ids, progress)
         return category_ids
 
     def add_tasks(self, category_ids: list[str], progress: dict[str, int]) -> None:
-        # A category outside the scope stands for the tasks before it.
-        preceding_task_ids: dict[str, set[str]] = {}
+        # By category id, every category that precedes it, directly or through others.
+        ancestors: dict[str, set[str]] = {}
         for category in self.catalogue["workCategories"]:
-            links = [preceding_task_ids[link] for link in category["predecessorCategoryIds"]]
-            preceding_task_ids[category["id"]] = set().union(*links)
+            links = category["predecessorCategoryIds"]
+            ancestors[category["id"]] = set(links).union(*(ancestors[link] for link in links))
             if category["id"] not in category_ids:
                 continue
+            preceding = ancestors[category["id"]].intersection(category_ids)
+            # As in the app, a link that other links imply is not stored.
+            direct = preceding.difference(*(ancestors[link] for link in preceding))
             percent_done = progress.get(category["id"], 0)
             self.task_ids[category["id"]] = self.add_record(
                 "task",
@@ -75,13 +72,12 @@ class DemoProject:
                 categoryId=category["id"],
                 order=category["order"],
                 durationDays=category["defaultDurationDays"],
-                predecessorIds=sorted(preceding_task_ids[category["id"]]),
+                predecessorIds=[self.task_ids[link] for link in sorted(direct)],
                 status={0: "not_started", 100: "done"}.get(percent_done, "in_progress"),
                 percentDone=percent_done,
                 isMilestone=category["milestoneName"] is not None,
                 milestoneName=category["milestoneName"],
             )
-            preceding_task_ids[category["id"]] = {self.task_ids[category["id"]]}
         self.task_ids["handover"] = self.add_record(
             "task", name="Handover", order=100, durationDays=1, isMilestone=True, isHandover=True
         )
@@ -91,7 +87,7 @@ def add_main_contract(project: DemoProject, category_ids: list[str]) -> str:
     """Add two competing quotes and the stages of the accepted one. Return its vendor's id."""
     covered_ids = [id_ for id_ in category_ids if id_ not in ("aircon", "curtains")]
     vendor_id = project.add_record("vendor", name="Oakline Interiors", trade="Interior designer")
-    rival_id = project.add_record("vendor", name="Northpoint Reno", trade="Contractor")
+    other_vendor_id = project.add_record("vendor", name="Northpoint Reno", trade="Contractor")
     quote_id = project.add_record(
         "quote",
         vendorId=vendor_id,
@@ -103,7 +99,7 @@ def add_main_contract(project: DemoProject, category_ids: list[str]) -> str:
     )
     project.add_record(
         "quote",
-        vendorId=rival_id,
+        vendorId=other_vendor_id,
         isMainContract=True,
         items=[
             {"categoryId": id_, "amount": None}
