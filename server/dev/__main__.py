@@ -34,7 +34,9 @@ def parse_arguments() -> argparse.Namespace:
     return parser.parse_args()
 
 
-def serve(arguments: argparse.Namespace, database_url: str, media_directory: Path | None) -> None:
+def serve_api(
+    arguments: argparse.Namespace, database_url: str, media_directory: Path | None
+) -> None:
     migrate_database(database_url)
     load_catalogue(database_url)
     settings = create_dev_settings(
@@ -48,7 +50,7 @@ def serve(arguments: argparse.Namespace, database_url: str, media_directory: Pat
         allow_origin_regex=r"http://(localhost|127\.0\.0\.1):\d+",
         allow_methods=["*"],
         allow_headers=["*"],
-        expose_headers=["Content-Disposition", "ETag", "Retry-After"],
+        expose_headers=["ETag"],
     )
     uvicorn.run(app, host=arguments.host, port=arguments.port, access_log=False)
 
@@ -61,10 +63,10 @@ def main() -> None:
         # uvicorn raises SIGTERM again after its shutdown; exiting lets the context managers unwind.
         signal.signal(signal.SIGTERM, lambda *_: sys.exit(0))
         with create_temporary_database() as database_url, TemporaryDirectory() as media_directory:
-            serve(arguments, database_url, Path(media_directory))
+            serve_api(arguments, database_url, Path(media_directory))
     else:
         create_database_if_missing(get_database_url())
-        serve(arguments, get_database_url(), None)
+        serve_api(arguments, get_database_url(), None)
 
 
 if __name__ == "__main__":

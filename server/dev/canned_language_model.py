@@ -6,13 +6,14 @@ from collections.abc import AsyncGenerator
 from decimal import Decimal
 
 from renokira.assistant.prompt import ProjectSummary, Prompt
+from renokira.exports.formatting import format_date, format_money
 
 CHUNK_DELAY_SECONDS = 0.015
 NOTICE = "No language model is connected, so here is what one would be given."
 
 
 def format_amount(amount: Decimal | None) -> str:
-    return "not set" if amount is None else f"${amount:,.2f}".removesuffix(".00")
+    return "not set" if amount is None else format_money(amount)
 
 
 def describe_project(summary: ProjectSummary) -> str:
@@ -26,7 +27,7 @@ def describe_project(summary: ProjectSummary) -> str:
     if summary.percent_complete is not None:
         figures["Complete"] = f"{summary.percent_complete}%"
     if handover_date := summary.projected_handover_date:
-        figures["Handover"] = f"{handover_date:%a} {handover_date.day} {handover_date:%b %Y}"
+        figures["Handover"] = f"{handover_date:%a} {format_date(handover_date)}"
     if summary.next_tasks:
         figures["Next task"] = summary.next_tasks[0].name
     return "\n".join(f"- {label}: **{value}**" for label, value in figures.items())

@@ -81,7 +81,7 @@ def draw_painting() -> RoomCanvas:
     for x, top in ((-0.52, 2.3), (-0.3, 1.9), (-0.08, 2.05)):
         room.draw_panel((x, x + 0.24), (0, top), BACK, "#cd8265", 0.02)
     fittings.draw_window(room, (0.5, 1.7))
-    room.fill(create_level_quad((LEFT, 0.3), (3.7, BACK)), "#5d8fc4")
+    room.fill_polygon(create_level_quad((LEFT, 0.3), (3.7, BACK)), "#5d8fc4")
     fittings.draw_ladder(room, -0.9, 4.0)
     fittings.draw_bucket(room, -0.2, 3.9, "#c8785a")
     return room
@@ -97,7 +97,7 @@ def draw_kitchen(cabinet_colour: str, upper_colour: str, camera_x: float) -> Roo
     room.draw_box((LEFT, 1.15), (0.86, 0.91), (4.37, BACK), "#e6e2db")
     tap = [(-1.1, 0.91, 4.8), (-1.1, 1.22, 4.8), (-0.94, 1.22, 4.8), (-0.94, 1.14, 4.8)]
     room.draw_line(tap, BRASS, 0.025)
-    room.fill(create_level_quad((0.1, 0.75), (4.45, 4.85), 0.91), CHARCOAL)
+    room.fill_polygon(create_level_quad((0.1, 0.75), (4.45, 4.85), 0.91), CHARCOAL)
     fittings.draw_plant(room, -0.2, 4.75, 0.42, 0.91)
     fittings.draw_cabinets(room, (1.15, RIGHT), (0.05, 2.4), 0.62, cabinet_colour)
     fittings.draw_pendant(room, -0.5, 3.6, BRASS)
@@ -124,7 +124,7 @@ def draw_bathroom() -> RoomCanvas:
 def draw_living_room() -> RoomCanvas:
     room = RoomCanvas("#efe6d8", OAK, camera_x=0.4)
     fittings.draw_floor(room, OAK, PLANK)
-    room.fill(create_level_quad((-1.4, 0.8), (3.0, 4.3)), "#e9e0cf")
+    room.fill_polygon(create_level_quad((-1.4, 0.8), (3.0, 4.3)), "#e9e0cf")
     fittings.draw_window(room, (0.6, 1.75), (0.5, 2.35))
     fittings.draw_artwork(room, -1.35, 1.25, "#c0694a")
     fittings.draw_artwork(room, -0.62, 1.25, "#3f6b62")

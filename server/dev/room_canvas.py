@@ -50,49 +50,51 @@ class RoomCanvas:
         self._camera_x = camera_x
         self._image = Image.new("RGB", (WIDTH, HEIGHT), shade_colour(wall_colour, 1.04))
         self._draw = ImageDraw.Draw(self._image)
-        self.fill(create_wall_quad((LEFT, RIGHT), (0, CEILING)), wall_colour)
+        self.fill_polygon(create_wall_quad((LEFT, RIGHT), (0, CEILING)), wall_colour)
         for x, factor in ((LEFT, 0.9), (RIGHT, 0.95)):
             quad = create_side_quad((NEAR, BACK), (0, CEILING), x)
-            self.fill(quad, shade_colour(wall_colour, factor))
-        self.fill(create_level_quad((LEFT, RIGHT), (NEAR, BACK)), floor_colour)
+            self.fill_polygon(quad, shade_colour(wall_colour, factor))
+        self.fill_polygon(create_level_quad((LEFT, RIGHT), (NEAR, BACK)), floor_colour)
 
-    def project(self, point: Point) -> tuple[float, float]:
+    def project_point(self, point: Point) -> tuple[float, float]:
         x, y, z = point
         return (
             WIDTH / 2 + FOCAL_LENGTH * ((x - self._camera_x) / z + self._camera_x / BACK),
             HEIGHT * 0.43 - FOCAL_LENGTH * (y - EYE_HEIGHT) / z,
         )
 
-    def fill(self, points: Sequence[Point], colour: str) -> None:
-        self._draw.polygon([self.project(point) for point in points], colour)
+    def fill_polygon(self, points: Sequence[Point], colour: str) -> None:
+        self._draw.polygon([self.project_point(point) for point in points], colour)
 
     def draw_tile(self, points: Sequence[Point], colour: str, joint_colour: str) -> None:
-        self.fill(points, shade_colour(colour, self.random.uniform(0.94, 1.05)))
+        self.fill_polygon(points, shade_colour(colour, self.random.uniform(0.94, 1.05)))
         self.draw_line([*points, points[0]], joint_colour, 0.007)
 
     def draw_line(self, points: Sequence[Point], colour: str, thickness: float) -> None:
         width = max(1, round(FOCAL_LENGTH * thickness / points[0][2]))
-        self._draw.line([self.project(point) for point in points], colour, width, "curve")
+        self._draw.line([self.project_point(point) for point in points], colour, width, "curve")
 
     def draw_panel(self, x: Span, y: Span, z: float, colour: str, radius: float) -> None:
         """Draw a rounded rectangle that faces the camera."""
-        box = (self.project((x[0], y[1], z)), self.project((x[1], y[0], z)))
+        box = (self.project_point((x[0], y[1], z)), self.project_point((x[1], y[0], z)))
         self._draw.rounded_rectangle(box, FOCAL_LENGTH * radius / z, colour)
 
     def draw_box(self, x: Span, y: Span, z: Span, colour: str) -> None:
         for side_x, is_visible in ((x[0], x[0] > self._camera_x), (x[1], x[1] < self._camera_x)):
             if is_visible:
-                self.fill(create_side_quad(z, y, side_x), shade_colour(colour, 0.84))
+                self.fill_polygon(create_side_quad(z, y, side_x), shade_colour(colour, 0.84))
         if y[1] < EYE_HEIGHT:
-            self.fill(create_level_quad(x, z, y[1]), shade_colour(colour, 1.1))
+            self.fill_polygon(create_level_quad(x, z, y[1]), shade_colour(colour, 1.1))
         if y[0] > EYE_HEIGHT:
-            self.fill(create_level_quad(x, z, y[0]), shade_colour(colour, 0.75))
-        self.fill(create_wall_quad(x, y, z[0]), colour)
+            self.fill_polygon(create_level_quad(x, z, y[0]), shade_colour(colour, 0.75))
+        self.fill_polygon(create_wall_quad(x, y, z[0]), colour)
 
-    def blend(self, points: Sequence[Point], colour: str, opacity: float, blur: float) -> None:
+    def blend_polygon(
+        self, points: Sequence[Point], colour: str, opacity: float, blur: float
+    ) -> None:
         """Paint a soft-edged light or shadow. `blur` is a radius in mask pixels."""
         mask = Image.new("L", (WIDTH // MASK_SCALE, HEIGHT // MASK_SCALE))
-        polygon = [(x / MASK_SCALE, y / MASK_SCALE) for x, y in map(self.project, points)]
+        polygon = [(x / MASK_SCALE, y / MASK_SCALE) for x, y in map(self.project_point, points)]
         ImageDraw.Draw(mask).polygon(polygon, round(opacity * 255))
         mask = mask.filter(ImageFilter.GaussianBlur(blur))
         if box := mask.getbbox():
@@ -102,7 +104,7 @@ class RoomCanvas:
 
     def draw_shadow(self, x: Span, z: Span) -> None:
         quad = create_level_quad((x[0] - 0.05, x[1] + 0.08), (z[0] - 0.15, z[1]))
-        self.blend(quad, "#1c140c", 0.5, 3)
+        self.blend_polygon(quad, "#1c140c", 0.5, 3)
 
     def encode_jpeg(self) -> bytes:
         image = self._image.reduce(SUPERSAMPLING)

@@ -38,29 +38,29 @@ def draw_stains(room: RoomCanvas) -> None:
         x, y = room.random.uniform(LEFT, RIGHT - 0.7), room.random.uniform(0, CEILING - 0.6)
         z = room.random.uniform(2.6, BACK - 0.6)
         colour = room.random.choice(["#5b5650", "#ece8e0"])
-        room.blend(create_wall_quad((x, x + 0.7), (y, y + 0.6)), colour, 0.13, 2.5)
-        room.blend(create_level_quad((x, x + 0.7), (z, z + 0.5)), colour, 0.16, 2.5)
+        room.blend_polygon(create_wall_quad((x, x + 0.7), (y, y + 0.6)), colour, 0.13, 2.5)
+        room.blend_polygon(create_level_quad((x, x + 0.7), (z, z + 0.5)), colour, 0.16, 2.5)
 
 
 def draw_window(room: RoomCanvas, x: Span, y: Span = (0.95, 2.25)) -> None:
-    room.blend(create_wall_quad(x, y), "#ffffff", 0.9, 14)
-    room.fill(create_wall_quad(x, y), "#cfe6f7")
-    room.blend(create_wall_quad(x, (y[0], y[0] + 0.7)), "#fdf6e8", 0.8, 5)
+    room.blend_polygon(create_wall_quad(x, y), "#ffffff", 0.9, 14)
+    room.fill_polygon(create_wall_quad(x, y), "#cfe6f7")
+    room.blend_polygon(create_wall_quad(x, (y[0], y[0] + 0.7)), "#fdf6e8", 0.8, 5)
     for block_x in split_span(x, 0.27):
         top = y[0] + room.random.uniform(0.25, 0.85)
         colour = room.random.choice(["#c3d2df", "#d6dde3", "#e6d9cd"])
-        room.fill(create_wall_quad((block_x[0], block_x[1] - 0.03), (y[0], top)), colour)
+        room.fill_polygon(create_wall_quad((block_x[0], block_x[1] - 0.03), (y[0], top)), colour)
     for pane_x in split_span(x, (x[1] - x[0]) / round((x[1] - x[0]) / 0.6)):
         pane = create_wall_quad(pane_x, y)
         room.draw_line([*pane, *pane[:2]], CHARCOAL, 0.03)
         left, right = pane_x[0] + 0.04, pane_x[1] - 0.04
         patch = [(left + 0.2, 0, 4.4), (right + 0.2, 0, 4.4), (right + 0.7, 0, 3.0)]
-        room.blend([*patch, (left + 0.7, 0, 3.0)], SUNLIGHT, 0.42, 1.2)
+        room.blend_polygon([*patch, (left + 0.7, 0, 3.0)], SUNLIGHT, 0.42, 1.2)
 
 
 def draw_cabinets(room: RoomCanvas, x: Span, y: Span, depth: float, colour: str) -> None:
     front = BACK - depth
-    room.blend(create_wall_quad(x, (y[0] - 0.1, y[1]), front), "#1c140c", 0.4, 3)
+    room.blend_polygon(create_wall_quad(x, (y[0] - 0.1, y[1]), front), "#1c140c", 0.4, 3)
     room.draw_box(x, y, (front, BACK), colour)
     handle_y = min(max(1.1, y[0] + 0.14), y[1] - 0.16)
     for door_x in split_span(x, (x[1] - x[0]) / round((x[1] - x[0]) / 0.5)):
@@ -70,11 +70,11 @@ def draw_cabinets(room: RoomCanvas, x: Span, y: Span, depth: float, colour: str)
 
 
 def draw_pendant(room: RoomCanvas, x: float, z: float, colour: str, y: float = 1.85) -> None:
-    room.blend(create_wall_quad((x - 0.22, x + 0.22), (y - 0.3, y), z), SUNLIGHT, 0.75, 7)
+    room.blend_polygon(create_wall_quad((x - 0.22, x + 0.22), (y - 0.3, y), z), SUNLIGHT, 0.75, 7)
     room.draw_line([(x, CEILING, z), (x, y, z)], CHARCOAL, 0.008)
     room.draw_panel((x - 0.04, x + 0.04), (y - 0.04, y + 0.04), z, "#fffbea", 0.04)
     angles = [math.pi * step / 20 for step in range(21)]
-    room.fill([(x + 0.17 * math.cos(a), y + 0.16 * math.sin(a), z) for a in angles], colour)
+    room.fill_polygon([(x + 0.17 * math.cos(a), y + 0.16 * math.sin(a), z) for a in angles], colour)
 
 
 def draw_plant(room: RoomCanvas, x: float, z: float, height: float, y: float = 0) -> None:
@@ -90,14 +90,14 @@ def draw_plant(room: RoomCanvas, x: float, z: float, height: float, y: float = 0
             for t in range(9)[::side]
         ]
         leaf = [(leaf_x + dx * u + dy * v, leaf_y + dy * u - dx * v, z) for u, v in outline]
-        room.fill(leaf, shade_colour("#4b7d4a", room.random.uniform(0.65, 1.25)))
+        room.fill_polygon(leaf, shade_colour("#4b7d4a", room.random.uniform(0.65, 1.25)))
     room.draw_panel((x - height * 0.11, x + height * 0.11), (y, rim), z, "#c0795a", height * 0.04)
 
 
 def draw_artwork(room: RoomCanvas, x: float, y: float, colour: str) -> None:
     frame = create_wall_quad((x, x + 0.55), (y, y + 0.72))
-    room.blend(frame, "#1c140c", 0.4, 1.5)
-    room.fill(frame, "#faf5ea")
+    room.blend_polygon(frame, "#1c140c", 0.4, 1.5)
+    room.fill_polygon(frame, "#faf5ea")
     room.draw_line([*frame, *frame[:2]], OAK, 0.025)
     room.draw_panel((x + 0.1, x + 0.38), (y + 0.1, y + 0.5), BACK, colour, 0.14)
     room.draw_panel((x + 0.28, x + 0.46), (y + 0.43, y + 0.61), BACK, "#e0b058", 0.09)
@@ -117,7 +117,7 @@ def draw_sofa(room: RoomCanvas, x: Span, colour: str, cushion_colour: str) -> No
 
 
 def draw_table(room: RoomCanvas, x: Span, z: Span, height: float) -> None:
-    room.blend(create_level_quad(x, z), "#1c140c", 0.25, 3)
+    room.blend_polygon(create_level_quad(x, z), "#1c140c", 0.25, 3)
     for leg_z in (z[1] - 0.05, z[0] + 0.05):
         for leg_x in (x[0] + 0.07, x[1] - 0.07):
             room.draw_line([(leg_x, 0, leg_z), (leg_x, height - 0.02, leg_z)], CHARCOAL, 0.025)
@@ -125,7 +125,7 @@ def draw_table(room: RoomCanvas, x: Span, z: Span, height: float) -> None:
 
 
 def draw_ladder(room: RoomCanvas, x: float, z: float) -> None:
-    room.blend(create_level_quad((x - 0.3, x + 0.5), (z, z + 0.6)), "#1c140c", 0.25, 3)
+    room.blend_polygon(create_level_quad((x - 0.3, x + 0.5), (z, z + 0.6)), "#1c140c", 0.25, 3)
     for side in (-1, 1):
         top = (x + side * 0.16, 1.6, z + 0.3)
         room.draw_line([(x + side * 0.27, 0, z + 0.7), top], "#a8772a", 0.035)

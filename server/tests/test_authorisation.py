@@ -8,15 +8,15 @@ from fastapi.routing import iter_route_contexts
 
 from renokira.records.entities import ENTITIES
 from tests.openapi_operations import APP, DOCUMENT, OPERATIONS, list_uuid_fields
+from tests.photos.sample_images import create_jpeg
 from tests.record_factories import (
     CHILD_ENTITIES,
     REQUIRED_FIELDS,
     build_edit,
     build_project,
     build_record,
-    create_jpeg,
     pull_all,
-    save,
+    save_changes,
 )
 
 PUBLIC_OPERATIONS = {
@@ -29,7 +29,7 @@ PUBLIC_OPERATIONS = {
     "POST /auth/passkeys/login/options",
     "POST /auth/passkeys/login",
 }
-PUBLIC_PAGES = ("/.well-known/", "/delete-account", "/openapi.json", "/privacy")
+PUBLIC_PAGES = ("/.well-known/", "/delete-account", "/openapi.json")
 
 PRIVATE_OPERATIONS = [item for item in OPERATIONS if str(item) not in PUBLIC_OPERATIONS]
 PROJECT_OPERATIONS = [item for item in OPERATIONS if "{project_id}" in item.path]
@@ -67,7 +67,7 @@ async def call_operation(client, operation, project_id, record_id, **fields):
 async def record_ids(client, project, create_server_record):
     """The id of one record of each entity, all of which belong to the `client` user."""
     records = [build_record(entity, project) for entity in CHILD_ENTITIES]
-    await save(client, *records)
+    await save_changes(client, *records)
     records += [project, await create_server_record("photo")]
     records += [await create_server_record("chatMessage")]
     return {record["entity"]: record["id"] for record in records}
@@ -78,7 +78,7 @@ async def foreign_id(other_client):
     """A record of the `other_client` user."""
     project = build_project()
     vendor = build_record("vendor", project)
-    await save(other_client, project, vendor)
+    await save_changes(other_client, project, vendor)
     return vendor["id"]
 
 
@@ -115,7 +115,7 @@ async def test_the_record_of_another_user_under_an_own_project_gets_403(
     other_client, record_ids, operation
 ):
     own_project = build_project()
-    await save(other_client, own_project)
+    await save_changes(other_client, own_project)
 
     response = await call_operation(
         other_client, operation, own_project["id"], record_ids[operation.entity]

@@ -10,12 +10,12 @@ from renokira.cli import main
 
 @pytest.fixture
 def run_cli(monkeypatch):
-    def run(database_url, *arguments):
+    def run_command(database_url, *arguments):
         monkeypatch.setenv("DATABASE_URL", database_url)
         monkeypatch.setattr("sys.argv", ["renokira", *map(str, arguments)])
         main()
 
-    return run
+    return run_command
 
 
 @pytest.fixture

@@ -31,7 +31,7 @@ async def test_cleanup_deletes_only_expired_rows(
     await client.post("/auth/code", json={"email": "mei@example.com"})
     await client.post("/auth/passkeys/login/options")
     await other_client.delete("/me")
-    clock.advance(**age)
+    clock.advance_time(**age)
 
     await run_job(delete_expired_credentials, session_factory, services)
 
@@ -42,12 +42,12 @@ async def test_cleanup_deletes_only_expired_rows(
 async def test_job_is_skipped_while_another_worker_runs_it(session_factory, services):
     runs = []
 
-    async def job(_session, _services):
+    async def record_run(_session, _services):
         runs.append("started")
         if len(runs) == 1:
-            await run_job(job, session_factory, services)
+            await run_job(record_run, session_factory, services)
 
-    await run_job(job, session_factory, services)
+    await run_job(record_run, session_factory, services)
 
     assert runs == ["started"]
 
@@ -55,10 +55,10 @@ async def test_job_is_skipped_while_another_worker_runs_it(session_factory, serv
 async def test_scheduler_runs_a_job_when_it_is_due(session_factory, services, monkeypatch):
     has_run = asyncio.Event()
 
-    async def job(_session, _services):
+    async def record_run(_session, _services):
         has_run.set()
 
-    monkeypatch.setattr("renokira.jobs.CLEANUP_JOBS", [job])
+    monkeypatch.setattr("renokira.jobs.CLEANUP_JOBS", [record_run])
 
     with schedule_cleanup_jobs(session_factory, services) as scheduler:
         scheduler.get_jobs()[0].modify(next_run_time=get_system_time())

@@ -15,7 +15,8 @@ from schemathesis.specs.openapi.checks import (
 
 from dev.live_server import run_live_server
 from tests.openapi_operations import DOCUMENT, ENTITIES_BY_COLLECTION
-from tests.record_factories import build_project, build_record, create_jpeg
+from tests.photos.sample_images import create_jpeg
+from tests.record_factories import build_project, build_record
 
 EXAMPLE_COUNT = int(os.environ.get("SCHEMATHESIS_EXAMPLES", "15"))
 CHECKS = [

@@ -12,14 +12,14 @@ VARIABLES = {name.upper() for name in Settings.model_fields}
 
 @pytest.fixture
 def read_errors(monkeypatch, capsys):
-    def read(**environment):
+    def read_stderr(**environment):
         for variable in VARIABLES:
             monkeypatch.setenv(variable, environment.get(variable, ""))
         with pytest.raises(SystemExit):
             load_settings(Settings)
         return capsys.readouterr().err
 
-    return read
+    return read_stderr
 
 
 def test_every_missing_setting_is_named(read_errors):

@@ -18,7 +18,8 @@ import pytest
 
 from dev import stand_ins
 from dev.databases import create_temporary_database
-from tests.fixtures.smtp import find_free_port, run_smtp_server
+from dev.live_server import find_free_port
+from tests.fixtures.smtp import run_smtp_server
 from tests.record_factories import build_project
 
 SERVER_DIRECTORY = Path(__file__).parent.parent

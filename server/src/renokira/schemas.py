@@ -1,7 +1,7 @@
-"""Base classes and field types that every API schema uses."""
+"""Base classes, field types and OpenAPI declarations that the routes share."""
 
 from decimal import Decimal
-from typing import Annotated
+from typing import Annotated, Any
 
 from pydantic import BaseModel, ConfigDict, PlainSerializer, StringConstraints, WithJsonSchema
 from pydantic.alias_generators import to_camel
@@ -27,3 +27,8 @@ class Schema(BaseModel):
         serialize_by_alias=True,
         from_attributes=True,
     )
+
+
+def declare_file(media_type: str) -> dict[int | str, dict[str, Any]]:
+    """Return the `responses` argument that documents a file as the successful response."""
+    return {200: {"content": {media_type: {"schema": {"type": "string", "format": "binary"}}}}}

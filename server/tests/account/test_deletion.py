@@ -15,7 +15,7 @@ from tests.record_factories import (
     build_project,
     build_record,
     pull_all,
-    save,
+    save_changes,
 )
 
 
@@ -28,7 +28,7 @@ def settings(settings):
 def read_all_data(database_url, settings):
     """Return every table's rows, and the media directory's paths under the key "media"."""
 
-    def read():
+    def read_tables_and_files():
         with psycopg.connect(database_url) as connection:
             tables = connection.execute(
                 "SELECT tablename FROM pg_tables WHERE schemaname = 'public'"
@@ -40,7 +40,7 @@ def read_all_data(database_url, settings):
             }
         return data | {"media": set(settings.media_directory.rglob("*"))}
 
-    return read
+    return read_tables_and_files
 
 
 def count_differences(initial_data, final_data):
@@ -52,8 +52,8 @@ async def use_every_feature(client, email):
     project = build_project()
     children = [build_record(entity, project) for entity in REQUIRED_FIELDS if entity != "project"]
     deleted_vendor = build_record("vendor", project)
-    await save(client, project, *children, deleted_vendor)
-    await save(client, build_deletion(deleted_vendor))
+    await save_changes(client, project, *children, deleted_vendor)
+    await save_changes(client, build_deletion(deleted_vendor))
     responses = [
         await client.post(
             f"/projects/{project['id']}/photos",

@@ -6,12 +6,12 @@ from tests.fixtures.auth import EMAIL
 
 @pytest.fixture
 def confirm_deletion(anonymous_client):
-    async def confirm(**changes):
+    async def post_forms(**changes):
         await anonymous_client.post("/delete-account", data={"email": EMAIL})
         form = {"email": EMAIL, "code": SIGN_IN_CODE, "confirmation": "DELETE", **changes}
         return await anonymous_client.post("/delete-account/confirm", data=form)
 
-    return confirm
+    return post_forms
 
 
 async def test_page_needs_no_token(anonymous_client):

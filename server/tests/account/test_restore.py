@@ -59,7 +59,7 @@ async def test_an_address_that_registered_again_keeps_its_new_id(client, create_
 
 @pytest.mark.usefixtures("lost_user_id")
 async def test_an_expired_token_also_recreates_the_account(client, session_factory, clock):
-    clock.advance(days=90)
+    clock.advance_time(days=90)
 
     await client.get("/me")
 

@@ -20,7 +20,7 @@ class Answer:
 
 
 @pytest.fixture
-def ask(client, project):
+def ask_question(client, project):
     """Posts a question and reads its whole stream."""
 
     async def post_question(text="Is my plan OK?", *, id=None, client=client, project=project):

@@ -18,8 +18,8 @@ def language_model(upstream):
     return ChatCompletionsModel(upstream.base_url, "test-model", "test-key")
 
 
-async def test_request_names_the_model_and_asks_for_a_stream(ask, upstream):
-    await ask("Is my plan OK?")
+async def test_request_names_the_model_and_asks_for_a_stream(ask_question, upstream):
+    await ask_question("Is my plan OK?")
 
     [(head, body)] = upstream.requests
     assert head.startswith("POST /v1/chat/completions ")
@@ -39,18 +39,18 @@ async def test_request_names_the_model_and_asks_for_a_stream(ask, upstream):
         pytest.param([encode_delta("length", content="Hello")], id="no_terminator"),
     ],
 )
-async def test_stream_shape_gives_the_reply(ask, upstream, chunks):
+async def test_stream_shape_gives_the_reply(ask_question, upstream, chunks):
     upstream.chunks = chunks
 
-    answer = await ask()
+    answer = await ask_question()
 
     assert (answer.get_text(), answer.get_names()[-1]) == ("Hello", "done")
 
 
-async def test_character_split_across_chunks_is_decoded(ask, upstream):
+async def test_character_split_across_chunks_is_decoded(ask_question, upstream):
     upstream.chunks = [bytes([byte]) for byte in encode_delta(content="厨房 🙂")] + ENDING
 
-    assert (await ask()).get_text() == "厨房 🙂"
+    assert (await ask_question()).get_text() == "厨房 🙂"
 
 
 @pytest.mark.parametrize(
@@ -63,33 +63,33 @@ async def test_character_split_across_chunks_is_decoded(ask, upstream):
         pytest.param([HELLO, b"data: {oops\n\n", *ENDING], id="invalid_json"),
     ],
 )
-async def test_broken_stream_ends_in_failure(ask, upstream, chunks):
+async def test_broken_stream_ends_in_failure(ask_question, upstream, chunks):
     upstream.chunks = chunks
 
-    assert (await ask()).events == [("delta", {"text": "Hello"}), FAILURE]
+    assert (await ask_question()).events == [("delta", {"text": "Hello"}), FAILURE]
 
 
-async def test_stall_ends_in_failure(ask, app, services, upstream):
+async def test_stall_ends_in_failure(ask_question, app, services, upstream):
     model = ChatCompletionsModel(upstream.base_url, "test-model", read_timeout_seconds=0.05)
     app.state.services = dataclasses.replace(services, language_model=model)
     upstream.should_stall = True
 
-    assert (await ask()).events == [FAILURE]
+    assert (await ask_question()).events == [FAILURE]
 
 
 @pytest.mark.parametrize("status_code", [401, 429, 503])
-async def test_upstream_status_never_reaches_the_app(ask, upstream, status_code):
+async def test_upstream_status_never_reaches_the_app(ask_question, upstream, status_code):
     upstream.status_code, upstream.chunks = status_code, [b'{"error": "no"}']
 
-    answer = await ask()
+    answer = await ask_question()
 
     assert (answer.status_code, answer.events) == (200, [FAILURE])
 
 
-async def test_word_limit_closes_the_upstream_request(ask, upstream):
+async def test_word_limit_closes_the_upstream_request(ask_question, upstream):
     upstream.chunks, upstream.should_stall = [encode_delta(content="tile ")] * 801, True
 
-    answer = await ask()
+    answer = await ask_question()
 
     assert len(answer.get_text().split()) == 800
     assert await upstream.disconnected.wait()

@@ -11,11 +11,11 @@ from renokira.assistant.retrieval import find_articles
 async def find_ids(session_factory):
     async with session_factory() as session:
 
-        async def find(question, property_group="hdb"):
+        async def find_article_ids(question, property_group="hdb"):
             articles = await find_articles(session, question, property_group)
             return [article.id for article in articles]
 
-        yield find
+        yield find_article_ids
 
 
 async def list_misses(find_ids, file_name):

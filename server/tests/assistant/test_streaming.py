@@ -31,7 +31,7 @@ def open_stream(app, client, project):
         handler_ended.set()
 
     @asynccontextmanager
-    async def connect():
+    async def open_connection():
         listener = socket.create_server(("127.0.0.1", 0))
         url = f"http://127.0.0.1:{listener.getsockname()[1]}/projects/{project['id']}/chat"
         server = uvicorn.Server(uvicorn.Config(call_app, lifespan="off", log_config=None))
@@ -47,7 +47,7 @@ def open_stream(app, client, project):
         server.should_exit = True
         await serving
 
-    return connect
+    return open_connection
 
 
 async def test_open_stream_holds_no_database_connection(open_stream, session_factory):

@@ -22,18 +22,18 @@ def services(services):
 
 @pytest.fixture
 def request_code(anonymous_client):
-    async def request(email=EMAIL):
+    async def post_code_request(email=EMAIL):
         return await anonymous_client.post("/auth/code", json={"email": email})
 
-    return request
+    return post_code_request
 
 
 @pytest.fixture
 def verify_code(anonymous_client):
-    async def verify(code=SIGN_IN_CODE, email=EMAIL):
+    async def post_code_submission(code=SIGN_IN_CODE, email=EMAIL):
         return await anonymous_client.post("/auth/verify", json={"email": email, "code": code})
 
-    return verify
+    return post_code_submission
 
 
 def get_sorted_statuses(responses):
@@ -104,7 +104,7 @@ async def test_code_expires_after_10_minutes(
     request_code, verify_code, clock, age_seconds, expected_status
 ):
     await request_code()
-    clock.advance(seconds=age_seconds)
+    clock.advance_time(seconds=age_seconds)
 
     assert (await verify_code()).status_code == expected_status
 
@@ -147,8 +147,8 @@ async def test_address_gets_5_codes_an_hour_under_concurrent_requests(request_co
 async def test_address_gets_20_codes_a_day(request_code, clock, elapsed_hours, expected_status):
     for _ in range(4):
         await asyncio.gather(*(request_code() for _ in range(5)))
-        clock.advance(hours=1)
-    clock.advance(hours=elapsed_hours)
+        clock.advance_time(hours=1)
+    clock.advance_time(hours=elapsed_hours)
 
     assert (await request_code()).status_code == expected_status
 

@@ -64,7 +64,7 @@ async def test_android_origin_is_derived_from_the_fingerprint(client):
 
 
 async def test_list_shows_the_name_and_last_use(client, clock, authenticator, passkey):
-    clock.advance(days=1)
+    clock.advance_time(days=1)
     await sign_in(client, authenticator)
 
     assert (await client.get("/auth/passkeys")).json() == [
@@ -103,7 +103,7 @@ async def test_assertion_for_another_challenge_is_refused(anonymous_client, auth
 
 async def test_expired_challenge_is_refused(anonymous_client, clock, authenticator, passkey):
     login = await build_login(anonymous_client, authenticator)
-    clock.advance(minutes=5)
+    clock.advance_time(minutes=5)
 
     response = await anonymous_client.post("/auth/passkeys/login", json=login)
 

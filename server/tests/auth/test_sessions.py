@@ -31,7 +31,7 @@ async def test_token_signed_with_another_key_is_refused(client):
 
 @pytest.mark.parametrize(("age_days", "expected_status"), [(89, 200), (90, 401)])
 async def test_session_lasts_90_days(client, clock, age_days, expected_status):
-    clock.advance(days=age_days)
+    clock.advance_time(days=age_days)
 
     assert (await client.get("/me")).status_code == expected_status
 

@@ -10,22 +10,23 @@ from cryptography.hazmat.primitives import hashes, serialization
 from cryptography.hazmat.primitives.asymmetric import ec
 from pydantic import SecretStr
 
+from dev.live_server import find_free_port
 from renokira.auth.smtp_mailer import SmtpMailer
 from renokira.errors import UnavailableError
-from tests.fixtures.smtp import find_free_port, run_smtp_server
+from tests.fixtures.smtp import run_smtp_server
 
 MESSAGE = {"recipient": "mei@example.com", "subject": "Your code", "text": "装修 246810\n"}
 
 
 @pytest.fixture
 def create_mailer(settings):
-    def create(port, security="none", password=None, **options):
+    def create_smtp_mailer(port, security="none", password=None, **options):
         update = {"smtp_port": port, "smtp_security": security}
         if password:
             update |= {"smtp_username": "renokira", "smtp_password": SecretStr(password)}
         return SmtpMailer(settings.model_copy(update=update), **options)
 
-    return create
+    return create_smtp_mailer
 
 
 @pytest.fixture
@@ -56,11 +57,11 @@ def tls_context(tmp_path, monkeypatch):
 
 @pytest.fixture
 def authenticating_server(tls_context):
-    def authenticate(_server, _session, _envelope, _mechanism, credentials):
+    def check_credentials(_server, _session, _envelope, _mechanism, credentials):
         return AuthResult(success=tuple(credentials) == (b"renokira", b"correct"), handled=False)
 
     with run_smtp_server(
-        tls_context=tls_context, auth_required=True, authenticator=authenticate
+        tls_context=tls_context, auth_required=True, authenticator=check_credentials
     ) as server:
         yield server
 

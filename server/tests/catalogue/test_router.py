@@ -34,7 +34,7 @@ async def test_matching_etag_returns_304(anonymous_client, template):
 
 async def test_new_year_changes_the_etag(anonymous_client, clock):
     etag = (await anonymous_client.get("/catalogue")).headers["ETag"]
-    clock.advance(days=365)
+    clock.advance_time(days=365)
 
     response = await anonymous_client.get("/catalogue", headers={"If-None-Match": etag})
 

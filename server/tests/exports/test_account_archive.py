@@ -4,7 +4,7 @@ from uuid import UUID
 from zipfile import ZipFile
 
 from renokira.photos.media_store import PhotoKey
-from tests.record_factories import build_record, save
+from tests.record_factories import build_record, save_changes
 
 
 async def download_archive(client):
@@ -18,7 +18,7 @@ async def test_the_archive_describes_the_account(client):
 
 
 async def test_the_archive_holds_the_records_of_each_project(client, project, create_server_record):
-    await save(client, build_record("changeOrder", project))
+    await save_changes(client, build_record("changeOrder", project))
     await create_server_record("chatMessage")
 
     archive = await download_archive(client)

@@ -5,7 +5,8 @@ import pytest
 from pypdf import PdfReader
 
 from renokira.photos.media_store import PhotoKey
-from tests.record_factories import build_edit, build_record, create_jpeg, save
+from tests.photos.sample_images import create_jpeg
+from tests.record_factories import build_edit, build_record, save_changes
 
 pytestmark = pytest.mark.usefixtures("catalogue")
 
@@ -28,7 +29,9 @@ def build_line(project, **fields):
 
 
 async def test_the_estimate_states_its_total_and_range(client, project):
-    await save(client, build_line(project), build_line(project, categoryId="painting", amount=1894))
+    await save_changes(
+        client, build_line(project), build_line(project, categoryId="painting", amount=1894)
+    )
 
     text = await read_text(client, project, "estimate")
 
@@ -37,7 +40,7 @@ async def test_the_estimate_states_its_total_and_range(client, project):
 
 
 async def test_the_estimate_states_spend_net_of_refunds(client, project):
-    await save(
+    await save_changes(
         client,
         build_edit(project, budgetSgd=35_000, forecastSgd=38_000),
         build_record("expense", project, amount=4329.10, paid=True),
@@ -54,19 +57,19 @@ async def test_the_estimate_states_spend_net_of_refunds(client, project):
     "fields", [{"isExcluded": True}, {"categoryId": "hacking"}, {"propertyTypeId": "penthouse"}]
 )
 async def test_the_estimate_omits_excluded_and_hidden_lines(client, project, fields):
-    await save(client, build_line(project, item="Marble", **fields))
+    await save_changes(client, build_line(project, item="Marble", **fields))
 
     assert "Marble" not in await read_text(client, project, "estimate")
 
 
 async def test_the_estimate_explains_an_age_allowance(client, project):
-    await save(client, build_line(project, amount=4522))
+    await save_changes(client, build_line(project, amount=4522))
 
     assert "allowance for the property" in await read_text(client, project, "estimate")
 
 
 async def test_the_scope_lists_quantities_and_no_price(client, project):
-    await save(client, build_line(project), build_edit(project, budgetSgd=35_000))
+    await save_changes(client, build_line(project), build_edit(project, budgetSgd=35_000))
 
     text = await read_text(client, project, "scope")
 
@@ -77,27 +80,27 @@ async def test_the_scope_lists_quantities_and_no_price(client, project):
 @pytest.mark.parametrize("name", ["estimate", "scope"])
 async def test_the_timeline_lists_each_task_with_its_dates(client, project, name):
     dates = {"earlyStart": "2027-03-01", "earlyFinish": "2027-03-05", "critical": True}
-    await save(client, build_record("task", project, name="Tiling", **dates))
+    await save_changes(client, build_record("task", project, name="Tiling", **dates))
 
     assert "Tiling 1 Mar – 5 Mar · 5 days · Critical" in await read_text(client, project, name)
 
 
 @pytest.mark.parametrize("item", ['#read("theme.typ")', "*bold* $x$ <a> @b", "定制橱柜"])
 async def test_user_text_is_printed_as_typed(client, project, item):
-    await save(client, build_line(project, item=item))
+    await save_changes(client, build_line(project, item=item))
 
     assert item in await read_text(client, project, "estimate")
 
 
 async def test_the_largest_estimate_keeps_every_line(client, project):
-    await save(client, *(build_line(project, item="Skirting") for _ in range(500)))
+    await save_changes(client, *(build_line(project, item="Skirting") for _ in range(500)))
 
     assert (await read_text(client, project, "estimate")).count("Skirting") == 500
 
 
 async def test_a_defect_names_its_room_status_and_vendor(client, project):
     vendor = build_record("vendor", project, name="永发装修")
-    await save(client, vendor, build_record("defect", project, vendorId=vendor["id"]))
+    await save_changes(client, vendor, build_record("defect", project, vendorId=vendor["id"]))
 
     text = await read_text(client, project, "defects")
 
@@ -105,7 +108,7 @@ async def test_a_defect_names_its_room_status_and_vendor(client, project):
 
 
 async def test_a_description_taller_than_a_page_is_complete(client, project):
-    await save(client, build_record("defect", project, description="Gap\n" * 200))
+    await save_changes(client, build_record("defect", project, description="Gap\n" * 200))
 
     assert (await read_text(client, project, "defects")).count("Gap") == 200
 
@@ -114,11 +117,11 @@ async def test_the_defect_list_shows_the_photos_that_have_a_file(
     client, project, owner_id, services, create_server_record
 ):
     defect = build_record("defect", project)
-    await save(client, defect)
+    await save_changes(client, defect)
     await create_server_record("photo", kind="defect", defectId=UUID(defect["id"]))
     photo = await create_server_record("photo", kind="defect", defectId=UUID(defect["id"]))
     key = PhotoKey(owner_id, UUID(project["id"]), UUID(photo["id"]))
-    await services.media_store.write_photo(key, image=b"", thumbnail=create_jpeg())
+    await services.media_store.write_photo(key, image=b"", thumbnail=create_jpeg((64, 48)))
 
     page = (await download_pdf(client, project, "defects")).pages[0]
 

@@ -2,7 +2,7 @@ from datetime import date
 
 from icalendar import Calendar
 
-from tests.record_factories import build_record, save
+from tests.record_factories import build_record, save_changes
 
 DATES = {"earlyStart": "2027-03-01", "earlyFinish": "2027-03-05"}
 
@@ -13,7 +13,7 @@ async def download_events(client, project):
 
 
 async def test_an_event_covers_the_finish_date(client, project):
-    await save(client, build_record("task", project, **DATES))
+    await save_changes(client, build_record("task", project, **DATES))
 
     [event] = await download_events(client, project)
 
@@ -22,7 +22,7 @@ async def test_an_event_covers_the_finish_date(client, project):
 
 async def test_a_task_name_stays_one_text_value(client, project):
     name = "铺砖; tiles, \x07\r\nEND:VEVENT"
-    await save(client, build_record("task", project, name=name, **DATES))
+    await save_changes(client, build_record("task", project, name=name, **DATES))
 
     [event] = await download_events(client, project)
 
@@ -30,9 +30,9 @@ async def test_a_task_name_stays_one_text_value(client, project):
 
 
 async def test_a_later_export_supersedes_the_same_event(client, project, clock):
-    await save(client, build_record("task", project, **DATES))
+    await save_changes(client, build_record("task", project, **DATES))
     [first] = await download_events(client, project)
-    clock.advance(hours=1)
+    clock.advance_time(hours=1)
 
     [second] = await download_events(client, project)
 
@@ -41,6 +41,6 @@ async def test_a_later_export_supersedes_the_same_event(client, project, clock):
 
 
 async def test_a_task_without_dates_has_no_event(client, project):
-    await save(client, build_record("task", project))
+    await save_changes(client, build_record("task", project))
 
     assert await download_events(client, project) == []

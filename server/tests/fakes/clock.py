@@ -9,5 +9,5 @@ class FakeClock:
     def get_time(self):
         return self.now
 
-    def advance(self, **duration):
+    def advance_time(self, **duration):
         self.now += timedelta(**duration)

@@ -22,7 +22,9 @@ class DatabaseProxy:
         return self._url.render_as_string(hide_password=False)
 
     async def start(self):
-        self._server = await asyncio.start_server(self._relay, "127.0.0.1", self._url.port)
+        self._server = await asyncio.start_server(
+            self._relay_connection, "127.0.0.1", self._url.port
+        )
         self._url = self._url.set(port=self._server.sockets[0].getsockname()[1])
 
     def stop(self):
@@ -30,14 +32,14 @@ class DatabaseProxy:
         for writer in self._writers:
             writer.transport.abort()
 
-    async def _connect(self):
+    async def _open_connection(self):
         if self._host.startswith("/"):
             return await asyncio.open_unix_connection(f"{self._host}/.s.PGSQL.{self._port}")
         return await asyncio.open_connection(self._host, self._port)
 
-    async def _relay(self, client_reader, client_writer):
+    async def _relay_connection(self, client_reader, client_writer):
         self._writers.add(client_writer)
-        database_reader, database_writer = await self._connect()
+        database_reader, database_writer = await self._open_connection()
         await asyncio.gather(
             copy_stream(client_reader, database_writer), copy_stream(database_reader, client_writer)
         )

@@ -9,15 +9,15 @@ def photos_path(project):
 
 
 @pytest.fixture
-def upload(client, photos_path):
-    async def send(content=None, *, content_type="image/jpeg", sender=client, **fields):
+def upload_photo(client, photos_path):
+    async def post_photo(content=None, *, content_type="image/jpeg", sender=client, **fields):
         return await sender.post(
             photos_path,
             data={"kind": "progress", "source": "own"} | fields,
             files={"file": ("../photo.jpg", content or create_jpeg(), content_type)},
         )
 
-    return send
+    return post_photo
 
 
 @pytest.fixture

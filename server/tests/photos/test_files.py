@@ -6,12 +6,12 @@ import pytest
 from renokira.jobs import run_job
 from renokira.photos.cleanup import delete_orphaned_files
 from renokira.photos.media_store import PhotoKey
-from tests.record_factories import build_deletion, build_project, save
+from tests.record_factories import build_deletion, build_project, save_changes
 
 
 @pytest.fixture
-async def photo(upload):
-    return (await upload()).json() | {"entity": "photo"}
+async def photo(upload_photo):
+    return (await upload_photo()).json() | {"entity": "photo"}
 
 
 @pytest.mark.parametrize("url_field", ["blobUrl", "thumbnailUrl"])
@@ -24,7 +24,7 @@ class TestAccess:
 
     async def test_another_users_own_project_gives_no_access(self, other_client, photo, url_field):
         other_project = build_project()
-        await save(other_client, other_project)
+        await save_changes(other_client, other_project)
         path = photo[url_field].replace(photo["projectId"], other_project["id"])
 
         assert (await other_client.get(path)).status_code == 403
@@ -45,10 +45,10 @@ async def test_the_delete_route_removes_a_photos_files(client, photo, photos_pat
     assert count_files() == 0
 
 
-async def test_sync_removes_only_the_deleted_photos_files(client, photo, upload, count_files):
-    await upload()
+async def test_sync_removes_only_the_deleted_photos_files(client, photo, upload_photo, count_files):
+    await upload_photo()
 
-    await save(client, build_deletion(photo))
+    await save_changes(client, build_deletion(photo))
 
     assert count_files() == 2
 
@@ -61,28 +61,28 @@ async def test_the_delete_route_removes_a_projects_files(client, photo, count_fi
 
 @pytest.mark.usefixtures("photo")
 async def test_sync_removes_a_deleted_projects_files(client, project, count_files):
-    await save(client, build_deletion(project))
+    await save_changes(client, build_deletion(project))
 
     assert count_files() == 0
 
 
 @pytest.fixture
 def run_cleanup(services, session_factory, clock):
-    async def run(**file_age):
+    async def run_cleanup_job(**file_age):
         clock.now = datetime.now(UTC)
-        clock.advance(**file_age)
+        clock.advance_time(**file_age)
         await run_job(delete_orphaned_files, session_factory, services)
 
-    return run
+    return run_cleanup_job
 
 
 @pytest.fixture
 def write_files(services):
-    async def write(user_id, project_id, photo_id):
+    async def write_photo_files(user_id, project_id, photo_id):
         key = PhotoKey(user_id, project_id, photo_id)
         await services.media_store.write_photo(key, image=b"a", thumbnail=b"b")
 
-    return write
+    return write_photo_files
 
 
 @pytest.mark.usefixtures("photo")
@@ -106,7 +106,7 @@ async def test_the_job_keeps_an_unknown_photo_for_90_days(
 async def test_the_job_deletes_what_a_photos_deletion_left(
     client, photo, owner_id, write_files, run_cleanup, count_files
 ):
-    await save(client, build_deletion(photo))
+    await save_changes(client, build_deletion(photo))
     await write_files(owner_id, UUID(photo["projectId"]), UUID(photo["id"]))
 
     await run_cleanup(minutes=1)

@@ -9,7 +9,7 @@ from tests.photos.sample_images import (
     create_truncated_image,
     open_image,
 )
-from tests.record_factories import build_project, build_record, pull_all, pull_fields, save
+from tests.record_factories import build_project, build_record, pull_all, pull_fields, save_changes
 
 
 async def count_photos(client):
@@ -17,8 +17,8 @@ async def count_photos(client):
     return sum(record["entity"] == "photo" and not record["isDeleted"] for record in records)
 
 
-async def test_an_upload_returns_the_url_and_size_of_the_normalised_image(client, upload):
-    response = await upload(create_jpeg((4_000, 3_000)))
+async def test_an_upload_returns_the_url_and_size_of_the_normalised_image(client, upload_photo):
+    response = await upload_photo(create_jpeg((4_000, 3_000)))
 
     photo = response.json()
     assert (response.status_code, photo["width"], photo["height"]) == (201, 2_000, 1_500)
@@ -26,9 +26,9 @@ async def test_an_upload_returns_the_url_and_size_of_the_normalised_image(client
     assert open_image((await client.get(photo["thumbnailUrl"])).content).size == (640, 480)
 
 
-async def test_an_upload_reaches_other_devices_with_its_fields(client, project, upload):
+async def test_an_upload_reaches_other_devices_with_its_fields(client, project, upload_photo):
     task = build_record("task", project)
-    await save(client, task)
+    await save_changes(client, task)
     fields = {
         "kind": "inspiration",
         "source": "contractor",
@@ -37,20 +37,20 @@ async def test_an_upload_reaches_other_devices_with_its_fields(client, project, 
         "takenAt": "2027-02-20T03:04:05.006Z",
     }
 
-    photo = (await upload(**fields)).json()
+    photo = (await upload_photo(**fields)).json()
 
     assert (await pull_fields(client, photo)).items() >= fields.items()
 
 
 @pytest.mark.parametrize("content_type", ["image/jpg", "image/heic", "text/html"])
-async def test_the_declared_content_type_is_ignored(client, upload, content_type):
-    photo = (await upload(content_type=content_type)).json()
+async def test_the_declared_content_type_is_ignored(client, upload_photo, content_type):
+    photo = (await upload_photo(content_type=content_type)).json()
 
     assert (await client.get(photo["blobUrl"])).headers["content-type"] == "image/jpeg"
 
 
-async def test_a_file_may_exceed_the_limit_of_json_bodies(upload):
-    assert (await upload(create_jpeg() + bytes(9_000_000))).status_code == 201
+async def test_a_file_may_exceed_the_limit_of_json_bodies(upload_photo):
+    assert (await upload_photo(create_jpeg() + bytes(9_000_000))).status_code == 201
 
 
 @pytest.mark.parametrize(
@@ -62,15 +62,17 @@ async def test_a_file_may_exceed_the_limit_of_json_bodies(upload):
     ],
     ids=["truncated", "not an image", "too many pixels"],
 )
-async def test_an_invalid_image_leaves_no_file_or_row(client, upload, count_files, content, code):
-    response = await upload(content)
+async def test_an_invalid_image_leaves_no_file_or_row(
+    client, upload_photo, count_files, content, code
+):
+    response = await upload_photo(content)
 
     assert (response.status_code, response.json()["code"]) == (422, code)
     assert (count_files(), await count_photos(client)) == (0, 0)
 
 
-async def test_a_body_above_10_mb_leaves_no_file_or_row(client, upload, count_files):
-    response = await upload(create_jpeg() + bytes(10 * 1024 * 1024))
+async def test_a_body_above_10_mb_leaves_no_file_or_row(client, upload_photo, count_files):
+    response = await upload_photo(create_jpeg() + bytes(10 * 1024 * 1024))
 
     assert response.status_code == 413
     assert (count_files(), await count_photos(client)) == (0, 0)
@@ -88,68 +90,72 @@ async def test_a_body_above_10_mb_leaves_no_file_or_row(client, upload, count_fi
         ({"kind": "defect"}, "defectId"),
     ],
 )
-async def test_an_invalid_field_is_named(upload, fields, field):
-    response = await upload(**fields)
+async def test_an_invalid_field_is_named(upload_photo, fields, field):
+    response = await upload_photo(**fields)
 
     assert (response.status_code, response.json()["field"]) == (422, field)
 
 
-async def test_a_task_of_another_project_is_refused(client, upload, count_files):
+async def test_a_task_of_another_project_is_refused(client, upload_photo, count_files):
     other_project = build_project()
     task = build_record("task", other_project)
-    await save(client, other_project, task)
+    await save_changes(client, other_project, task)
 
-    response = await upload(taskId=task["id"])
+    response = await upload_photo(taskId=task["id"])
 
     assert (response.status_code, count_files()) == (422, 0)
 
 
-async def test_a_repeated_id_keeps_the_first_photo_and_its_file(client, upload):
-    first = (await upload(create_jpeg((60, 40)), caption="First")).json()
+async def test_a_repeated_id_keeps_the_first_photo_and_its_file(client, upload_photo):
+    first = (await upload_photo(create_jpeg((60, 40)), caption="First")).json()
 
-    second = await upload(create_jpeg((30, 30)), id=first["id"], caption="Second")
+    second = await upload_photo(create_jpeg((30, 30)), id=first["id"], caption="Second")
 
     assert (second.status_code, second.json()) == (201, first)
     assert open_image((await client.get(first["blobUrl"])).content).size == (60, 40)
 
 
-async def test_concurrent_uploads_with_one_id_create_one_photo(client, upload, count_files):
+async def test_concurrent_uploads_with_one_id_create_one_photo(client, upload_photo, count_files):
     photo_id = str(uuid4())
 
-    responses = await asyncio.gather(*(upload(id=photo_id) for _ in range(5)))
+    responses = await asyncio.gather(*(upload_photo(id=photo_id) for _ in range(5)))
 
     assert [response.status_code for response in responses] == [201] * 5
     assert (count_files(), await count_photos(client)) == (2, 1)
 
 
-async def test_a_retry_does_not_restore_a_deleted_photo(client, photos_path, upload, count_files):
-    photo = (await upload()).json()
+async def test_a_retry_does_not_restore_a_deleted_photo(
+    client, photos_path, upload_photo, count_files
+):
+    photo = (await upload_photo()).json()
     await client.delete(f"{photos_path}/{photo['id']}")
 
-    response = await upload(id=photo["id"])
+    response = await upload_photo(id=photo["id"])
 
     assert (response.status_code, count_files()) == (404, 0)
 
 
-async def test_concurrent_uploads_stop_at_300(client, upload, count_files, create_server_record):
+async def test_concurrent_uploads_stop_at_300(
+    client, upload_photo, count_files, create_server_record
+):
     for _ in range(297):
         await create_server_record("photo")
 
-    responses = await asyncio.gather(*(upload() for _ in range(10)))
+    responses = await asyncio.gather(*(upload_photo() for _ in range(10)))
 
     assert sorted(response.status_code for response in responses) == [201] * 3 + [409] * 7
     assert (count_files(), await count_photos(client)) == (6, 300)
 
 
-async def test_a_failed_file_write_leaves_no_row(client, upload, settings):
+async def test_a_failed_file_write_leaves_no_row(client, upload_photo, settings):
     settings.media_directory.write_text("A file in place of the directory")
 
-    response = await upload()
+    response = await upload_photo()
 
     assert (response.status_code, await count_photos(client)) == (500, 0)
 
 
-async def test_another_user_cannot_upload_to_the_project(other_client, upload, count_files):
-    response = await upload(sender=other_client)
+async def test_another_user_cannot_upload_to_the_project(other_client, upload_photo, count_files):
+    response = await upload_photo(sender=other_client)
 
     assert (response.status_code, count_files()) == (403, 0)

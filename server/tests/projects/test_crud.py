@@ -11,7 +11,7 @@ from tests.record_factories import (
     build_record,
     pull_all,
     pull_fields,
-    save,
+    save_changes,
 )
 
 COLLECTIONS = {
@@ -36,7 +36,7 @@ async def test_the_list_omits_the_projects_of_other_users(other_client, project)
 
 
 async def test_updating_a_project_sets_updated_at(client, project, clock):
-    clock.advance(hours=1)
+    clock.advance_time(hours=1)
 
     response = await client.patch(f"/projects/{project['id']}", json={"budgetSgd": 35_000.5})
 
@@ -57,7 +57,7 @@ async def test_a_created_record_can_be_read(client, project, entity, collection)
 @pytest.mark.parametrize(("entity", "collection"), COLLECTIONS.items())
 async def test_a_deleted_record_is_not_found(client, project, entity, collection):
     record = build_record(entity, project)
-    await save(client, record)
+    await save_changes(client, record)
     path = f"/projects/{project['id']}/{collection}/{record['id']}"
 
     deleted = await client.delete(path)
@@ -77,7 +77,7 @@ async def test_a_repeated_post_returns_the_stored_record(client, project):
 
 async def test_a_patch_wins_over_a_stored_timestamp_in_the_future(client, project):
     expense = build_record("expense", project)
-    await save(client, expense, build_edit(expense, NOW + 50_000, amount=100))
+    await save_changes(client, expense, build_edit(expense, NOW + 50_000, amount=100))
 
     await client.patch(f"/projects/{project['id']}/expenses/{expense['id']}", json={"amount": 120})
 
@@ -94,7 +94,7 @@ async def test_an_invalid_field_is_named(client, project):
 
 async def test_a_record_is_not_found_in_another_collection(client, project):
     vendor = build_record("vendor", project)
-    await save(client, vendor)
+    await save_changes(client, vendor)
 
     response = await client.delete(f"/projects/{project['id']}/tasks/{vendor['id']}")
 
@@ -103,7 +103,7 @@ async def test_a_record_is_not_found_in_another_collection(client, project):
 
 async def test_pages_cover_every_record_once(client, project):
     vendors = [build_record("vendor", project) for _ in range(3)]
-    await save(client, *vendors)
+    await save_changes(client, *vendors)
     path = f"/projects/{project['id']}/vendors"
 
     first = (await client.get(path, params={"limit": 2})).json()
@@ -143,6 +143,6 @@ async def test_a_deletion_by_route_removes_photo_files(client, services, photo_k
 async def test_a_deletion_by_sync_removes_photo_files(client, services, photo_key):
     photo = (await pull_all(client))[str(photo_key.photo_id)]
 
-    await save(client, build_deletion(photo))
+    await save_changes(client, build_deletion(photo))
 
     assert await services.media_store.read_photo(photo_key, "image") is None

@@ -8,8 +8,8 @@ from tests.record_factories import (
     build_project,
     build_record,
     list_rejections,
-    push,
-    save,
+    push_changes,
+    save_changes,
 )
 
 
@@ -30,15 +30,15 @@ def build_records(entity, project, count, **fields):
     ],
 )
 async def test_only_the_record_beyond_the_limit_is_rejected(client, project, entity, limit):
-    await save(client, *build_records(entity, project, limit - 1))
+    await save_changes(client, *build_records(entity, project, limit - 1))
 
-    response = await push(client, *build_records(entity, project, 2))
+    response = await push_changes(client, *build_records(entity, project, 2))
 
     assert list_rejections(response) == [("limit_reached", None)]
 
 
 async def test_the_51st_project_is_refused(client):
-    await save(client, *(build_project() for _ in range(50)))
+    await save_changes(client, *(build_project() for _ in range(50)))
 
     response = await client.post("/projects", json=REQUIRED_FIELDS["project"])
 
@@ -47,29 +47,29 @@ async def test_the_51st_project_is_refused(client):
 
 async def test_a_deletion_in_the_same_batch_frees_capacity(client, project):
     quotes = build_records("quote", project, 50)
-    await save(client, *quotes)
+    await save_changes(client, *quotes)
 
-    response = await push(client, build_record("quote", project), build_deletion(quotes[0]))
+    response = await push_changes(client, build_record("quote", project), build_deletion(quotes[0]))
 
     assert response["rejections"] == []
 
 
 async def test_a_full_project_still_accepts_edits(client, project):
     quotes = build_records("quote", project, 50)
-    await save(client, *quotes)
+    await save_changes(client, *quotes)
 
-    assert (await push(client, build_edit(quotes[0], note="Revised")))["rejections"] == []
+    assert (await push_changes(client, build_edit(quotes[0], note="Revised")))["rejections"] == []
 
 
 @pytest.mark.parametrize("fields", [{"categoryId": "hacking"}, {"propertyTypeId": "penthouse"}])
 async def test_lines_outside_the_scope_do_not_count(client, project, fields):
-    await save(client, *build_records("estimateLine", project, 500, **fields))
+    await save_changes(client, *build_records("estimateLine", project, 500, **fields))
 
-    assert (await push(client, build_record("estimateLine", project)))["rejections"] == []
+    assert (await push_changes(client, build_record("estimateLine", project)))["rejections"] == []
 
 
 async def test_concurrent_requests_cannot_exceed_a_limit(client, project):
-    await save(client, *build_records("vendor", project, 198))
+    await save_changes(client, *build_records("vendor", project, 198))
     statuses = []
 
     async def create_vendor():

@@ -8,7 +8,7 @@ from renokira.records.changes import StoredRecord
 from renokira.records.entities import ENTITIES, PROJECT
 from renokira.records.models import ExpenseRow
 from renokira.records.storage import save_records
-from tests.record_factories import build_deletion, build_record, save
+from tests.record_factories import build_deletion, build_record, save_changes
 
 
 @pytest.mark.parametrize("entity", ENTITIES.values(), ids=list(ENTITIES))
@@ -17,9 +17,9 @@ def test_a_table_has_the_fields_of_its_schema(entity):
 
 
 async def test_a_tombstone_keeps_no_content(client, project, session_factory):
-    await save(client, build_record("expense", project))
+    await save_changes(client, build_record("expense", project))
 
-    await save(client, build_deletion(project))
+    await save_changes(client, build_deletion(project))
 
     async with session_factory() as session:
         assert await session.scalar(select(func.count(ExpenseRow.id))) == 0

@@ -8,8 +8,8 @@ from tests.record_factories import (
     list_rejections,
     pull_all,
     pull_fields,
-    push,
-    save,
+    push_changes,
+    save_changes,
 )
 
 
@@ -19,14 +19,14 @@ async def chain(client, project):
     first = build_record("task", project)
     second = build_record("task", project, predecessorIds=[first["id"]])
     third = build_record("task", project, predecessorIds=[second["id"]])
-    await save(client, first, second, third)
+    await save_changes(client, first, second, third)
     return first, second, third
 
 
 @pytest.fixture
 async def handover(client, project):
     task = build_handover(project)
-    await save(client, task)
+    await save_changes(client, task)
     return task
 
 
@@ -34,7 +34,7 @@ async def handover(client, project):
 async def test_a_link_that_closes_a_cycle_is_rejected(client, chain, predecessor_index):
     edit = build_edit(chain[0], predecessorIds=[chain[predecessor_index]["id"]])
 
-    response = await push(client, edit)
+    response = await push_changes(client, edit)
 
     assert list_rejections(response) == [("cycle", "predecessorIds")]
     assert (await pull_fields(client, chain[0]))["predecessorIds"] == []
@@ -53,7 +53,7 @@ async def test_the_later_half_of_a_cycle_in_one_batch_is_rejected(client, projec
     first["fields"]["predecessorIds"] = [second["id"]]
     second["fields"]["predecessorIds"] = [first["id"]]
 
-    response = await push(client, first, second)
+    response = await push_changes(client, first, second)
 
     assert [rejection["id"] for rejection in response["rejections"]] == [second["id"]]
 
@@ -61,7 +61,7 @@ async def test_the_later_half_of_a_cycle_in_one_batch_is_rejected(client, projec
 async def test_one_batch_can_reverse_a_link(client, chain):
     first, second, _ = chain
 
-    response = await push(
+    response = await push_changes(
         client,
         build_edit(first, predecessorIds=[second["id"]]),
         build_edit(second, predecessorIds=[]),
@@ -73,7 +73,7 @@ async def test_one_batch_can_reverse_a_link(client, chain):
 async def test_a_deleted_task_closes_no_cycle(client, chain):
     first, second, third = chain
 
-    response = await push(
+    response = await push_changes(
         client, build_edit(first, predecessorIds=[third["id"]]), build_deletion(second)
     )
 
@@ -81,26 +81,26 @@ async def test_a_deleted_task_closes_no_cycle(client, chain):
 
 
 async def test_handover_cannot_be_deleted(client, handover):
-    assert list_rejections(await push(client, build_deletion(handover))) == [
+    assert list_rejections(await push_changes(client, build_deletion(handover))) == [
         ("handover_rule", None)
     ]
 
 
 async def test_handover_is_deleted_with_its_project(client, project, handover):
-    await save(client, build_deletion(handover), build_deletion(project))
+    await save_changes(client, build_deletion(handover), build_deletion(project))
 
     assert (await pull_all(client))[handover["id"]]["isDeleted"]
 
 
 @pytest.mark.parametrize(("field", "value"), [("durationDays", 2), ("isHandover", False)])
 async def test_handover_stays_a_one_day_handover(client, handover, field, value):
-    response = await push(client, build_edit(handover, **{field: value}))
+    response = await push_changes(client, build_edit(handover, **{field: value}))
 
     assert list_rejections(response) == [("handover_rule", field)]
 
 
 async def test_a_second_handover_is_rejected(client, project, handover):
-    response = await push(client, build_handover(project))
+    response = await push_changes(client, build_handover(project))
 
     assert list_rejections(response) == [("handover_rule", "isHandover")]
 
@@ -109,7 +109,7 @@ async def test_handover_cannot_be_a_predecessor(client, project):
     handover = build_handover(project)
     task = build_record("task", project, predecessorIds=[handover["id"]])
 
-    response = await push(client, task, handover)
+    response = await push_changes(client, task, handover)
 
     assert list_rejections(response) == [("handover_rule", "predecessorIds")]
 
@@ -128,7 +128,7 @@ async def test_handover_cannot_be_a_predecessor(client, project):
 )
 async def test_status_and_percent_done_follow_each_other(client, project, stored, edit, expected):
     task = build_record("task", project, **stored)
-    await save(client, task, build_edit(task, **edit))
+    await save_changes(client, task, build_edit(task, **edit))
 
     fields = await pull_fields(client, task)
 
@@ -136,6 +136,8 @@ async def test_status_and_percent_done_follow_each_other(client, project, stored
 
 
 async def test_a_status_that_contradicts_percent_done_is_rejected(client, project):
-    response = await push(client, build_record("task", project, status="done", percentDone=40))
+    response = await push_changes(
+        client, build_record("task", project, status="done", percentDone=40)
+    )
 
     assert list_rejections(response) == [("invalid_field", "percentDone")]

@@ -11,13 +11,13 @@ from tests.record_factories import (
     build_edit,
     build_record,
     pull_all,
-    push,
-    save,
+    push_changes,
+    save_changes,
 )
 
 
 async def test_a_new_account_pulls_nothing(client):
-    response = await push(client)
+    response = await push_changes(client)
 
     assert (response["cursor"], response["hasMore"], response["records"]) == (0, False, [])
     assert response["serverTime"] == NOW
@@ -25,7 +25,7 @@ async def test_a_new_account_pulls_nothing(client):
 
 async def test_a_pull_returns_only_later_revisions(client, project):
     vendor = build_record("vendor", project)
-    await save(client, vendor)
+    await save_changes(client, vendor)
 
     assert list(await pull_all(client, cursor=1)) == [vendor["id"]]
 
@@ -35,10 +35,10 @@ async def test_another_user_pulls_none_of_the_records(other_client, project):
 
 
 async def test_pages_cover_every_record(client, project):
-    await save(client, *(build_record("expense", project) for _ in range(1_200)))
+    await save_changes(client, *(build_record("expense", project) for _ in range(1_200)))
 
-    first = await push(client)
-    second = await push(client, cursor=first["cursor"])
+    first = await push_changes(client)
+    second = await push_changes(client, cursor=first["cursor"])
 
     assert [(len(page["records"]), page["hasMore"]) for page in (first, second)] == [
         (1_000, True),
@@ -47,10 +47,10 @@ async def test_pages_cover_every_record(client, project):
 
 
 async def test_an_echo_beyond_the_page_does_not_move_the_cursor(client, project):
-    await save(client, *(build_record("expense", project) for _ in range(1_200)))
+    await save_changes(client, *(build_record("expense", project) for _ in range(1_200)))
     vendor = build_record("vendor", project)
 
-    response = await push(client, vendor)
+    response = await push_changes(client, vendor)
 
     assert (response["cursor"], response["records"][-1]["id"]) == (1_000, vendor["id"])
 
@@ -94,11 +94,11 @@ async def test_a_pull_misses_no_write_when_a_later_one_tries_to_commit_first(
     has_paused, can_resume = paused_write
     earlier, later = build_record("vendor", project), build_record("vendor", project)
     async with anyio.create_task_group() as tasks:
-        tasks.start_soon(save, client, earlier)
+        tasks.start_soon(save_changes, client, earlier)
         await has_paused.wait()
-        tasks.start_soon(save, client, later)
+        tasks.start_soon(save_changes, client, later)
         await wait_until_blocked_or_committed(session_factory, later)
-        cursor = (await push(client))["cursor"]
+        cursor = (await push_changes(client))["cursor"]
         can_resume.set()
 
     assert list(await pull_all(client, cursor)) == [earlier["id"], later["id"]]
@@ -120,9 +120,9 @@ async def test_500_notes_of_2000_chinese_characters_all_arrive(client, project):
 
 
 async def count_statements(client, executed_statements, changes):
-    cursor = (await push(client))["cursor"]
+    cursor = (await push_changes(client))["cursor"]
     executed_statements.clear()
-    assert (await push(client, *changes, cursor=cursor))["rejections"] == []
+    assert (await push_changes(client, *changes, cursor=cursor))["rejections"] == []
     return len(executed_statements)
 
 
@@ -146,7 +146,7 @@ async def test_the_statement_count_does_not_grow_with_the_entities(
     client, project, executed_statements
 ):
     records = [build_record(entity, project) for entity in CHILD_ENTITIES]
-    await save(client, *records)
+    await save_changes(client, *records)
     edits = [build_edit(record, **record["fields"]) for record in records]
 
     counts = [

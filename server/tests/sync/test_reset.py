@@ -12,8 +12,8 @@ from tests.record_factories import (
     build_record,
     list_rejections,
     pull_all,
-    push,
-    save,
+    push_changes,
+    save_changes,
 )
 
 
@@ -21,29 +21,29 @@ from tests.record_factories import (
 def restore_backup(session_factory, clock):
     """Return the database to the state after `project` was created, and reset sync."""
 
-    async def restore():
-        clock.advance(hours=1)
+    async def restore_database():
+        clock.advance_time(hours=1)
         async with session_factory() as session:
             await session.execute(delete(RecordRow).where(RecordRow.revision > 1))
             await session.execute(update(User).values(revision=1))
             await reset_sync(session, clock.now)
 
-    return restore
+    return restore_database
 
 
 async def test_a_reset_changes_the_epoch(client, restore_backup):
-    epoch = (await push(client))["epoch"]
+    epoch = (await push_changes(client))["epoch"]
 
     await restore_backup()
 
-    assert (await push(client))["epoch"] != epoch
+    assert (await push_changes(client))["epoch"] != epoch
 
 
 async def test_a_device_brings_back_what_the_backup_lacks(
     client, project, create_server_record, restore_backup
 ):
     vendor = build_record("vendor", project)
-    await save(
+    await save_changes(
         client, build_deletion(vendor), build_record("expense", project, vendorId=vendor["id"])
     )
     await create_server_record("photo")
@@ -51,7 +51,7 @@ async def test_a_device_brings_back_what_the_backup_lacks(
     device_records = await pull_all(client)
     await restore_backup()
 
-    await save(client, *device_records.values())
+    await save_changes(client, *device_records.values())
 
     assert await pull_all(client) == device_records
 
@@ -63,6 +63,6 @@ async def test_a_message_dated_after_the_reset_is_not_created(
     fields = (await pull_all(client))[message["id"]]["fields"]
     await restore_backup()
 
-    response = await push(client, build_edit(message, NOW + DAY, **fields))
+    response = await push_changes(client, build_edit(message, NOW + DAY, **fields))
 
     assert list_rejections(response) == [("not_found", None)]

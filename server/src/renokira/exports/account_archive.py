@@ -35,7 +35,7 @@ class ChunkBuffer(io.RawIOBase):
         self._chunks.append(bytes(content))
         return len(self._chunks[-1])
 
-    def drain(self) -> bytes:
+    def drain_chunks(self) -> bytes:
         chunks, self._chunks = self._chunks, []
         return b"".join(chunks)
 
@@ -71,5 +71,5 @@ async def stream_account_archive(
             async for name, content in iterate_project_files(session_factory, services, project):
                 compression = ZIP_STORED if name.endswith(".jpg") else ZIP_DEFLATED
                 archive.writestr(f"projects/{project.id}/{name}", content, compression)
-                yield buffer.drain()
-    yield buffer.drain()
+                yield buffer.drain_chunks()
+    yield buffer.drain_chunks()

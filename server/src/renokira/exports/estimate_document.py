@@ -10,7 +10,7 @@ from renokira.exports.timeline_section import build_timeline_section
 from renokira.records.schemas import EstimateLine, Expense
 from renokira.records.totals import select_lines_in_scope, sum_committed, sum_line_amounts, sum_paid
 
-RANGE = Decimal("0.1")
+RANGE_FRACTION = Decimal("0.1")
 UNIT_LABELS = {
     "sqm": ("m²", "m²"),
     "lot": ("lot", "lots"),
@@ -72,8 +72,8 @@ def build_estimate_document(data: ProjectData) -> dict[str, Any]:
     return {
         "project": describe_project(data),
         "total": format_money(total),
-        "low": format_money(round_half_up(total * (1 - RANGE))),
-        "high": format_money(round_half_up(total * (1 + RANGE))),
+        "low": format_money(round_half_up(total * (1 - RANGE_FRACTION))),
+        "high": format_money(round_half_up(total * (1 + RANGE_FRACTION))),
         "figures": [
             ("Budget", format_optional_money(data.project.budget_sgd)),
             ("Forecast", format_optional_money(data.project.forecast_sgd)),

@@ -1,5 +1,3 @@
-from typing import Any
-
 from fastapi import APIRouter, Response
 from fastapi.responses import StreamingResponse
 
@@ -16,18 +14,14 @@ from renokira.exports.project_data import ProjectDataDependency
 from renokira.exports.schedule_calendar import render_schedule_calendar
 from renokira.records.reader import list_records
 from renokira.records.schemas import Project
+from renokira.schemas import declare_file
 from renokira.services import ServicesDependency
 
 PDF = "application/pdf"
 CSV = "text/csv"
 CALENDAR = "text/calendar"
 ZIP = "application/zip"
-HEADERS = {"Content-Disposition": "attachment", "Cache-Control": "no-store"}
-
-
-def declare_file(media_type: str) -> dict[int | str, dict[str, Any]]:
-    return {200: {"content": {media_type: {"schema": {"type": "string", "format": "binary"}}}}}
-
+HEADERS = {"Content-Disposition": "attachment"}
 
 router = APIRouter(tags=["exports"], responses=declare_errors(401), default_response_class=Response)
 project_router = APIRouter(

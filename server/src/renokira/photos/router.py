@@ -1,6 +1,6 @@
 """Upload and download. The other photo routes are the CRUD routes of the projects package."""
 
-from typing import Annotated, Any
+from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Depends, Form, Response
@@ -13,14 +13,13 @@ from renokira.photos.schemas import PhotoUpload
 from renokira.photos.service import create_photo, read_photo_file
 from renokira.projects.dependencies import OwnedProjectId
 from renokira.records.schemas import Photo
+from renokira.schemas import declare_file
 from renokira.services import ServicesDependency
 
 MAX_UPLOAD_BYTES = 10 * 1024 * 1024
 
 # With JpegResponse as the response class, OpenAPI would describe the errors as JPEG too.
-JPEG_RESPONSES: dict[int | str, dict[str, Any]] = {
-    200: {"content": {"image/jpeg": {"schema": {"type": "string", "format": "binary"}}}}
-}
+JPEG_RESPONSES = declare_file("image/jpeg")
 
 router = APIRouter(
     prefix="/projects/{project_id}/photos", tags=["photos"], responses=declare_errors(401, 403, 404)

@@ -82,7 +82,7 @@ class Batch:
         empty = StoredRecord(change.entity, change.id, self.user_id, change.project_id)
         project = self.records.get(change.project_id)
         if change.is_deleted or (project and project.entity is PROJECT and project.is_deleted):
-            self._write(empty)
+            self._write_record(empty)
             return
         if change.entity is not PROJECT and not (project and project.entity is PROJECT):
             raise UnknownReferenceError("The project does not exist.", field="projectId")
@@ -93,7 +93,7 @@ class Batch:
         if record := merge_change(empty, change, self.now):
             self.counts.check_new_record(record, project.content if project else None)
             self._check_and_write(record, change)
-            self.counts.adjust(record, +1)
+            self.counts.adjust_count(record, +1)
 
     def _is_restoration(self, change: Change) -> bool:
         """Whether a device is returning a server-created record that a restored backup lacks."""
@@ -110,14 +110,16 @@ class Batch:
             self._check_and_write(record, change)
 
     def _delete_record(self, stored: StoredRecord) -> None:
-        family = [stored]
+        deleted_records = [stored]
         if stored.entity is PROJECT:
-            family = [child for child in self.records.values() if child.project_id == stored.id]
-        for record in family:
-            self.counts.adjust(record, -1)
+            deleted_records = [
+                child for child in self.records.values() if child.project_id == stored.id
+            ]
+        for record in deleted_records:
+            self.counts.adjust_count(record, -1)
             if record.entity is TASK:
                 self.task_graphs[record.project_id].remove_task(record.id)
-            self._write(replace(record, content=None, timestamps={}))
+            self._write_record(replace(record, content=None, timestamps={}))
 
     def _check_and_write(self, record: StoredRecord, change: Change) -> None:
         self._check_references(change)
@@ -125,7 +127,7 @@ class Batch:
             graph = self.task_graphs[task.project_id]
             graph.check_task(task)
             graph.set_task(task.id, task.predecessor_ids, task.is_handover)
-        self._write(record)
+        self._write_record(record)
 
     def _check_references(self, change: Change) -> None:
         for name, target_id in change.iterate_references():
@@ -144,7 +146,7 @@ class Batch:
                     f"{name} must name a {entity_name} of the same project.", field=name
                 )
 
-    def _write(self, record: StoredRecord) -> None:
+    def _write_record(self, record: StoredRecord) -> None:
         self.records[record.id] = self.written[record.id] = record
 
 

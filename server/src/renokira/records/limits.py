@@ -55,7 +55,7 @@ class RecordCounts:
         if isinstance(content, EstimateLine) and isinstance(project, Project):
             self._check_new_line(content, project)
 
-    def adjust(self, record: StoredRecord, difference: int) -> None:
+    def adjust_count(self, record: StoredRecord, difference: int) -> None:
         self.by_entity[get_count_key(record)] += difference
         if isinstance(line := record.content, EstimateLine):
             self.lines[line.project_id][line.category_id, line.property_type_id] += difference

@@ -19,7 +19,7 @@ def select_winning_timestamps(
     change: Change, values: dict[str, Any], timestamps: dict[str, int], server_time: int
 ) -> dict[str, int]:
     """Return the new timestamp of each field of the change that replaces the stored value."""
-    winners = {}
+    new_timestamps = {}
     for name, value in change.fields.items():
         stored_timestamp = timestamps.get(name, -1)
         timestamp = change.timestamps.get(name)
@@ -29,8 +29,8 @@ def select_winning_timestamps(
         if timestamp is None or is_ahead:
             timestamp = max(server_time, stored_timestamp + 1)
         if timestamp > stored_timestamp:
-            winners[name] = timestamp
-    return winners
+            new_timestamps[name] = timestamp
+    return new_timestamps
 
 
 def merge_change(record: StoredRecord, change: Change, now: datetime) -> StoredRecord | None:
@@ -43,12 +43,12 @@ def merge_change(record: StoredRecord, change: Change, now: datetime) -> StoredR
     else:
         values = record.content.model_dump()
 
-    winners = select_winning_timestamps(change, values, record.timestamps, server_time)
-    if not winners and record.content is not None:
+    new_timestamps = select_winning_timestamps(change, values, record.timestamps, server_time)
+    if not new_timestamps and record.content is not None:
         return None
-    values |= {name: change.fields[name] for name in winners}
-    timestamps = dict.fromkeys(get_fields(entity), 0) | record.timestamps | winners
-    if not entity.paired_fields.isdisjoint(winners):
+    values |= {name: change.fields[name] for name in new_timestamps}
+    timestamps = dict.fromkeys(get_fields(entity), 0) | record.timestamps | new_timestamps
+    if not entity.paired_fields.isdisjoint(new_timestamps):
         shared_timestamp = max(timestamps[name] for name in entity.paired_fields)
         timestamps |= dict.fromkeys(entity.paired_fields, shared_timestamp)
     if entity is PROJECT:
@@ -60,5 +60,5 @@ def merge_change(record: StoredRecord, change: Change, now: datetime) -> StoredR
     except ValidationError as error:
         detail = error.errors()[0]
         raise InvalidFieldError(detail["msg"], field=str(detail["loc"][0])) from None
-    apply_field_rules(content, record.content, winners.keys())
+    apply_field_rules(content, record.content, new_timestamps.keys())
     return replace(record, content=content, timestamps=timestamps)

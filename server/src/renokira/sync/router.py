@@ -6,7 +6,7 @@ from renokira.database import SessionDependency
 from renokira.errors import declare_errors
 from renokira.services import ServicesDependency
 from renokira.sync.schemas import SyncRequest, SyncResponse
-from renokira.sync.service import synchronise
+from renokira.sync.service import synchronise_records
 
 router = APIRouter(tags=["sync"], responses=declare_errors(401, 403))
 
@@ -20,5 +20,5 @@ async def sync_records(
 ) -> Response:
     """Push field-level changes, and pull the records that changed after the cursor."""
     # Each record was validated when it was read. A Response avoids a second validation.
-    content = await synchronise(session, services, user_id, body)
+    content = await synchronise_records(session, services, user_id, body)
     return Response(to_json(content), media_type="application/json")

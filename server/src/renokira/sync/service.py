@@ -70,7 +70,7 @@ async def load_rejected_records(
     return [record for record in await load_by_id(session, ids) if record.owner_id == user_id]
 
 
-async def synchronise(
+async def synchronise_records(
     session: AsyncSession, services: Services, user_id: UUID, request: SyncRequest
 ) -> dict[str, Any]:
     """Push the request's changes, pull one page and commit. Returns a SyncResponse as a dict."""

@@ -76,7 +76,7 @@ export async function openUserSession(
     derivedFields.writeDerivedFields(projectId),
   );
   const syncEngine = new SyncEngine(store, services, () =>
-    syncClient.synchronise(),
+    syncClient.synchroniseRecords(),
   );
   const summaryUpdater = new SummaryUpdater(store, catalogueCache);
 

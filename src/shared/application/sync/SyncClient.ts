@@ -22,7 +22,7 @@ function listNamedIds({
   return [id, projectId, ...referenceIds];
 }
 
-/** The client side of POST /sync. The caller runs one `synchronise` at a time. */
+/** The client side of POST /sync. The caller runs one `synchroniseRecords` at a time. */
 export class SyncClient {
   /** After a start or a failure, a pull corrects the clock offset before anything is pushed. */
   private shouldPullFirst = true;
@@ -35,12 +35,12 @@ export class SyncClient {
   ) {}
 
   /** Resolves once the queue is pushed and the last page is pulled. */
-  async synchronise(): Promise<void> {
+  async synchroniseRecords(): Promise<void> {
     try {
       let request = await this.prepareRequest();
       let hasMore: boolean;
       do {
-        hasMore = await this.exchange(request);
+        hasMore = await this.sendRequest(request);
         this.shouldPullFirst = hasMore;
         request = await this.prepareRequest();
       } while (hasMore || request.batch.length > 0);
@@ -72,7 +72,7 @@ export class SyncClient {
   }
 
   /** Returns true if the pull is incomplete. */
-  private async exchange(request: SentRequest): Promise<boolean> {
+  private async sendRequest(request: SentRequest): Promise<boolean> {
     const result = await this.apiClient.POST('/sync', {
       body: {
         cursor: request.cursor,

@@ -54,7 +54,7 @@ export class SyncEngine {
   constructor(
     private readonly store: LocalStore,
     private readonly services: Pick<Services, 'appLifecycle' | 'connectivity'>,
-    private readonly synchronise: () => Promise<void>,
+    private readonly synchroniseRecords: () => Promise<void>,
   ) {
     this.settledRejectedCount = countRejections(store);
   }
@@ -109,7 +109,7 @@ export class SyncEngine {
     this.settledRejectedCount = countRejections(this.store);
     this.setSyncing(true);
     try {
-      await this.synchronise();
+      await this.synchroniseRecords();
       this.failureCount = 0;
     } catch (error) {
       this.failureCount += 1;

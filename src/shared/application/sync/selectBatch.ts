@@ -31,7 +31,9 @@ function sortByDependency(records: StoredRecord[]): StoredRecord[] {
   for (const entity of ENTITY_NAMES) {
     const group = records.filter(record => record.entity === entity);
     // Deletions go first, because they make room under the entity's limit.
-    group.filter(r => r.pending?.isDeleted).forEach(r => visitRecord(r.id));
+    group
+      .filter(record => record.pending?.isDeleted)
+      .forEach(record => visitRecord(record.id));
     group.forEach(record => visitRecord(record.id));
   }
   return sorted;

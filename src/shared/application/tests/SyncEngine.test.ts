@@ -5,83 +5,83 @@ import { calculateRetryDelay, SyncEngine } from '../sync/SyncEngine';
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-/** An engine that has finished its first sync. `synchronise` counts only the later ones. */
+/** An engine that has finished its first sync. `synchroniseRecords` counts only the later ones. */
 async function startEngine() {
   const { device } = await openInMemoryDevice();
-  const synchronise = jest.fn(() => device.sync());
+  const synchroniseRecords = jest.fn(() => device.sync());
   const engine = new SyncEngine(
     device.session.store,
     device.services,
-    synchronise,
+    synchroniseRecords,
   );
   engine.start();
   await jest.advanceTimersByTimeAsync(0);
   await engine.syncNow();
-  synchronise.mockClear();
-  return { device, engine, synchronise, ...device.services };
+  synchroniseRecords.mockClear();
+  return { device, engine, synchroniseRecords, ...device.services };
 }
 
 describe('SyncEngine', () => {
   test('syncs once for edits in quick succession', async () => {
-    const { device, synchronise } = await startEngine();
+    const { device, synchroniseRecords } = await startEngine();
 
     await device.create('expense', buildExpense());
     await device.create('expense', buildExpense());
     await jest.advanceTimersByTimeAsync(300);
 
-    expect(synchronise).toHaveBeenCalledTimes(1);
+    expect(synchroniseRecords).toHaveBeenCalledTimes(1);
   });
 
   test('syncs every 30 seconds while the app is active', async () => {
-    const { synchronise } = await startEngine();
-    synchronise.mockResolvedValue();
+    const { synchroniseRecords } = await startEngine();
+    synchroniseRecords.mockResolvedValue();
 
     await jest.advanceTimersByTimeAsync(90_000);
 
-    expect(synchronise).toHaveBeenCalledTimes(3);
+    expect(synchroniseRecords).toHaveBeenCalledTimes(3);
   });
 
   test('waits in the background, and syncs on foreground', async () => {
-    const { appLifecycle, synchronise } = await startEngine();
+    const { appLifecycle, synchroniseRecords } = await startEngine();
     appLifecycle.setActive(false);
     await jest.advanceTimersByTimeAsync(90_000);
-    expect(synchronise).not.toHaveBeenCalled();
+    expect(synchroniseRecords).not.toHaveBeenCalled();
 
     appLifecycle.setActive(true);
     await jest.advanceTimersByTimeAsync(0);
 
-    expect(synchronise).toHaveBeenCalledTimes(1);
+    expect(synchroniseRecords).toHaveBeenCalledTimes(1);
   });
 
   test('pushes a fresh edit when the app leaves the foreground', async () => {
-    const { appLifecycle, device, synchronise } = await startEngine();
+    const { appLifecycle, device, synchroniseRecords } = await startEngine();
     await device.create('expense', buildExpense());
 
     appLifecycle.setActive(false);
     await jest.advanceTimersByTimeAsync(0);
 
-    expect(synchronise).toHaveBeenCalledTimes(1);
+    expect(synchroniseRecords).toHaveBeenCalledTimes(1);
   });
 
   test('waits while offline, and syncs on reconnect', async () => {
-    const { connectivity, device, synchronise } = await startEngine();
+    const { connectivity, device, synchroniseRecords } = await startEngine();
     connectivity.setOnline(false);
     await device.create('expense', buildExpense());
     await jest.advanceTimersByTimeAsync(90_000);
-    expect(synchronise).not.toHaveBeenCalled();
+    expect(synchroniseRecords).not.toHaveBeenCalled();
 
     connectivity.setOnline(true);
     await jest.advanceTimersByTimeAsync(0);
 
-    expect(synchronise).toHaveBeenCalledTimes(1);
+    expect(synchroniseRecords).toHaveBeenCalledTimes(1);
   });
 
   test('doubles the delay after each failure', async () => {
-    const { engine, synchronise } = await startEngine();
+    const { engine, synchroniseRecords } = await startEngine();
     const random = jest.spyOn(Math, 'random').mockReturnValue(1);
     const times: number[] = [];
     const startTime = jest.now();
-    synchronise.mockImplementation(async () => {
+    synchroniseRecords.mockImplementation(async () => {
       times.push(jest.now() - startTime);
       throw new Error('Unreachable');
     });
@@ -100,8 +100,8 @@ describe('SyncEngine', () => {
   });
 
   test('runs one sync at a time, and one more for all calls made during it', async () => {
-    const { engine, synchronise } = await startEngine();
-    synchronise.mockImplementation(
+    const { engine, synchroniseRecords } = await startEngine();
+    synchroniseRecords.mockImplementation(
       () => new Promise(resolve => setTimeout(resolve, 1_000)),
     );
     void engine.syncNow();
@@ -110,19 +110,19 @@ describe('SyncEngine', () => {
     void engine.syncNow();
     void engine.syncNow();
     await jest.advanceTimersByTimeAsync(999);
-    expect(synchronise).toHaveBeenCalledTimes(1);
+    expect(synchroniseRecords).toHaveBeenCalledTimes(1);
     await jest.advanceTimersByTimeAsync(5_000);
 
-    expect(synchronise).toHaveBeenCalledTimes(2);
+    expect(synchroniseRecords).toHaveBeenCalledTimes(2);
   });
 
   test('starts no sync after stop', async () => {
-    const { device, engine, synchronise } = await startEngine();
+    const { device, engine, synchroniseRecords } = await startEngine();
 
     engine.stop();
     await device.create('expense', buildExpense());
     await jest.advanceTimersByTimeAsync(90_000);
 
-    expect(synchronise).not.toHaveBeenCalled();
+    expect(synchroniseRecords).not.toHaveBeenCalled();
   });
 });
