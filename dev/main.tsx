@@ -6,6 +6,9 @@ import { createRoot } from 'react-dom/client';
 import { browserServices } from './browserServices';
 import { App } from '../src/app/App';
 
+// React Native provides this global, and Safari does not.
+window.requestIdleCallback ??= callback => window.setTimeout(callback);
+
 createRoot(document.getElementById('root')!).render(
   <App services={browserServices} />,
 );

@@ -4,6 +4,9 @@ import { setUpTests } from 'react-native-reanimated';
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
 
+// No idle period occurs unless a test provides one.
+Object.assign(globalThis, { requestIdleCallback: jest.fn() });
+
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,

@@ -14,6 +14,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import { memo, type ReactElement, useContext } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 
+import { useTabPreload } from './useTabPreload';
 import { Icon } from '../shared/ui/Icon';
 import { joinClasses } from '../shared/ui/joinClasses';
 import type { ProjectTabRoutes } from '../shared/ui/routes';
@@ -83,6 +84,7 @@ export function ProjectTabBar({
   navigation,
   insets,
 }: BottomTabBarProps): ReactElement {
+  useTabPreload(navigation);
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   return (
     <View

@@ -1,4 +1,9 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import { buildPlannedProject } from '../../../test/buildPlannedProject';
@@ -37,4 +42,43 @@ test('a tab shows the edits made while it was hidden', async () => {
   expect(
     await screen.findByText('HDB 4-room · 90 m² · Premium'),
   ).toBeOnTheScreen();
+});
+
+describe('when the app is idle', () => {
+  let idleCallbacks: (() => void)[];
+
+  beforeEach(() => {
+    idleCallbacks = [];
+    jest
+      .mocked(requestIdleCallback)
+      .mockImplementation(callback => idleCallbacks.push(callback as never));
+  });
+
+  async function runIdlePeriods(count: number) {
+    for (let index = 0; index < count; index += 1) {
+      await waitFor(() => expect(idleCallbacks).toHaveLength(1));
+      idleCallbacks.pop()!();
+    }
+  }
+
+  test('an unvisited tab is mounted, and stays hidden', async () => {
+    await renderProject('Overview', { records: buildPlannedProject() });
+
+    await runIdlePeriods(1);
+
+    expect(
+      await screen.findByTestId('estimate-total', {
+        includeHiddenElements: true,
+      }),
+    ).not.toBeVisible();
+  });
+
+  test('a visited tab keeps its section', async () => {
+    await renderProject('Tasks', { records: buildPlannedProject() });
+    fireEvent.press(await screen.findByRole('radio', { name: 'Defects' }));
+
+    await runIdlePeriods(4);
+
+    expect(screen.getByRole('radio', { name: 'Defects' })).toBeChecked();
+  });
 });

@@ -18,16 +18,16 @@ import {
   type ConfirmOptions,
 } from './useConfirm';
 
-interface Question {
+interface ConfirmRequest {
   options: ConfirmOptions;
   resolve: (isConfirmed: boolean) => void;
   outletId: string | undefined;
-  answer?: boolean;
+  isConfirmed?: boolean;
 }
 
 interface OutletState {
-  question: Question | null;
-  setQuestion: (question: Question | null) => void;
+  request: ConfirmRequest | null;
+  setRequest: (request: ConfirmRequest | null) => void;
   registerOutlet: (outletId: string) => () => void;
 }
 
@@ -38,13 +38,13 @@ export function ConfirmProvider({
 }: {
   children: ReactNode;
 }): ReactElement {
-  const [question, setQuestion] = useState<Question | null>(null);
+  const [request, setRequest] = useState<ConfirmRequest | null>(null);
   const outletIdsRef = useRef<string[]>([]);
 
   const confirm = useCallback<Confirm>(
     options =>
       new Promise(resolve =>
-        setQuestion({
+        setRequest({
           options,
           resolve,
           outletId: outletIdsRef.current.at(-1),
@@ -56,17 +56,17 @@ export function ConfirmProvider({
     outletIdsRef.current.push(outletId);
     return () => {
       outletIdsRef.current = outletIdsRef.current.filter(id => id !== outletId);
-      // No other outlet would show this question, and its caller would wait forever.
-      setQuestion(current => (current?.outletId === outletId ? null : current));
+      // No other outlet would show this request, and its caller would wait forever.
+      setRequest(current => (current?.outletId === outletId ? null : current));
     };
   }, []);
   const outletState = useMemo(
-    () => ({ question, setQuestion, registerOutlet }),
-    [question, registerOutlet],
+    () => ({ request, setRequest, registerOutlet }),
+    [request, registerOutlet],
   );
 
-  // A question that is replaced or removed counts as declined. Resolving twice has no effect.
-  const resolve = question?.resolve;
+  // A request that is replaced or removed counts as declined. Resolving twice has no effect.
+  const resolve = request?.resolve;
   useEffect(() => () => resolve?.(false), [resolve]);
 
   return (
@@ -80,7 +80,7 @@ export function ConfirmProvider({
 }
 
 /**
- * Shows the questions asked while it is the latest mounted outlet. iOS presents
+ * Shows the requests made while it is the latest mounted outlet. iOS presents
  * a modal over another only from inside it, so each `Sheet` has its own outlet.
  */
 export function ConfirmOutlet(): ReactElement | null {
@@ -88,11 +88,11 @@ export function ConfirmOutlet(): ReactElement | null {
   if (!outletState) {
     throw new Error('ConfirmOutlet requires a ConfirmProvider.');
   }
-  const { question, setQuestion, registerOutlet } = outletState;
+  const { request, setRequest, registerOutlet } = outletState;
   const outletId = useId();
   useEffect(() => registerOutlet(outletId), [registerOutlet, outletId]);
 
-  if (question?.outletId !== outletId) {
+  if (request?.outletId !== outletId) {
     return null;
   }
   const {
@@ -102,23 +102,23 @@ export function ConfirmOutlet(): ReactElement | null {
     confirmLabel,
     cancelLabel = 'Cancel',
     isDestructive,
-  } = question.options;
-  const decline = () => setQuestion({ ...question, answer: false });
+  } = request.options;
+  const decline = () => setRequest({ ...request, isConfirmed: false });
   return (
     <Dialog
-      isOpen={question.answer === undefined}
+      isOpen={request.isConfirmed === undefined}
       title={title}
       message={message}
       onClose={decline}
       onClosed={() => {
-        question.resolve(question.answer === true);
-        setQuestion(null);
+        request.resolve(request.isConfirmed === true);
+        setRequest(null);
       }}
       actions={[
         {
           label: confirmLabel,
           variant: isDestructive ? 'destructive' : 'primary',
-          onPress: () => setQuestion({ ...question, answer: true }),
+          onPress: () => setRequest({ ...request, isConfirmed: true }),
         },
         { label: cancelLabel, variant: 'secondary', onPress: decline },
       ]}

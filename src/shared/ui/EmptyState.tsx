@@ -34,7 +34,7 @@ export function EmptyState({
       <Text
         role="heading"
         variant={isCompact ? 'heading' : 'figure'}
-        className="text-center"
+        className="mt-2 text-center"
       >
         {title}
       </Text>

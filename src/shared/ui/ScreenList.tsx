@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import { memo, type ReactElement, type Ref } from 'react';
 import { FlatList, type FlatListProps } from 'react-native';
 
 import { useBodyProps, type BodyOptions } from './useBodyProps';
@@ -11,16 +11,32 @@ const MOUNTED_VIEWPORT_COUNT = 3;
 const ROWS_PER_BATCH = 3;
 const BATCH_INTERVAL_MS = 16;
 
-/** Stops mounted rows from rendering again with the list. React Native's types omit this prop. */
-const STRICT_MODE = { strictMode: true };
+type RenderItem<Item> = (row: { item: Item; index: number }) => ReactElement;
 
-type ScreenListProps<Item> = FlatListProps<Item> &
-  BodyOptions & { ref?: Ref<FlatList<Item>> };
+interface ScreenListProps<Item>
+  extends Omit<FlatListProps<Item>, 'renderItem'>, BodyOptions {
+  renderItem: RenderItem<Item>;
+  ref?: Ref<FlatList<Item>>;
+}
+
+interface RowProps<Item> {
+  item: Item;
+  index: number;
+  renderItem: RenderItem<Item>;
+}
+
+function Row<Item>({ item, index, renderItem }: RowProps<Item>): ReactElement {
+  return renderItem({ item, index });
+}
+
+/** A row renders again when its item changes, not whenever the list does. */
+const MemoisedRow = memo(Row) as typeof Row;
 
 /** The virtualised body of a `Screen`, with its gutter. */
 export function ScreenList<Item>({
   hasFloatingButton,
   isRefreshable,
+  renderItem,
   ...listProps
 }: ScreenListProps<Item>): ReactElement {
   return (
@@ -29,7 +45,9 @@ export function ScreenList<Item>({
       windowSize={MOUNTED_VIEWPORT_COUNT}
       maxToRenderPerBatch={ROWS_PER_BATCH}
       updateCellsBatchingPeriod={BATCH_INTERVAL_MS}
-      {...STRICT_MODE}
+      renderItem={({ item, index }) => (
+        <MemoisedRow item={item} index={index} renderItem={renderItem} />
+      )}
       // On Android, clipping takes the focus from an input in the header.
       removeClippedSubviews={false}
       {...useBodyProps({ hasFloatingButton, isRefreshable })}

@@ -63,7 +63,11 @@ export function Sheet({
         >
           {children}
         </ScrollView>
-        {footer ? <View className="gap-2 px-4 pb-4">{footer}</View> : null}
+        {footer ? (
+          <View className="gap-2 border-t border-border px-4 pb-4 pt-3">
+            {footer}
+          </View>
+        ) : null}
       </SheetSurface>
       {overlayProps.isOpen ? <ConfirmOutlet /> : null}
     </Overlay>

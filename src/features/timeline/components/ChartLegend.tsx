@@ -13,7 +13,7 @@ export function ChartLegend({ model }: { model: ChartModel }): ReactElement {
       isShown: rows.some(row => row.task.critical),
     },
     {
-      label: 'Spare days',
+      label: 'Has spare days',
       swatch: 'h-2.5 w-2.5 rounded-[3px] bg-primary-text',
       isShown: rows.some(row => !row.task.critical),
     },

@@ -23,7 +23,7 @@ export interface Box extends Extent {
 }
 
 /** Returns the nearest x from `startX` in `direction` that is clear of `obstacles`. */
-function findLane(
+function findChannelX(
   obstacles: readonly Extent[],
   startX: number,
   direction: 'left' | 'right',
@@ -58,15 +58,15 @@ function isOverBox(x: number, box: Box): boolean {
   return x >= box.left + inset - 0.01 && x <= box.right - inset + 0.01;
 }
 
-function routeExit(from: Box, laneX: number, gutter: number): Point[] {
-  if (isOverBox(laneX, from)) {
-    return [{ x: laneX, y: from.bottom }];
+function routeExit(from: Box, channelX: number, gutter: number): Point[] {
+  if (isOverBox(channelX, from)) {
+    return [{ x: channelX, y: from.bottom }];
   }
-  if (laneX > from.right) {
+  if (channelX > from.right) {
     const y = getMiddleY(from);
     return [
       { x: from.right, y },
-      { x: laneX, y },
+      { x: channelX, y },
     ];
   }
   const x = from.right - getInset(from);
@@ -74,25 +74,28 @@ function routeExit(from: Box, laneX: number, gutter: number): Point[] {
   return [
     { x, y: from.bottom },
     { x, y },
-    { x: laneX, y },
+    { x: channelX, y },
   ];
 }
 
-function routeEntry(to: Box, laneX: number, gutter: number): Point[] {
-  if (isOverBox(laneX, to) && laneX <= to.left + getInset(to) + ENTRY_LENGTH) {
-    return [{ x: laneX, y: to.top }];
+function routeEntry(to: Box, channelX: number, gutter: number): Point[] {
+  if (
+    isOverBox(channelX, to) &&
+    channelX <= to.left + getInset(to) + ENTRY_LENGTH
+  ) {
+    return [{ x: channelX, y: to.top }];
   }
-  if (laneX <= to.left - ENTRY_LENGTH) {
+  if (channelX <= to.left - ENTRY_LENGTH) {
     const y = getMiddleY(to);
     return [
-      { x: laneX, y },
+      { x: channelX, y },
       { x: to.left, y },
     ];
   }
   const x = to.left + getInset(to);
   const y = to.top - gutter;
   return [
-    { x: laneX, y },
+    { x: channelX, y },
     { x, y },
     { x, y: to.top },
   ];
@@ -100,7 +103,7 @@ function routeEntry(to: Box, laneX: number, gutter: number): Point[] {
 
 /**
  * Returns the corners of an arrow from the end of `from` to the start of `to`.
- * It descends in one lane that is clear of `obstacles`, the boxes of the rows
+ * It descends in one channel that is clear of `obstacles`, the boxes of the rows
  * between the two. `gutter` is the distance from a box to its row's edge.
  */
 export function routeArrow(
@@ -112,11 +115,19 @@ export function routeArrow(
   const exitX = from.right - getInset(from);
   const entryX = to.left + getInset(to);
   const sideEntryX = to.left - ENTRY_LENGTH;
-  const leftLaneX = findLane(obstacles, Math.min(exitX, sideEntryX), 'left');
-  const rightLaneX = findLane(obstacles, entryX, 'right');
+  const leftChannelX = findChannelX(
+    obstacles,
+    Math.min(exitX, sideEntryX),
+    'left',
+  );
+  const rightChannelX = findChannelX(obstacles, entryX, 'right');
 
-  const isLeftLaneDirect = isOverBox(leftLaneX, from);
-  const isLeftLaneShorter = exitX - leftLaneX < rightLaneX - entryX;
-  const laneX = isLeftLaneDirect || isLeftLaneShorter ? leftLaneX : rightLaneX;
-  return [...routeExit(from, laneX, gutter), ...routeEntry(to, laneX, gutter)];
+  const isLeftChannelDirect = isOverBox(leftChannelX, from);
+  const isLeftChannelShorter = exitX - leftChannelX < rightChannelX - entryX;
+  const channelX =
+    isLeftChannelDirect || isLeftChannelShorter ? leftChannelX : rightChannelX;
+  return [
+    ...routeExit(from, channelX, gutter),
+    ...routeEntry(to, channelX, gutter),
+  ];
 }

@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
 import { SaveButton } from './SaveButton';
-import { DISCARD_QUESTION } from './useDiscardGuard';
+import { DISCARD_CONFIRMATION } from './useDiscardGuard';
 import {
   useSaveForm,
   type SaveForm,
@@ -42,7 +42,7 @@ export function FormSheet<
   const form = useSaveForm({ ...options, onSaved: close });
 
   async function requestClose() {
-    if (!form.isDirty || (await confirm(DISCARD_QUESTION))) {
+    if (!form.isDirty || (await confirm(DISCARD_CONFIRMATION))) {
       close();
     }
   }

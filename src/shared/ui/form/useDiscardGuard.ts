@@ -3,7 +3,7 @@ import { useRef } from 'react';
 
 import { useConfirm, type ConfirmOptions } from '../useConfirm';
 
-export const DISCARD_QUESTION: ConfirmOptions = {
+export const DISCARD_CONFIRMATION: ConfirmOptions = {
   title: 'Discard your changes?',
   message: 'What you entered here has not been saved.',
   confirmLabel: 'Discard',
@@ -25,7 +25,7 @@ export function useDiscardGuard(hasEdits: boolean): LeaveScreen {
       navigation.dispatch(data.action);
       return;
     }
-    void confirm(DISCARD_QUESTION).then(shouldDiscard => {
+    void confirm(DISCARD_CONFIRMATION).then(shouldDiscard => {
       if (shouldDiscard) {
         navigation.dispatch(data.action);
       }
