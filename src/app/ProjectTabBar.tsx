@@ -16,7 +16,6 @@ import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { useTabPreload } from './useTabPreload';
 import { Icon } from '../shared/ui/Icon';
-import { joinClasses } from '../shared/ui/joinClasses';
 import type { ProjectTabRoutes } from '../shared/ui/routes';
 import { Text } from '../shared/ui/Text';
 
@@ -32,7 +31,12 @@ const TAB_ICONS: Record<keyof ProjectTabRoutes, LucideIcon> = {
 
 /** Seven labels fit in this width at the default text size. */
 const MIN_LABELLED_WIDTH = 360;
-const LABEL_STYLE = { fontSize: 10 };
+/** Wider than a tab on a small phone, where only the selected tab has a label. */
+const LABEL_STYLE = {
+  fontSize: 10,
+  minWidth: 60,
+  textAlign: 'center',
+} as const;
 
 interface TabButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
   route: Route<string>;
@@ -53,10 +57,7 @@ const TabButton = memo(function TabButton({
       aria-label={route.name}
       aria-selected={isSelected}
       onPress={() => navigation.navigate(route.name, route.params)}
-      className={joinClasses(
-        'min-h-14 items-center gap-0.5 pb-1.5 pt-2 active:opacity-60',
-        hasRoomForLabels ? 'flex-1' : 'min-w-10 flex-auto',
-      )}
+      className="min-h-14 flex-1 items-center gap-0.5 pb-1.5 pt-2 active:opacity-60"
     >
       <Icon
         icon={TAB_ICONS[route.name as keyof ProjectTabRoutes]}
@@ -69,7 +70,7 @@ const TabButton = memo(function TabButton({
           weight="semibold"
           color={color}
           numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={1.15}
           style={LABEL_STYLE}
         >
           {route.name}
@@ -89,7 +90,7 @@ export function ProjectTabBar({
   return (
     <View
       role="tablist"
-      className="flex-row border-t border-border bg-card"
+      className="flex-row border-t border-border bg-card px-1.5"
       style={{ paddingBottom: insets.bottom }}
       onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
     >

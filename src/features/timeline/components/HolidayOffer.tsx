@@ -3,18 +3,20 @@ import { type ReactElement, useState } from 'react';
 
 import { ChartNotice } from './ChartNotice';
 import type { PublicHoliday } from '../../../shared/api/catalogue';
-import { getWriteErrorMessage } from '../../../shared/application/store/recordLimits';
 import { formatDate } from '../../../shared/domain/calendar/formatDate';
+import { formatCount } from '../../../shared/domain/formatCount';
 import { calculatePlan } from '../../../shared/domain/schedule/calculatePlan';
 import { describeHandoverMove } from '../../../shared/domain/schedule/describeHandoverMove';
 import { useRecordWriter } from '../../../shared/hooks/useRecordWriter';
 import { usePlanInput } from '../../../shared/hooks/useSchedule';
+import { Banner } from '../../../shared/ui/Banner';
 import { Button } from '../../../shared/ui/Button';
 import { ListCard } from '../../../shared/ui/ListCard';
 import { ListRow } from '../../../shared/ui/ListRow';
 import { showNotice } from '../../../shared/ui/notices';
 import { Sheet } from '../../../shared/ui/Sheet';
 import { Text } from '../../../shared/ui/Text';
+import { useWriteAction } from '../../../shared/ui/useWriteAction';
 
 interface HolidayOfferProps {
   projectId: string;
@@ -33,7 +35,7 @@ function HandoverPreview({
   const project = { ...input.project, shouldSkipPublicHolidays: true };
   const nextDate = calculatePlan({ ...input, project }).handoverDate;
   return (
-    <Text variant="label" color="warning" className="pt-2 text-center">
+    <Text variant="label" color="warning" className="text-center">
       {describeHandoverMove(handoverDate, nextDate, today)}
     </Text>
   );
@@ -42,16 +44,17 @@ function HandoverPreview({
 export function HolidayOffer(props: HolidayOfferProps): ReactElement {
   const { projectId, holidays, today } = props;
   const writer = useRecordWriter();
+  const runWrite = useWriteAction();
   const [isOpen, setIsOpen] = useState(false);
 
   function skipHolidays(): void {
     setIsOpen(false);
-    writer
-      .update('project', projectId, projectId, {
+    runWrite(async () => {
+      await writer.update('project', projectId, projectId, {
         shouldSkipPublicHolidays: true,
-      })
-      .then(() => showNotice('Public holidays are now skipped'))
-      .catch(error => showNotice(getWriteErrorMessage(error), 'error'));
+      });
+      showNotice('Public holidays are now skipped');
+    });
   }
 
   return (
@@ -59,11 +62,7 @@ export function HolidayOffer(props: HolidayOfferProps): ReactElement {
       <ChartNotice
         tone="neutral"
         icon={CalendarOff}
-        title={
-          holidays.length === 1
-            ? 'Skip 1 public holiday?'
-            : `Skip ${holidays.length} public holidays?`
-        }
+        title={`Skip ${formatCount(holidays.length, 'public holiday')}?`}
         message={[...new Set(holidays.map(({ name }) => name))].join(', ')}
         onPress={() => setIsOpen(true)}
       />
@@ -79,6 +78,9 @@ export function HolidayOffer(props: HolidayOfferProps): ReactElement {
           </>
         }
       >
+        {holidays.some(({ date }) => date < today) ? (
+          <Banner message="Some of these have passed, so the dates of finished tasks move too." />
+        ) : null}
         <ListCard>
           {holidays.map(({ date, name }) => (
             <ListRow

@@ -15,7 +15,7 @@ export function clipX(x: number, extent: Extent): number {
   return clamp(x, extent.left - CLIP_MARGIN, extent.right + CLIP_MARGIN);
 }
 
-export function isOverlapping(first: Extent, second: Extent): boolean {
+function isOverlapping(first: Extent, second: Extent): boolean {
   return first.left < second.right && first.right > second.left;
 }
 

@@ -3,7 +3,7 @@ import type { DaySpan } from './chartModel';
 
 /** The space before the first day and after the last. */
 export const PLOT_PADDING = 14;
-export const MAX_DAY_WIDTH = 40;
+const MAX_DAY_WIDTH = 40;
 /** From this day width, the axis labels every day. */
 export const DAY_TICK_WIDTH = 19;
 /** From this day width, the axis labels Mondays. */

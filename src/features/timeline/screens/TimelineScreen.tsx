@@ -56,7 +56,7 @@ export function TimelineScreen({
   const shouldOfferHolidays =
     !project.shouldSkipPublicHolidays &&
     schedule.status !== 'completed' &&
-    holidays.length > 0;
+    holidays.some(({ date }) => date >= today);
 
   return (
     <Screen

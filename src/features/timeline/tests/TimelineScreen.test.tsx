@@ -165,6 +165,13 @@ describe('a public holiday inside the schedule', () => {
   });
 });
 
+test('public holidays that have all passed are not offered', async () => {
+  // Chinese New Year is on 6 to 8 February.
+  await renderTimeline(TASKS, { startDate: '2027-02-01' });
+
+  expect(screen.queryByText(/^Skip \d public holiday/)).toBeNull();
+});
+
 describe('500 tasks of 120 days', () => {
   const tasks = buildTaskNetwork({
     taskCount: 500,
