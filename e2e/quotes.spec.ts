@@ -141,7 +141,7 @@ test('a main contract, from two quotes to handover', async ({
       ),
     ).toBeVisible();
     await expect(
-      page.getByText('It is $1,000 below Northpoint for the same work.'),
+      page.getByText('$1,000 below Northpoint for the same work.'),
     ).toBeVisible();
   });
 

@@ -53,12 +53,12 @@ function buildCompetingQuotes() {
     quote: [
       buildContract(
         oakline.id,
-        [4_900, 3_100, 5_400, 11_800, 3_600, null],
+        [4_900, 2_700, 2_900, 11_800, 3_400, null],
         '2027-01-01T00:00:00Z',
       ),
       buildContract(
         northpoint.id,
-        [4_400, 0, 7_300, 10_400, 3_300, 2_100],
+        [4_400, 0, 3_900, 10_200, 3_300, 2_100],
         '2027-01-02T00:00:00Z',
       ),
     ],
@@ -103,6 +103,10 @@ test('comparing, accepting and paying', async ({ page, account }) => {
   await page.getByRole('radio', { name: 'Quotes' }).click();
   await capture(page, 'quotes-list');
 
+  await pressButton(page, /^Northpoint/);
+  await capture(page, 'quote-received');
+  await pressButton(page, 'Back');
+
   await pressButton(page, 'Compare 2 quotes like for like');
   await capture(page, 'quotes-compare');
 
@@ -124,6 +128,14 @@ test('comparing, accepting and paying', async ({ page, account }) => {
   await pressButton(page, 'Record payment');
   await expect(page.getByText('Pay ahead of the work?')).toBeVisible();
   await capture(page, 'quote-pay-early');
+
+  await pressButton(page, 'Mark as paid');
+  await pressButton(page, 'Edit stages');
+  await capture(page, 'quote-edit-stages');
+
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
+  await capture(page, 'quotes-list-accepted');
 });
 
 test('three quotes with long names and the largest amounts', async ({
@@ -187,7 +199,7 @@ test('an overpaid quote, then withdrawn', async ({ page, account }) => {
   await page.getByText('of work done').scrollIntoViewIfNeeded();
   await capture(page, 'dashboard-overpaid');
 
-  await pressButton(page, /^You have paid/);
+  await pressButton(page, /^Quote overpaid/);
   await capture(page, 'quote-stages-overpaid');
 
   await pressButton(page, 'Save');

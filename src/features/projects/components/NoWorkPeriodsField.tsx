@@ -23,7 +23,7 @@ export function NoWorkPeriodsField({ form }: PropertyFormProps): ReactElement {
     name: 'noWorkPeriods',
   });
   const periods = field.value;
-  /** The index of the period in the sheet; one past the end adds a period. */
+  // The period in the sheet. An index one past the end adds a period.
   const [editor, setEditor] = useState<{
     index: number;
     period?: NoWorkPeriod;
@@ -43,7 +43,7 @@ export function NoWorkPeriodsField({ form }: PropertyFormProps): ReactElement {
   return (
     <FieldFrame
       label="No-work periods"
-      hint="The timeline pauses on these days, such as a contractor's year-end break."
+      hint="The timeline pauses on these days."
     >
       <ListCard>
         {periods.map((period, index) => (

@@ -65,13 +65,7 @@ export function ProjectsScreen(): ReactElement {
                 />
               </View>
             )}
-            ListHeaderComponent={
-              // The empty view makes the gap appear only under a visible offer.
-              <View className="gap-3">
-                <PasskeyOffer />
-                <View />
-              </View>
-            }
+            ListFooterComponent={<PasskeyOffer />}
             isRefreshable
             hasFloatingButton
           />

@@ -39,7 +39,7 @@ export function AcceptanceEffect({ quote }: { quote: Quote }): ReactElement {
             ? `Forecast stays at ${formatMoney(totalCents)}`
             : `Forecast moves from ${formatMoney(currentCents)} to ${formatMoney(totalCents)}`
         }
-        message="The quote replaces the estimate lines that it covers."
+        message="The quote replaces its part of your estimate."
       />
       {acceptedOverlaps.length > 0 ? (
         <Banner

@@ -12,7 +12,7 @@ import {
   listSelectableLines,
   type QuoteFormOutput,
   type QuoteFormValues,
-} from '../domain/quoteForm';
+} from '../domain/quoteFormValues';
 import { useQuoteNames } from '../hooks/useQuoteNames';
 
 interface CoveredLinesFieldProps {
@@ -59,7 +59,7 @@ export function CoveredLinesField({
       </ListCard>
       <Sheet
         title="Estimate lines covered"
-        subtitle="Untick what somebody else will do. It stays in your forecast."
+        subtitle="Unticked lines stay in your forecast."
         isOpen={isOpen}
         onClose={close}
         footer={<Button label="Done" onPress={close} />}

@@ -18,6 +18,7 @@ import {
 } from '../../../shared/ui/form/fieldRules';
 import { FormSheet } from '../../../shared/ui/form/FormSheet';
 import { useConfirmPayment } from '../../../shared/ui/useConfirmPayment';
+import { getStageName } from '../domain/describeStage';
 import { planPayment } from '../domain/stageEdits';
 
 interface PayStageSheetProps {
@@ -54,7 +55,8 @@ export function PayStageSheet({
 
   return (
     <FormSheet
-      title={`Pay ${stage.note || 'this stage'}`}
+      title={getStageName(stage)}
+ subtitle={`${formatMoney(dueCents)} to pay`}
       saveLabel="Record payment"
       schema={schema}
       defaultValues={{ amount: formatAmountInput(dueCents), date: today }}

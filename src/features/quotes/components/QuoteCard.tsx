@@ -4,93 +4,102 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { Expense, Quote } from '../../../shared/api/records';
-import type { Estimate } from '../../../shared/domain/estimate/calculateEstimate';
+import type { Quote } from '../../../shared/api/records';
 import { formatMoney } from '../../../shared/domain/money/formatMoney';
 import {
   getStageCategoryId,
   listStages,
+  sumPaidCents,
 } from '../../../shared/domain/payments/stages';
 import { calculateQuoteTotal } from '../../../shared/domain/totals/calculateQuoteTotal';
-import { sumExpenseCents } from '../../../shared/domain/totals/expenseCents';
 import { useEstimate } from '../../../shared/hooks/useEstimate';
 import { useRecords } from '../../../shared/hooks/useRecords';
 import { Card } from '../../../shared/ui/Card';
 import { CategoryIcon } from '../../../shared/ui/CategoryIcon';
+import { ProgressBar } from '../../../shared/ui/ProgressBar';
 import { useRootNavigation } from '../../../shared/ui/routes/useRootNavigation';
 import { StatusStrip } from '../../../shared/ui/StatusStrip';
 import { Text } from '../../../shared/ui/Text';
-import { compareQuotes } from '../domain/compareQuotes';
-import { describeDeviation } from '../domain/describeComparison';
+import { calculateDeviation, type QuoteDeviation } from '../domain/compareQuotes';
+import { describeAgainstEstimate } from '../domain/describeDeviation';
 import { useQuoteNames } from '../hooks/useQuoteNames';
 
 function getStatusStrip(
   quote: Quote,
-  stages: Expense[],
-  estimate: Estimate,
+  paidCents: number,
+  deviation: QuoteDeviation,
 ): ComponentProps<typeof StatusStrip> {
-  if (quote.status === 'withdrawn') {
-    return { icon: Undo2, label: 'Withdrawn' };
+  switch (quote.status) {
+    case 'received':
+      return {
+        icon: Scale,
+        tone: deviation.deviationPercent === null ? 'neutral' : 'warning',
+        label: describeAgainstEstimate(deviation),
+      };
+    case 'accepted':
+      return {
+        icon: CircleCheck,
+        tone: 'success',
+        label:
+          paidCents >= calculateQuoteTotal(quote).totalCents
+            ? 'Accepted · paid in full'
+            : `Accepted · ${formatMoney(paidCents)} paid`,
+      };
+    case 'withdrawn':
+      return { icon: Undo2, label: 'Withdrawn' };
   }
-  if (quote.status === 'accepted') {
-    const paidCents = sumExpenseCents(stages.filter(stage => stage.paid));
-    const isFullyPaid = paidCents >= calculateQuoteTotal(quote).totalCents;
-    return {
-      icon: CircleCheck,
-      tone: 'success',
-      label: `Accepted · ${isFullyPaid ? 'paid in full' : `${formatMoney(paidCents)} paid`}`,
-    };
-  }
-  const { estimateCents, quotes } = compareQuotes([quote], estimate);
-  const deviationPercent = quotes[0]?.deviationPercent ?? null;
-  if (deviationPercent === null) {
-    return {
-      icon: Scale,
-      label:
-        estimateCents > 0
-          ? 'Within 10% of your estimate'
-          : 'Not in your estimate',
-    };
-  }
-  return {
-    icon: Scale,
-    tone: 'warning',
-    label: `${describeDeviation(deviationPercent)} your estimate`,
-  };
 }
 
 export function QuoteCard({ quote }: { quote: Quote }): ReactElement {
-  const { projectId, id: quoteId } = quote;
+  const { projectId, id: quoteId, status } = quote;
   const navigation = useRootNavigation();
   const { getVendorName, describeCategories } = useQuoteNames(projectId);
-  const strip = getStatusStrip(
-    quote,
+  const deviation = calculateDeviation(quote, useEstimate(projectId));
+  const paidCents = sumPaidCents(
     listStages(quoteId, useRecords('expense', projectId)),
-    useEstimate(projectId),
   );
+  const { totalCents } = calculateQuoteTotal(quote);
+  const isWithdrawn = status === 'withdrawn';
 
   return (
     <Card
       variant="flush"
       onPress={() => navigation.navigate('QuoteDetail', { projectId, quoteId })}
     >
-      <View className="flex-row items-center gap-3 p-4">
-        <CategoryIcon categoryId={getStageCategoryId(quote)} />
-        <View className="flex-1">
-          <View className="flex-row flex-wrap justify-between gap-x-3">
-            <Text weight="semibold" numberOfLines={2} className="shrink">
+      <View className="gap-3 p-4">
+        <View className="flex-row items-center gap-3">
+          <CategoryIcon
+            categoryId={getStageCategoryId(quote)}
+            tone={isWithdrawn ? 'neutral' : 'accent'}
+          />
+          <View className="flex-1">
+            <Text variant="heading" weight="bold" numberOfLines={2}>
               {getVendorName(quote)}
             </Text>
-            <Text weight="bold" isTabular>
-              {formatMoney(calculateQuoteTotal(quote).totalCents)}
+            <Text variant="footnote" color="mutedForeground" numberOfLines={2}>
+              {describeCategories(quote.items.map(item => item.categoryId))}
             </Text>
           </View>
-          <Text variant="footnote" color="mutedForeground" numberOfLines={2}>
-            {describeCategories(quote.items.map(item => item.categoryId))}
-          </Text>
         </View>
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+          <Text
+            variant="figure"
+            color={isWithdrawn ? 'mutedForeground' : 'foreground'}
+            isTabular
+          >
+            {formatMoney(totalCents)}
+          </Text>
+          {deviation.estimateCents > 0 ? (
+            <Text variant="footnote" color="mutedForeground" isTabular>
+              Estimate {formatMoney(deviation.estimateCents)}
+            </Text>
+          ) : null}
+        </View>
+        {status === 'accepted' ? (
+          <ProgressBar fraction={paidCents / totalCents} />
+        ) : null}
       </View>
-      <StatusStrip {...strip} />
+      <StatusStrip {...getStatusStrip(quote, paidCents, deviation)} />
     </Card>
   );
 }

@@ -32,7 +32,7 @@ export function QuoteList({ projectId }: { projectId: string }): ReactElement {
         <EmptyState
           illustration="quotes"
           title="Compare before you sign"
-          message="Add each contractor's quote to see what it leaves out and how it stands against your estimate."
+          message="Add each quote to see what it leaves out, and how it compares with your estimate."
           action={{ label: 'Add quote', icon: Plus, onPress: addQuote }}
         />
       </ScreenScroll>

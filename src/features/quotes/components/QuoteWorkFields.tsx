@@ -7,7 +7,7 @@ import { useEstimate } from '../../../shared/hooks/useEstimate';
 import { ListCard } from '../../../shared/ui/ListCard';
 import { SectionHeader } from '../../../shared/ui/SectionHeader';
 import { Select } from '../../../shared/ui/Select';
-import type { QuoteFormOutput, QuoteFormValues } from '../domain/quoteForm';
+import type { QuoteFormOutput, QuoteFormValues } from '../domain/quoteFormValues';
 import { useQuoteNames } from '../hooks/useQuoteNames';
 
 interface QuoteWorkFieldsProps {
@@ -47,6 +47,7 @@ export function QuoteWorkFields({
             key={id}
             control={control}
             index={index}
+            categoryId={categoryId}
             categoryName={getCategoryName(categoryId)}
             estimateCents={
               categories.find(category => category.categoryId === categoryId)

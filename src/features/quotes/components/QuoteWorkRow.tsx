@@ -3,15 +3,17 @@ import { type Control, useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { formatMoney } from '../../../shared/domain/money/formatMoney';
+import { CategoryIcon } from '../../../shared/ui/CategoryIcon';
 import { CheckboxRow } from '../../../shared/ui/CheckboxRow';
 import { Chip } from '../../../shared/ui/Chip';
 import { AmountField } from '../../../shared/ui/form/AmountField';
 import { Text } from '../../../shared/ui/Text';
-import type { QuoteFormOutput, QuoteFormValues } from '../domain/quoteForm';
+import type { QuoteFormOutput, QuoteFormValues } from '../domain/quoteFormValues';
 
 interface QuoteWorkRowProps {
   control: Control<QuoteFormValues, unknown, QuoteFormOutput>;
   index: number;
+  categoryId: string;
   categoryName: string;
   /** Undefined for a category outside the project's scope. */
   estimateCents: number | undefined;
@@ -20,6 +22,7 @@ interface QuoteWorkRowProps {
 export function QuoteWorkRow({
   control,
   index,
+  categoryId,
   categoryName,
   estimateCents,
 }: QuoteWorkRowProps): ReactElement {
@@ -36,6 +39,7 @@ export function QuoteWorkRow({
   return (
     <View>
       <CheckboxRow
+        leading={<CategoryIcon categoryId={categoryId} tone={isCovered ? 'accent' : 'neutral'} />}
         title={categoryName}
         accessibilityLabel={categoryName}
         subtitle={

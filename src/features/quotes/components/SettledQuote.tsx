@@ -1,21 +1,23 @@
 import type { ReactElement } from 'react';
 
 import type { Quote } from '../../../shared/api/records';
+import { formatMoney } from '../../../shared/domain/money/formatMoney';
 import { getStageCategoryId } from '../../../shared/domain/payments/stages';
 import { EmptyState } from '../../../shared/ui/EmptyState';
 import { useRootNavigation } from '../../../shared/ui/routes/useRootNavigation';
 
 interface SettledQuoteProps {
   quote: Quote;
-  isOverpaid: boolean;
+  overpaidCents: number;
 }
 
-/** Takes the position of the stage fields when payments already cover the quote. */
+/** Replaces the stage fields when payments already cover the quote. */
 export function SettledQuote({
   quote,
-  isOverpaid,
+  overpaidCents,
 }: SettledQuoteProps): ReactElement {
   const navigation = useRootNavigation();
+  const isOverpaid = overpaidCents > 0;
   const recordRefund = () =>
     navigation.navigate('ExpenseForm', {
       projectId: quote.projectId,
@@ -27,10 +29,10 @@ export function SettledQuote({
     <EmptyState
       size="compact"
       illustration="quotes"
-      title="Nothing is left to pay"
+      title={isOverpaid ? `Overpaid by ${formatMoney(overpaidCents)}` : 'Nothing is left to pay'}
       message={
         isOverpaid
-          ? 'You have paid more than the quote. When money comes back, add the refund, then tick it here.'
+          ? 'When money comes back, add the refund, then tick it here.'
           : undefined
       }
       action={

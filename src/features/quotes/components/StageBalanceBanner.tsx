@@ -43,15 +43,15 @@ export function StageBalanceBanner({
   return balanceCents < 0 ? (
     <Banner
       tone="warning"
-      title={`You have paid ${formatMoney(-balanceCents)} more than the quote`}
-      message={`Ask ${vendorName} for a refund, and record it here.`}
+      title={`Quote overpaid by ${formatMoney(-balanceCents)}`}
+      message={`Ask ${vendorName} for a refund.`}
       onPress={editSchedule}
     />
   ) : (
     <Banner
       tone="warning"
       title={`The stages come to ${formatMoney(-unscheduledCents)} more than the quote`}
-      message={`Remove or lower a stage for ${vendorName}.`}
+      message={`Lower a stage for ${vendorName}, or look for a payment recorded twice.`}
       onPress={editSchedule}
     />
   );

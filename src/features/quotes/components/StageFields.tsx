@@ -1,7 +1,7 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import type { Control } from 'react-hook-form';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { formatMoney } from '../../../shared/domain/money/formatMoney';
 import { Badge } from '../../../shared/ui/Badge';
@@ -18,6 +18,9 @@ import {
   type ScheduleFormOutput,
   type ScheduleFormValues,
 } from '../domain/scheduleForm';
+
+/** Below this width, in points at normal text size, the name takes a row of its own. */
+const MIN_SHARED_ROW_WIDTH = 360;
 
 interface StageFieldsProps {
   control: Control<ScheduleFormValues, unknown, ScheduleFormOutput>;
@@ -39,6 +42,7 @@ export function StageFields({
   dueOptions,
   onRemove,
 }: StageFieldsProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
   const title = `Stage ${index + 1}`;
   return (
     <Card className="gap-2">
@@ -65,7 +69,7 @@ export function StageFields({
           label={`${title} name`}
           isLabelHidden
           placeholder="Name"
-          className="min-w-40 flex-[3]"
+          className={width / fontScale < MIN_SHARED_ROW_WIDTH ? 'w-full' : 'flex-[3]'}
         />
         {isLast ? (
           <FieldFrame
@@ -74,7 +78,7 @@ export function StageFields({
             error={describeLastStageError(cents)}
             className="min-w-32 flex-[2]"
           >
-            <View className="min-h-[50px] justify-center rounded-control bg-muted px-3.5">
+            <View className="min-h-[50px] justify-center rounded-control bg-muted px-3.5 py-1.5">
               <Text weight="semibold" isTabular>
                 {formatMoney(cents)}
               </Text>

@@ -3,12 +3,12 @@ import {
   ESTIMATE_RANGE_PERCENT,
   type Estimate,
 } from '../../../shared/domain/estimate/calculateEstimate';
-import type { PricedLine } from '../../../shared/domain/estimate/priceLine';
 import { sumCents } from '../../../shared/domain/money/cents';
 import { calculateQuoteTotal } from '../../../shared/domain/totals/calculateQuoteTotal';
 import {
   getCoveredLines,
   splitAcrossQuote,
+  sumCategoryCents,
 } from '../../../shared/domain/totals/quoteCoverage';
 
 export interface ComparisonCell {
@@ -39,12 +39,10 @@ export interface Comparison {
   quotes: ComparedQuote[];
 }
 
-function sumLines(lines: readonly PricedLine[], categoryId: string): number {
-  return sumCents(
-    lines
-      .filter(line => line.record.categoryId === categoryId)
-      .map(line => line.amountCents),
-  );
+export interface QuoteDeviation {
+  /** The estimate for the work that the quote covers. */
+  estimateCents: number;
+  deviationPercent: number | null;
 }
 
 function findDeviationPercent(
@@ -72,7 +70,7 @@ function compareQuote(
       const index = quote.items.findIndex(
         item => item.categoryId === categoryId,
       );
-      const coveredCents = sumLines(coveredLines, categoryId);
+      const coveredCents = sumCategoryCents(coveredLines, categoryId);
       const cell = {
         categoryId,
         cents: 0,
@@ -127,7 +125,7 @@ export function compareQuotes(
     .filter(categoryId => quotedIds.has(categoryId))
     .map(categoryId => ({
       categoryId,
-      estimateCents: sumLines(coveredLines, categoryId),
+      estimateCents: sumCategoryCents(coveredLines, categoryId),
     }));
   const baseline = {
     categories,
@@ -137,4 +135,15 @@ export function compareQuotes(
     ...baseline,
     quotes: quotes.map(quote => compareQuote(quote, baseline, estimate)),
   };
+}
+
+export function calculateDeviation(quote: Quote, estimate: Estimate): QuoteDeviation {
+  const { estimateCents } = compareQuotes([quote], estimate);
+  const { totalCents } = calculateQuoteTotal(quote);
+  return { estimateCents, deviationPercent: findDeviationPercent(totalCents, estimateCents) };
+}
+
+/** Returns the lowest first. */
+export function sortByLikeForLike(quotes: readonly ComparedQuote[]): ComparedQuote[] {
+  return [...quotes].sort((a, b) => a.likeForLikeCents - b.likeForLikeCents);
 }

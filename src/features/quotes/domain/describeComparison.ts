@@ -1,32 +1,20 @@
-import type { ComparedQuote, Comparison } from './compareQuotes';
-import type { Quote } from '../../../shared/api/records';
-import {
-  formatMoney,
-  groupThousands,
-} from '../../../shared/domain/money/formatMoney';
+import { type ComparedQuote, type Comparison, sortByLikeForLike } from './compareQuotes';
+import type { QuoteNames } from './quoteNames';
+import { formatMoney } from '../../../shared/domain/money/formatMoney';
 
-export interface Finding {
+interface Finding {
   tone: 'warning' | 'success';
   title: string;
   message: string;
 }
 
-interface Names {
-  getVendorName: (quote: Quote) => string;
-  describeCategories: (categoryIds: readonly string[]) => string;
-}
-
 const formatDollars = (cents: number): string =>
   formatMoney(cents, { decimals: 'never' });
-
-export function describeDeviation(percent: number): string {
-  return `${groupThousands(String(Math.abs(percent)))}% ${percent > 0 ? 'above' : 'below'}`;
-}
 
 function describeGap(
   compared: ComparedQuote,
   others: ComparedQuote[],
-  names: Names,
+  names: QuoteNames,
 ): Finding[] {
   const missingIds = compared.cells
     .filter(cell => cell.coverage === 'left_out' || cell.gapCents > 0)
@@ -51,15 +39,13 @@ function describeGap(
     {
       tone: 'warning',
       title: `${names.getVendorName(compared.quote)} ${lead} out ${isPartial ? 'work in ' : ''}${names.describeCategories(missingIds)}.`,
-      message: `${cost}Ask them to quote for it.`,
+      message: `${cost}Ask them to price it.`,
     },
   ];
 }
 
-function describeLowest({ quotes }: Comparison, names: Names): Finding[] {
-  const [lowest, next] = [...quotes].sort(
-    (a, b) => a.likeForLikeCents - b.likeForLikeCents,
-  );
+function describeLowest({ quotes }: Comparison, names: QuoteNames): Finding[] {
+  const [lowest, next] = sortByLikeForLike(quotes);
   if (!lowest || !next || lowest.likeForLikeCents === next.likeForLikeCents) {
     return [];
   }
@@ -67,7 +53,7 @@ function describeLowest({ quotes }: Comparison, names: Names): Finding[] {
     {
       tone: 'success',
       title: `${names.getVendorName(lowest.quote)} is lowest like for like.`,
-      message: `It is ${formatDollars(next.likeForLikeCents - lowest.likeForLikeCents)} below ${names.getVendorName(next.quote)} for the same work.`,
+      message: `${formatDollars(next.likeForLikeCents - lowest.likeForLikeCents)} below ${names.getVendorName(next.quote)} for the same work.`,
     },
   ];
 }
@@ -75,7 +61,7 @@ function describeLowest({ quotes }: Comparison, names: Names): Finding[] {
 /** Returns the conclusions that a homeowner should draw, warnings first. */
 export function describeComparison(
   comparison: Comparison,
-  names: Names,
+  names: QuoteNames,
 ): Finding[] {
   const { quotes } = comparison;
   return [

@@ -3,7 +3,6 @@ import { allocateCents } from '../../../shared/domain/money/allocateCents';
 import { CENTS_PER_DOLLAR } from '../../../shared/domain/money/cents';
 import {
   calculateUnscheduledCents,
-  MAIN_CONTRACT_CATEGORY_ID,
 } from '../../../shared/domain/payments/stages';
 import type { ScheduledTask } from '../../../shared/domain/schedule/calculateProjectSchedule';
 
@@ -102,30 +101,3 @@ export function proposeStages(
     .filter(stage => stage.cents > 0);
 }
 
-/**
- * Lists the expenses that may be payments towards `quote`: its vendor's, and unassigned ones for its
- * work. Payments on a withdrawn quote are among them, since `quote` may be its replacement.
- */
-export function listLinkablePayments(
-  quote: Quote,
-  expenses: readonly Expense[],
-  quotes: readonly Quote[],
-): Expense[] {
-  const withdrawnIds = new Set(
-    quotes
-      .filter(({ id, status }) => status === 'withdrawn' && id !== quote.id)
-      .map(({ id }) => id),
-  );
-  const categoryIds = new Set(quote.items.map(item => item.categoryId));
-  if (quote.isMainContract) {
-    categoryIds.add(MAIN_CONTRACT_CATEGORY_ID);
-  }
-  return expenses.filter(
-    expense =>
-      (expense.quoteId === null || withdrawnIds.has(expense.quoteId)) &&
-      expense.changeOrderId === null &&
-      (expense.vendorId === null
-        ? categoryIds.has(expense.categoryId)
-        : expense.vendorId === quote.vendorId),
-  );
-}

@@ -28,7 +28,7 @@ function getInheritedFields(
   return { vendorId: quote.vendorId, categoryId: getStageCategoryId(quote) };
 }
 
-function deleteExpense({ id }: Expense): RecordEdit {
+function toDeleteEdit({ id }: Expense): RecordEdit {
   return { action: 'delete', entity: 'expense', id };
 }
 
@@ -43,7 +43,7 @@ function planSchedule(
   const unpaidStages = stages.filter(isPayable);
   const removals = unpaidStages
     .filter(stage => !drafts.some(draft => draft.expenseId === stage.id))
-    .map(deleteExpense);
+    .map(toDeleteEdit);
   const writes = drafts.map(
     ({ expenseId, name, cents, taskId }, index): RecordEdit => {
       const stage = unpaidStages.find(({ id }) => id === expenseId);
@@ -150,7 +150,7 @@ export function planAcceptance(
 export function planUnpaidStageRemoval(
   stages: readonly Expense[],
 ): RecordEdit[] {
-  return stages.filter(isPayable).map(deleteExpense);
+  return stages.filter(isPayable).map(toDeleteEdit);
 }
 
 /** Pays `cents` of `stage`. A part payment becomes a paid stage of its own, and the rest stays due. */

@@ -1,14 +1,7 @@
-import type { Quote } from '../../../shared/api/records';
 import { getCategoryName as getCatalogueCategoryName } from '../../../shared/domain/estimate/catalogueLookup';
 import { useCatalogue } from '../../../shared/hooks/useCatalogue';
 import { useRecords } from '../../../shared/hooks/useRecords';
-
-interface QuoteNames {
-  getVendorName: (quote: Pick<Quote, 'vendorId'>) => string;
-  getCategoryName: (categoryId: string) => string;
-  /** "Flooring and Painting", or "Flooring, Painting and 3 more". */
-  describeCategories: (categoryIds: readonly string[]) => string;
-}
+import type { QuoteNames } from '../domain/quoteNames';
 
 export function useQuoteNames(projectId: string): QuoteNames {
   const vendors = useRecords('vendor', projectId);
@@ -24,7 +17,7 @@ export function useQuoteNames(projectId: string): QuoteNames {
       const names = categoryIds.map(getCategoryName);
       return names.length <= 2
         ? names.join(' and ')
-        : `${names.slice(0, 2).join(', ')} and ${names.length - 2} more`;
+        : `${names.slice(0, 2).join(', ')} and ${names.length - 2}\u00a0more`;
     },
   };
 }

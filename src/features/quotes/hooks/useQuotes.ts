@@ -14,3 +14,8 @@ export function useQuotes(projectId: string): Quote[] {
     [quotes],
   );
 }
+
+/** Undefined once the quote is deleted. */
+export function useQuote(projectId: string, quoteId: string | undefined): Quote | undefined {
+  return useRecords('quote', projectId).find(({ id }) => id === quoteId);
+}

@@ -21,8 +21,8 @@ import {
   useScreenForm,
 } from '../../../shared/ui/form/useScreenForm';
 import { useRootNavigation } from '../../../shared/ui/routes/useRootNavigation';
+import { listLinkablePayments } from '../domain/listLinkablePayments';
 import {
-  listLinkablePayments,
   proposeStages,
   type StageDraft,
 } from '../domain/proposeStages';

@@ -2,6 +2,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
+import { ESTIMATE_RANGE_PERCENT } from '../../../shared/domain/estimate/calculateEstimate';
 import { formatMoney } from '../../../shared/domain/money/formatMoney';
 import { useEstimate } from '../../../shared/hooks/useEstimate';
 import { ActionMenu } from '../../../shared/ui/ActionMenu';
@@ -76,7 +77,7 @@ export function CompareQuotesScreen({
         ))}
         <ComparisonTable projectId={projectId} comparison={comparison} />
         <Text variant="footnote" color="mutedForeground">
-          Prices are after discount and GST, and are flagged when more than 10%
+          Prices are after discount and GST, and are flagged when more than {ESTIMATE_RANGE_PERCENT}%
           from your estimate. Like for like adds your estimate for whatever a
           quote leaves out.
         </Text>

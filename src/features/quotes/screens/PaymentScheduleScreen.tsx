@@ -27,8 +27,9 @@ import { DepositBanner } from '../components/DepositBanner';
 import { MissingQuoteScreen } from '../components/MissingQuoteScreen';
 import { SettledQuote } from '../components/SettledQuote';
 import { StageFields } from '../components/StageFields';
+import { describeDueTask, getStageName } from '../domain/describeStage';
 import { useQuoteNames } from '../hooks/useQuoteNames';
-import { useQuotes } from '../hooks/useQuotes';
+import { useQuote } from '../hooks/useQuotes';
 import { useScheduleForm } from '../hooks/useScheduleForm';
 
 const MAX_STAGE_COUNT = 12;
@@ -52,11 +53,12 @@ function PaymentScheduleForm({ quote }: { quote: Quote }): ReactElement {
   const isStaged = useWatch({ control: form.control, name: 'isStaged' });
   const { totalCents } = calculateQuoteTotal(quote);
   const lastIndex = stageArray.fields.length - 1;
+  const isSettled = stageArray.fields.length === 0;
   const dueOptions = [
     { value: '', label: 'Up front' },
     ...tasks.map(task => ({
       value: task.id,
-      label: `${task.isHandover ? 'At' : 'After'} ${task.name} · ${formatShortDate(task.projectedFinish, today)}`,
+      label: `${describeDueTask(task)} · ${formatShortDate(task.projectedFinish, today)}`,
     })),
   ];
   const addStage = () =>
@@ -78,7 +80,7 @@ function PaymentScheduleForm({ quote }: { quote: Quote }): ReactElement {
     >
       <ScreenScroll>
         {isAccepting ? <AcceptanceEffect quote={quote} /> : null}
-        {paidStages.length > 0 ? (
+        {paidStages.length > 0 && !isSettled ? (
           <Banner
             tone="success"
             title={`${formatMoney(sumExpenseCents(paidStages))} is already paid`}
@@ -92,9 +94,7 @@ function PaymentScheduleForm({ quote }: { quote: Quote }): ReactElement {
               {linkablePayments.map(expense => (
                 <CheckboxRow
                   key={expense.id}
-                  title={
-                    expense.note || (expense.isRefund ? 'Refund' : 'Payment')
-                  }
+                  title={getStageName(expense)}
                   subtitle={`${formatMoney(getExpenseCents(expense))} · ${formatShortDate(expense.date, today)}`}
                   isChecked={linkedPayments.includes(expense)}
                   onChange={isLinked => setLinked(expense, isLinked)}
@@ -103,13 +103,14 @@ function PaymentScheduleForm({ quote }: { quote: Quote }): ReactElement {
             </ListCard>
           </>
         ) : null}
-        {isAccepting ? (
+        {isSettled ? null : <SectionHeader title="Still to pay" />}
+        {isAccepting && !isSettled ? (
           <ListCard>
             <SwitchField
               control={form.control}
               name="isStaged"
               title="Pay in stages"
-              subtitle="Each payment falls due as work is finished"
+              subtitle="Each is due as work is finished"
             />
           </ListCard>
         ) : null}
@@ -139,12 +140,10 @@ function PaymentScheduleForm({ quote }: { quote: Quote }): ReactElement {
               );
             })
           : null}
-        {stageArray.fields.length === 0 ? (
+        {isSettled ? (
           <SettledQuote
             quote={quote}
-            isOverpaid={
-              sumExpenseCents([...paidStages, ...linkedPayments]) > totalCents
-            }
+            overpaidCents={sumExpenseCents([...paidStages, ...linkedPayments]) - totalCents}
           />
         ) : null}
         {drafts.length > 0 && drafts.length < MAX_STAGE_COUNT ? (
@@ -165,6 +164,6 @@ export function PaymentScheduleScreen({
   route,
 }: RootScreenProps<'PaymentSchedule'>): ReactElement {
   const { projectId, quoteId } = route.params;
-  const quote = useQuotes(projectId).find(({ id }) => id === quoteId);
+  const quote = useQuote(projectId, quoteId);
   return quote ? <PaymentScheduleForm quote={quote} /> : <MissingQuoteScreen />;
 }

@@ -1,79 +1,26 @@
 import Scale from 'lucide-react-native/icons/scale';
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, useState } from 'react';
 
-import type { Expense, Quote } from '../../../shared/api/records';
+import type { Expense } from '../../../shared/api/records';
 import { formatDate } from '../../../shared/domain/calendar/formatDate';
-import { formatMoney } from '../../../shared/domain/money/formatMoney';
-import { calculateQuoteTotal } from '../../../shared/domain/totals/calculateQuoteTotal';
-import { sumExpenseCents } from '../../../shared/domain/totals/expenseCents';
+import { isPayable } from '../../../shared/domain/payments/stages';
 import { useToday } from '../../../shared/hooks/useToday';
-import { Badge } from '../../../shared/ui/Badge';
 import { Banner } from '../../../shared/ui/Banner';
 import { Button } from '../../../shared/ui/Button';
-import { Card } from '../../../shared/ui/Card';
-import { ProgressBar } from '../../../shared/ui/ProgressBar';
 import type { RootScreenProps } from '../../../shared/ui/routes';
 import { useRootNavigation } from '../../../shared/ui/routes/useRootNavigation';
 import { Screen } from '../../../shared/ui/Screen';
 import { ScreenScroll } from '../../../shared/ui/ScreenScroll';
 import { SectionHeader } from '../../../shared/ui/SectionHeader';
-import { Text } from '../../../shared/ui/Text';
 import { MissingQuoteScreen } from '../components/MissingQuoteScreen';
+import { PayStageSheet } from '../components/PayStageSheet';
 import { QuoteBreakdown } from '../components/QuoteBreakdown';
 import { QuoteMenu } from '../components/QuoteMenu';
+import { QuoteTotalCard } from '../components/QuoteTotalCard';
 import { StageList } from '../components/StageList';
 import { useQuoteNames } from '../hooks/useQuoteNames';
-import { useQuotes } from '../hooks/useQuotes';
+import { useQuote } from '../hooks/useQuotes';
 import { useStages } from '../hooks/useStages';
-
-const STATUS_LABELS: Record<Quote['status'], string> = {
-  received: 'Received',
-  accepted: 'Accepted',
-  withdrawn: 'Withdrawn',
-};
-
-function QuoteTotalCard({
-  quote,
-  stages,
-}: {
-  quote: Quote;
-  stages: Expense[];
-}): ReactElement {
-  const { totalCents } = calculateQuoteTotal(quote);
-  const paidCents = sumExpenseCents(stages.filter(stage => stage.paid));
-  return (
-    <Card variant="hero" className="gap-2">
-      <View className="flex-row items-center justify-between gap-3">
-        <Text variant="overline" color="primaryForeground" className="shrink">
-          {quote.isMainContract ? 'Main contract' : 'Quoted total'}
-        </Text>
-        <Badge tone="hero" label={STATUS_LABELS[quote.status]} />
-      </View>
-      <Text
-        variant="display"
-        color="primaryForeground"
-        isTabular
-        numberOfLines={1}
-        adjustsFontSizeToFit
-      >
-        {formatMoney(totalCents)}
-      </Text>
-      {quote.status === 'accepted' ? (
-        <>
-          <ProgressBar
-            fraction={paidCents / totalCents}
-            color="primaryForeground"
-          />
-          <Text variant="footnote" color="primaryForeground" isTabular>
-            {formatMoney(paidCents)} paid ·{' '}
-            {formatMoney(Math.max(0, totalCents - paidCents))} to go
-          </Text>
-        </>
-      ) : null}
-    </Card>
-  );
-}
 
 export function QuoteDetailScreen({
   route,
@@ -83,40 +30,53 @@ export function QuoteDetailScreen({
   const today = useToday();
   const { getVendorName } = useQuoteNames(projectId);
   const stages = useStages(projectId, quoteId);
-  const quote = useQuotes(projectId).find(({ id }) => id === quoteId);
+  const quote = useQuote(projectId, quoteId);
+  const [stageToPay, setStageToPay] = useState<Expense | null>(null);
   if (!quote) {
     return <MissingQuoteScreen />;
   }
+
+  const nextStage = stages.find(isPayable);
+  const footer =
+    quote.status === 'received' ? (
+      <Button
+        label="Review and accept"
+        onPress={() => navigation.navigate('PaymentSchedule', route.params)}
+      />
+    ) : (
+      nextStage && (
+        <Button label="Record next payment" onPress={() => setStageToPay(nextStage)} />
+      )
+    );
 
   return (
     <Screen
       title={getVendorName(quote)}
       subtitle={`Quoted ${formatDate(quote.date, today)}`}
       actions={<QuoteMenu quote={quote} stages={stages} />}
-      footer={
-        quote.status === 'received' ? (
-          <Button
-            label="Review and accept"
-            onPress={() => navigation.navigate('PaymentSchedule', route.params)}
-          />
-        ) : undefined
-      }
+      footer={footer}
     >
       <ScreenScroll isRefreshable>
         <QuoteTotalCard quote={quote} stages={stages} />
-        {quote.status === 'accepted' || stages.length > 0 ? (
-          <StageList quote={quote} stages={stages} />
-        ) : null}
+        <StageList quote={quote} stages={stages} onPay={setStageToPay} />
+        <SectionHeader title="What it covers" />
+        <QuoteBreakdown quote={quote} />
         {quote.status === 'withdrawn' ? null : (
           <Banner
             icon={Scale}
-            title="Compare with your estimate and other quotes"
+            title="Compare this quote"
+            message="With your estimate and other quotes"
             onPress={() => navigation.navigate('CompareQuotes', route.params)}
           />
         )}
-        <SectionHeader title="What it covers" />
-        <QuoteBreakdown quote={quote} />
       </ScreenScroll>
+      {stageToPay ? (
+        <PayStageSheet
+          // Another device may change the stage while the sheet is open.
+          stage={stages.find(({ id }) => id === stageToPay.id) ?? stageToPay}
+          onClosed={() => setStageToPay(null)}
+        />
+      ) : null}
     </Screen>
   );
 }

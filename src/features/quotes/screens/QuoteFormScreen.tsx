@@ -25,16 +25,10 @@ import { AmountLine } from '../components/AmountLine';
 import { CoveredLinesField } from '../components/CoveredLinesField';
 import { MissingQuoteScreen } from '../components/MissingQuoteScreen';
 import { QuoteWorkFields } from '../components/QuoteWorkFields';
-import {
-  createQuoteSchema,
-  getQuoteFormValues,
-  hasLumpSumField,
-  parsePrices,
-  type QuoteFormOutput,
-  type QuoteFormValues,
-} from '../domain/quoteForm';
+import { getQuoteFormValues, hasLumpSumField, type QuoteFormOutput, type QuoteFormValues } from '../domain/quoteFormValues';
+import { createQuoteSchema, parsePrices } from '../domain/quoteSchema';
 import { planQuoteUpdate } from '../domain/stageEdits';
-import { useQuotes } from '../hooks/useQuotes';
+import { useQuote } from '../hooks/useQuotes';
 import { useStageContext, useStages } from '../hooks/useStages';
 
 const PRICING_OPTIONS = [
@@ -68,12 +62,12 @@ function QuoteTotal({ control }: ControlProps): ReactElement {
   const { totalCents } = calculateQuoteTotal(
     parsePrices(useWatch({ control }) as QuoteFormValues),
   );
-  const { errors, submitCount } = useFormState({ control });
+  const { errors, isValid, submitCount } = useFormState({ control });
   // The form is long, so a field with an error may be out of view.
   const error =
     errors.pricing?.message ??
     (submitCount > 0 &&
-      Object.keys(errors).length > 0 &&
+      !isValid &&
       'Check the fields marked in red');
   return (
     <>
@@ -89,7 +83,7 @@ export function QuoteFormScreen({
   const { projectId, quoteId } = route.params;
   const writer = useRecordWriter();
   const estimate = useEstimate(projectId);
-  const quote = useQuotes(projectId).find(({ id }) => id === quoteId);
+  const quote = useQuote(projectId, quoteId);
   const stages = useStages(projectId, quoteId);
   const stageContext = useStageContext(projectId);
   const form = useScreenForm({

@@ -106,11 +106,11 @@ test('says when the cheaper quote is dearer like for like', () => {
   ).toMatchObject([
     {
       title: 'Northpoint looks $1,500 cheaper, but leaves out painting.',
-      message: 'That adds about $2,000. Ask them to quote for it.',
+      message: 'That adds about $2,000. Ask them to price it.',
     },
     {
       title: 'Oakline is lowest like for like.',
-      message: 'It is $500 below Northpoint for the same work.',
+      message: '$500 below Northpoint for the same work.',
     },
   ]);
 });

@@ -170,6 +170,38 @@ test('asks before a stage is paid ahead of its task', async () => {
   ).toBeOnTheScreen();
 });
 
+test('the main action pays the stage that is due first', async () => {
+  const listRecords = await renderQuote({
+    quote: [acceptedQuote],
+    expense: [
+      buildStage({ amount: 8_000, date: '2027-04-01' }),
+      buildStage({ amount: 2_000, date: '2027-03-02' }),
+    ],
+  });
+  await pressButton('Record next payment');
+
+  await pressButton('Record payment');
+
+  await waitFor(() =>
+    expect(listRecords('expense').filter(stage => stage.paid)).toMatchObject([{ amount: 2_000 }]),
+  );
+});
+
+test('the comparison starts with the lowest quote', async () => {
+  const otherVendor = buildVendor({ name: 'Northpoint' });
+  const lowerQuote = buildQuote({
+    vendorId: otherVendor.id,
+    items: [{ categoryId: 'flooring', amount: 9_000 }],
+    createdAt: '2027-02-20T00:00:00Z',
+  });
+  await renderQuotes({ vendor: [vendor, otherVendor], quote: [quote, lowerQuote] });
+
+  await pressButton('Compare 2 quotes like for like');
+
+  const [firstColumn] = await screen.findAllByLabelText(/Like for like: /);
+  expect(firstColumn).toHaveAccessibleName(/^Northpoint/);
+});
+
 test('shows open defects before the last payment', async () => {
   await renderQuote({
     quote: [acceptedQuote],
@@ -219,7 +251,7 @@ test('says when more than the quote has been paid', async () => {
   });
 
   expect(
-    await screen.findByText('You have paid $400 more than the quote'),
+    await screen.findByText('Quote overpaid by $400'),
   ).toBeOnTheScreen();
 });
 

@@ -11,7 +11,8 @@ import { buildSchedule } from '../../../../test/buildSchedule';
 import { buildExpense } from '../../../../test/factories';
 import { createFakeClock } from '../../../../test/fakes/fakeClock';
 import { sumExpenseCents } from '../../../shared/domain/totals/expenseCents';
-import { listLinkablePayments, proposeStages } from '../domain/proposeStages';
+import { listLinkablePayments } from '../domain/listLinkablePayments';
+import { proposeStages } from '../domain/proposeStages';
 import {
   planAcceptance,
   planPayment,

@@ -26,13 +26,13 @@ export function formatArea(areaSqm: number, unit: AreaUnit = 'sqm'): string {
   return `${formatAreaValue(areaSqm, unit)}\u00a0${AREA_UNIT_NAMES[unit]}`;
 }
 
-/** "85–105 m²" or "915–1,130 sq ft". */
+/** "85–105 m²" or "915–1,130 sq ft", with a word joiner so that no line breaks at the dash. */
 export function formatAreaRange(
   minAreaSqm: number,
   maxAreaSqm: number,
   unit: AreaUnit,
 ): string {
-  return `${formatAreaValue(minAreaSqm, unit)}–${formatArea(maxAreaSqm, unit)}`;
+  return `${formatAreaValue(minAreaSqm, unit)}–\u2060${formatArea(maxAreaSqm, unit)}`;
 }
 
 function formatAreaValue(areaSqm: number, unit: AreaUnit): string {

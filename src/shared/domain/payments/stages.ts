@@ -29,6 +29,11 @@ export function isPayable(expense: Expense): boolean {
   return !expense.paid && !expense.isRefund;
 }
 
+/** Net of refunds received. */
+export function sumPaidCents(stages: readonly Expense[]): number {
+  return sumExpenseCents(stages.filter(stage => stage.paid));
+}
+
 /** Returns the part of the quote's total that paid stages and refunds leave to pay. */
 export function calculateBalanceCents(
   quote: Quote,

@@ -53,7 +53,6 @@ export interface ProjectSchedule
   nextMilestone: ScheduledTask | null;
   /** The tasks in progress, and the open ones that are due to start by Sunday. */
   thisWeekTasks: ScheduledTask[];
-  overdueTasks: ScheduledTask[];
   /** The public holidays from the start to Handover, Sundays left out. */
   holidays: PublicHoliday[];
   /** "Week 5 of 10". `weekNumber` is null before the start and after Handover. */
@@ -153,7 +152,6 @@ export function calculateProjectSchedule(
     thisWeekTasks: openTasks.filter(
       task => task.status === 'in_progress' || task.earlyStart <= thisSunday,
     ),
-    overdueTasks: openTasks.filter(task => task.isOverdue),
     holidays: publicHolidays.filter(
       ({ date }) =>
         isInSchedule(date) && getWeekday(toDayNumber(date)) !== SUNDAY,

@@ -26,6 +26,12 @@ export function getCoveredLines(
   return estimate.lines.filter(line => lineIds.has(line.id));
 }
 
+export function sumCategoryCents(lines: readonly PricedLine[], categoryId: string): number {
+  return sumCents(
+    lines.filter(line => line.record.categoryId === categoryId).map(line => line.amountCents),
+  );
+}
+
 /**
  * Splits `totalCents` (a payment, or the quote's own total) across the quote's
  * items in proportion to their prices, to the cent. Returns one share for each
@@ -66,11 +72,7 @@ function getLumpSumWeights(quote: QuoteCoverage, estimate: Estimate): number[] {
   const estimateWeights = quote.items.map((item, index) =>
     evenWeights[index] === 0
       ? 0
-      : sumCents(
-          coveredLines
-            .filter(line => line.record.categoryId === item.categoryId)
-            .map(line => line.amountCents),
-        ),
+      : sumCategoryCents(coveredLines, item.categoryId),
   );
   return sumCents(estimateWeights) > 0 ? estimateWeights : evenWeights;
 }

@@ -26,6 +26,6 @@ describe('formatArea', () => {
 
 describe('formatAreaRange', () => {
   it('names the unit once', () => {
-    expect(formatAreaRange(85, 105, 'sqft')).toBe('915–1,130\u00a0sq ft');
+    expect(formatAreaRange(85, 105, 'sqft')).toBe('915–\u20601,130\u00a0sq ft');
   });
 });

@@ -1,0 +1,68 @@
+import Check from 'lucide-react-native/icons/check';
+import Clock from 'lucide-react-native/icons/clock';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { Expense } from '../../../shared/api/records';
+import { formatShortDate } from '../../../shared/domain/calendar/formatDate';
+import { formatMoney } from '../../../shared/domain/money/formatMoney';
+import { getDueDate, getStageTask } from '../../../shared/domain/payments/stages';
+import { getExpenseCents } from '../../../shared/domain/totals/expenseCents';
+import { useSchedule } from '../../../shared/hooks/useSchedule';
+import { useToday } from '../../../shared/hooks/useToday';
+import { Badge } from '../../../shared/ui/Badge';
+import { IconTile } from '../../../shared/ui/IconTile';
+import { ListRow } from '../../../shared/ui/ListRow';
+import { Text } from '../../../shared/ui/Text';
+import { describeDueTask, getStageName } from '../domain/describeStage';
+
+function getStageStatus(stage: Expense, dueDate: string, today: string) {
+  if (!stage.paid) {
+    const tone = dueDate <= today ? 'warning' : 'neutral';
+    const label = `Due ${formatShortDate(dueDate, today)}`;
+    return { icon: Clock, tone, label } as const;
+  }
+  const dateText = formatShortDate(stage.date, today);
+  return {
+    icon: stage.isRefund ? Undo2 : Check,
+    tone: 'success',
+    label: `${stage.isRefund ? 'Refunded' : 'Paid'} ${dateText}`,
+  } as const;
+}
+
+interface StageRowProps {
+  stage: Expense;
+  onPress: () => void;
+}
+
+export function StageRow({ stage, onPress }: StageRowProps): ReactElement {
+  const schedule = useSchedule(stage.projectId);
+  const today = useToday();
+  const task = getStageTask(stage, schedule);
+  const { icon, tone, label } = getStageStatus(
+    stage,
+    getDueDate(stage, schedule, today),
+    today,
+  );
+  return (
+    <ListRow
+      title={getStageName(stage)}
+      subtitle={task && describeDueTask(task)}
+      onPress={onPress}
+      leading={
+        <View className="max-[359px]:hidden">
+          <IconTile icon={icon} tone={tone} size="small" />
+        </View>
+      }
+      trailing={
+        <View className="items-end gap-1">
+          <Text weight="semibold" isTabular>
+            {formatMoney(getExpenseCents(stage), { decimals: 'always' })}
+          </Text>
+          <Badge tone={tone} label={label} />
+        </View>
+      }
+    />
+  );
+}
