@@ -21,7 +21,7 @@ interface HandoverCardProps {
 
 function describePhase(
   {
-    tasks,
+    isHandedOver,
     status,
     startDate,
     weekNumber,
@@ -33,7 +33,7 @@ function describePhase(
   if (status === 'completed') {
     return 'Completed';
   }
-  if (tasks.some(task => task.isHandover && task.status === 'done')) {
+  if (isHandedOver) {
     return 'Handed over';
   }
   if (weekNumber !== null) {

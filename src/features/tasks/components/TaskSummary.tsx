@@ -47,7 +47,7 @@ export function TaskSummary({
           tone={status === 'planning' ? 'neutral' : 'success'}
           icon={Flag}
           label={
-            status === 'completed'
+            schedule.isHandedOver
               ? 'Handed over'
               : `Handover ${formatDate(schedule.handoverDate, today)}`
           }

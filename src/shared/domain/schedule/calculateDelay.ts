@@ -1,5 +1,6 @@
 import type { Plan } from './calculatePlan';
 import { type Activity, calculateCriticalPath } from './criticalPath';
+import { isHandedOver } from './taskProgress';
 import type { Task } from '../../api/records';
 
 export interface Delay {
@@ -53,11 +54,8 @@ export function calculateDelay(
     handoverLagDays: 0,
   });
 
-  const isHandedOver = tasks.some(
-    task => task.isHandover && task.status === 'done',
-  );
   const overrunDayCount = totalDayCount - schedule.totalDayCount;
-  const isLate = !isHandedOver && overrunDayCount > 0;
+  const isLate = !isHandedOver(tasks) && overrunDayCount > 0;
   const causingNodes = openNodes.filter(
     ({ index }) =>
       isLate &&

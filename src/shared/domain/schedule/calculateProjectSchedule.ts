@@ -11,6 +11,7 @@ import {
   calculatePercentComplete,
   countTasksByStatus,
   getProjectStatus,
+  isHandedOver,
   type ProjectStatus,
   type TaskStatus,
 } from './taskProgress';
@@ -48,8 +49,9 @@ export interface ProjectSchedule
   causingTask: ScheduledTask | null;
   percentComplete: number;
   status: ProjectStatus;
+  isHandedOver: boolean;
   taskCountByStatus: Record<TaskStatus, number>;
-  /** The milestone that is not done and finishes first. */
+  /** The milestone that is not done and finishes first; null after Handover. */
   nextMilestone: ScheduledTask | null;
   /** The tasks in progress, and the open ones that are due to start by Sunday. */
   thisWeekTasks: ScheduledTask[];
@@ -147,8 +149,9 @@ export function calculateProjectSchedule(
     taskById: new Map(tasks.map(task => [task.id, task])),
     percentComplete: calculatePercentComplete(tasks),
     status: getProjectStatus(tasks),
+    isHandedOver: isHandedOver(tasks),
     taskCountByStatus: countTasksByStatus(tasks),
-    nextMilestone: findNextMilestone(openTasks),
+    nextMilestone: isHandedOver(tasks) ? null : findNextMilestone(openTasks),
     thisWeekTasks: openTasks.filter(
       task => task.status === 'in_progress' || task.earlyStart <= thisSunday,
     ),

@@ -86,6 +86,13 @@ export function getProjectStatus(
     : 'in_progress';
 }
 
+/** True once Handover is done, even if other tasks are still open. */
+export function isHandedOver(
+  tasks: readonly Pick<Task, 'isHandover' | 'status'>[],
+): boolean {
+  return tasks.some(task => task.isHandover && task.status === 'done');
+}
+
 /** Counts the done tasks before the first open one; 0 when none is open. */
 export function countLeadingDoneTasks(
   tasks: readonly Pick<Task, 'status'>[],

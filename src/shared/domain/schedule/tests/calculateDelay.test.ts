@@ -50,7 +50,9 @@ describe('a task that is half done 6 working days after its midpoint', () => {
   });
 
   test('is overdue', () => {
-    expect(schedule.tasks.filter(task => task.isOverdue)).toMatchObject([{ id: 'a' }]);
+    expect(schedule.tasks.filter(task => task.isOverdue)).toMatchObject([
+      { id: 'a' },
+    ]);
   });
 
   test("moves its successor's projected finish but not its planned finish", () => {

@@ -132,3 +132,15 @@ test("on a Sunday, this week's tasks are those of the coming week", () => {
 
   expect(schedule.thisWeekTasks).toMatchObject([{ id: 'a' }]);
 });
+
+test('a project that is handed over has no next milestone, although one is open', () => {
+  const tasks = [
+    buildTask('a', 2, { isMilestone: true }),
+    { ...HANDOVER, status: 'done' as const, percentDone: 100 },
+  ];
+
+  expect(buildSchedule(tasks)).toMatchObject({
+    isHandedOver: true,
+    nextMilestone: null,
+  });
+});
