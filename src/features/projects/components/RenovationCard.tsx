@@ -82,7 +82,9 @@ export const RenovationCard = memo(function RenovationCard({
       <ProjectCover projectId={project.id} />
       <View className="gap-3 p-4">
         <View className="flex-row items-center gap-3">
-          {width / fontScale < MIN_WIDTH_WITH_ICON ? null : <IconTile icon={GROUP_ICONS[group]} />}
+          {width / fontScale < MIN_WIDTH_WITH_ICON ? null : (
+            <IconTile icon={GROUP_ICONS[group]} />
+          )}
           <View className="flex-1">
             <Text variant="heading" weight="bold" numberOfLines={2}>
               {project.name}

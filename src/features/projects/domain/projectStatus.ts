@@ -36,7 +36,8 @@ export function describeKeyDate(
           }
         : {
             label: `Handover ${formatDate(handoverDate, today)}`,
-            tone: 'success',
+            // The summary does not know of delays, so the tone must not suggest "on time".
+            tone: 'accent',
           };
     case 'completed':
       return { label: 'Handed over', tone: 'success' };
