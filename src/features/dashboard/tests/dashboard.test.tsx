@@ -93,9 +93,7 @@ test('warns that the next payment depends on unfinished work', async () => {
   });
 
   expect(await screen.findByText('$5,000 due on Sat 6 Mar')).toBeOnTheScreen();
-  expect(
-    screen.getByText(/Wait until Tiling is finished: it is 0% done/),
-  ).toBeOnTheScreen();
+  expect(screen.getByText(/Tiling is only 0% done/)).toBeOnTheScreen();
 });
 
 test("warns when a main contract's deposit exceeds 20%", async () => {

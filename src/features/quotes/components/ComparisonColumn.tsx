@@ -20,7 +20,10 @@ interface ColumnProps {
   children: ReactNode;
 }
 
-export function Column({ accessibilityLabel, children }: ColumnProps): ReactElement {
+export function Column({
+  accessibilityLabel,
+  children,
+}: ColumnProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   return (
     <View

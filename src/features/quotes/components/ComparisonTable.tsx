@@ -43,7 +43,10 @@ function NameColumn({ projectId, comparison }: ComparisonProps): ReactElement {
   );
 }
 
-function EstimateColumn({ projectId, comparison }: ComparisonProps): ReactElement {
+function EstimateColumn({
+  projectId,
+  comparison,
+}: ComparisonProps): ReactElement {
   const names = useQuoteNames(projectId);
   return (
     <Column accessibilityLabel={describeEstimateColumn(comparison, names)}>
@@ -57,7 +60,11 @@ function EstimateColumn({ projectId, comparison }: ComparisonProps): ReactElemen
       ))}
       <Cell />
       <Cell row="total">
-        <Dollars cents={comparison.estimateCents} color="accentForeground" weight="bold" />
+        <Dollars
+          cents={comparison.estimateCents}
+          color="accentForeground"
+          weight="bold"
+        />
       </Cell>
     </Column>
   );

@@ -1,18 +1,17 @@
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 
-import { addCalendarDays } from '../../../shared/domain/calendar/calendarDate';
 import { formatDate } from '../../../shared/domain/calendar/formatDate';
 import { toCents } from '../../../shared/domain/money/cents';
 import { formatMoney } from '../../../shared/domain/money/formatMoney';
-import { truncateText } from '../../../shared/domain/truncateText';
-import { Banner } from '../../../shared/ui/Banner';
+import { isDueSoon } from '../../../shared/domain/payments/stages';
 import type { NextPayment } from '../../../shared/domain/payments/summarisePayments';
+import { truncateText } from '../../../shared/domain/truncateText';
 import { useToday } from '../../../shared/hooks/useToday';
+import { Banner } from '../../../shared/ui/Banner';
 import { useRootNavigation } from '../../../shared/ui/routes/useRootNavigation';
 import { useQuoteNames } from '../hooks/useQuoteNames';
 
-const DUE_SOON_DAY_COUNT = 7;
 const MAX_NOTE_LENGTH = 60;
 const MAX_VENDOR_NAME_LENGTH = 30;
 
@@ -26,7 +25,6 @@ export function NextPaymentBanner({
   const navigation = useRootNavigation();
   const today = useToday();
   const { getVendorName, getCategoryName } = useQuoteNames(projectId);
-  const isDueSoon = dueDate <= addCalendarDays(today, DUE_SOON_DAY_COUNT);
   const dueText =
     dueDate === today
       ? 'due today'
@@ -40,13 +38,13 @@ export function NextPaymentBanner({
     .filter(Boolean)
     .join(' · ');
   const warning =
-    isDueSoon && unfinishedTask
-      ? `\nWait until ${unfinishedTask.name} is finished: it is ${unfinishedTask.percentDone}% done.`
+    isDueSoon(dueDate, today) && unfinishedTask
+      ? `\n${unfinishedTask.name} is only ${unfinishedTask.percentDone}% done`
       : '';
 
   return (
     <Banner
-      tone={isDueSoon ? 'warning' : 'accent'}
+      tone={isDueSoon(dueDate, today) ? 'warning' : 'accent'}
       icon={Clock}
       title={`${formatMoney(toCents(expense.amount))} ${dueText}`}
       message={subject + warning}
@@ -61,4 +59,3 @@ export function NextPaymentBanner({
     />
   );
 }
-

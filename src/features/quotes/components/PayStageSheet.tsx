@@ -56,7 +56,7 @@ export function PayStageSheet({
   return (
     <FormSheet
       title={getStageName(stage)}
- subtitle={`${formatMoney(dueCents)} to pay`}
+      subtitle={`${formatMoney(dueCents)} to pay`}
       saveLabel="Record payment"
       schema={schema}
       defaultValues={{ amount: formatAmountInput(dueCents), date: today }}

@@ -1,5 +1,5 @@
+import Scale from 'lucide-react-native/icons/scale';
 import { type ReactElement, useMemo } from 'react';
-import { View } from 'react-native';
 
 import { DepositBanner } from './DepositBanner';
 import { NextPaymentBanner } from './NextPaymentBanner';
@@ -17,33 +17,9 @@ import { useRecords } from '../../../shared/hooks/useRecords';
 import { useSchedule } from '../../../shared/hooks/useSchedule';
 import { useToday } from '../../../shared/hooks/useToday';
 import { useTotals } from '../../../shared/hooks/useTotals';
-import { Card } from '../../../shared/ui/Card';
-import { ProgressBar } from '../../../shared/ui/ProgressBar';
+import { Banner } from '../../../shared/ui/Banner';
 import { useRootNavigation } from '../../../shared/ui/routes/useRootNavigation';
-import { Text } from '../../../shared/ui/Text';
 import { useQuoteNames } from '../hooks/useQuoteNames';
-
-function PercentGauge({
-  label,
-  percent,
-  color,
-}: {
-  label: string;
-  percent: number;
-  color: 'primaryText' | 'success';
-}): ReactElement {
-  return (
-    <View className="flex-1 gap-1.5">
-      <Text variant="footnote" color="mutedForeground">
-        <Text variant="heading" isTabular>
-          {percent > 100 ? 'Over 100%' : `${percent}%`}
-        </Text>{' '}
-        {label}
-      </Text>
-      <ProgressBar fraction={percent / 100} color={color} size="thin" />
-    </View>
-  );
-}
 
 /** The Dashboard's next payment, its payment warnings, and percent paid beside percent done. */
 export function PaymentSummary({
@@ -62,6 +38,7 @@ export function PaymentSummary({
     () => findNextPayment(expenses, schedule, today),
     [expenses, schedule, today],
   );
+  const percentPaid = calculatePercentPaid(paidCents, forecast.totalCents);
   // A deposit no longer matters once the work is complete.
   const deposits =
     schedule.status === 'completed'
@@ -91,18 +68,11 @@ export function PaymentSummary({
         />
       ))}
       {expenses.length > 0 ? (
-        <Card className="flex-row items-end gap-5">
-          <PercentGauge
-            label="paid"
-            percent={calculatePercentPaid(paidCents, forecast.totalCents)}
-            color="primaryText"
-          />
-          <PercentGauge
-            label="of work done"
-            percent={schedule.percentComplete}
-            color="success"
-          />
-        </Card>
+        <Banner
+          tone="neutral"
+          icon={Scale}
+          title={`${percentPaid > 100 ? 'Over 100' : percentPaid}% paid · ${schedule.percentComplete}% of work done`}
+        />
       ) : null}
     </>
   );

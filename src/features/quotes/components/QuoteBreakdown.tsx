@@ -15,7 +15,8 @@ import { useQuoteNames } from '../hooks/useQuoteNames';
 
 export function QuoteBreakdown({ quote }: { quote: Quote }): ReactElement {
   const { getCategoryName } = useQuoteNames(quote.projectId);
-  const { discountCents, addedGstCents, totalCents } = calculateQuoteTotal(quote);
+  const { discountCents, addedGstCents, totalCents } =
+    calculateQuoteTotal(quote);
   const gstText = {
     included: 'In the price',
     added: formatMoney(addedGstCents),
@@ -41,8 +42,11 @@ export function QuoteBreakdown({ quote }: { quote: Quote }): ReactElement {
       {discountCents > 0 ? (
         <AmountLine label="Discount" value={formatMoney(-discountCents)} />
       ) : null}
-      <AmountLine label={quote.gst === 'none' ? 'GST' : `GST, ${GST_PERCENT}%`} value={gstText} />
-<AmountLine label="Total" value={formatMoney(totalCents)} isEmphasised />
+      <AmountLine
+        label={quote.gst === 'none' ? 'GST' : `GST, ${GST_PERCENT}%`}
+        value={gstText}
+      />
+      <AmountLine label="Total" value={formatMoney(totalCents)} isEmphasised />
       {quote.note ? (
         <>
           <Divider />

@@ -20,7 +20,10 @@ import { ProgressBar } from '../../../shared/ui/ProgressBar';
 import { useRootNavigation } from '../../../shared/ui/routes/useRootNavigation';
 import { StatusStrip } from '../../../shared/ui/StatusStrip';
 import { Text } from '../../../shared/ui/Text';
-import { calculateDeviation, type QuoteDeviation } from '../domain/compareQuotes';
+import {
+  calculateDeviation,
+  type QuoteDeviation,
+} from '../domain/compareQuotes';
 import { describeAgainstEstimate } from '../domain/describeDeviation';
 import { useQuoteNames } from '../hooks/useQuoteNames';
 

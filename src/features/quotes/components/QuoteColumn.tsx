@@ -46,8 +46,13 @@ function CategoryPrice({ cell }: { cell: ComparisonCell }): ReactElement {
   );
 }
 
-export function QuoteColumn({ compared }: { compared: ComparedQuote }): ReactElement {
-  const { quote, cells, totalCents, likeForLikeCents, deviationPercent } = compared;
+export function QuoteColumn({
+  compared,
+}: {
+  compared: ComparedQuote;
+}): ReactElement {
+  const { quote, cells, totalCents, likeForLikeCents, deviationPercent } =
+    compared;
   const { fontScale } = useWindowDimensions();
   const names = useQuoteNames(quote.projectId);
   return (
@@ -71,7 +76,11 @@ export function QuoteColumn({ compared }: { compared: ComparedQuote }): ReactEle
         <Dollars cents={totalCents} weight="semibold" />
       </Cell>
       <Cell row="total">
-        <Dollars cents={likeForLikeCents} color="accentForeground" weight="bold" />
+        <Dollars
+          cents={likeForLikeCents}
+          color="accentForeground"
+          weight="bold"
+        />
         {deviationPercent === null ? null : (
           <Text variant="caption" color="accentForeground" numberOfLines={1}>
             {describeDeviation(deviationPercent)}

@@ -24,7 +24,10 @@ interface QuoteTotalCardProps {
   stages: Expense[];
 }
 
-export function QuoteTotalCard({ quote, stages }: QuoteTotalCardProps): ReactElement {
+export function QuoteTotalCard({
+  quote,
+  stages,
+}: QuoteTotalCardProps): ReactElement {
   const estimate = useEstimate(quote.projectId);
   const { totalCents } = calculateQuoteTotal(quote);
   const paidCents = sumPaidCents(stages);
@@ -52,7 +55,10 @@ export function QuoteTotalCard({ quote, stages }: QuoteTotalCardProps): ReactEle
         {formatMoney(totalCents)}
       </Text>
       {quote.status === 'accepted' ? (
-        <ProgressBar fraction={paidCents / totalCents} color="primaryForeground" />
+        <ProgressBar
+          fraction={paidCents / totalCents}
+          color="primaryForeground"
+        />
       ) : null}
       <Text variant="footnote" color="primaryForeground" isTabular>
         {footnote}

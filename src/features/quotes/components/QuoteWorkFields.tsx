@@ -7,7 +7,10 @@ import { useEstimate } from '../../../shared/hooks/useEstimate';
 import { ListCard } from '../../../shared/ui/ListCard';
 import { SectionHeader } from '../../../shared/ui/SectionHeader';
 import { Select } from '../../../shared/ui/Select';
-import type { QuoteFormOutput, QuoteFormValues } from '../domain/quoteFormValues';
+import type {
+  QuoteFormOutput,
+  QuoteFormValues,
+} from '../domain/quoteFormValues';
 import { useQuoteNames } from '../hooks/useQuoteNames';
 
 interface QuoteWorkFieldsProps {

@@ -8,7 +8,10 @@ import { CheckboxRow } from '../../../shared/ui/CheckboxRow';
 import { Chip } from '../../../shared/ui/Chip';
 import { AmountField } from '../../../shared/ui/form/AmountField';
 import { Text } from '../../../shared/ui/Text';
-import type { QuoteFormOutput, QuoteFormValues } from '../domain/quoteFormValues';
+import type {
+  QuoteFormOutput,
+  QuoteFormValues,
+} from '../domain/quoteFormValues';
 
 interface QuoteWorkRowProps {
   control: Control<QuoteFormValues, unknown, QuoteFormOutput>;
@@ -39,7 +42,12 @@ export function QuoteWorkRow({
   return (
     <View>
       <CheckboxRow
-        leading={<CategoryIcon categoryId={categoryId} tone={isCovered ? 'accent' : 'neutral'} />}
+        leading={
+          <CategoryIcon
+            categoryId={categoryId}
+            tone={isCovered ? 'accent' : 'neutral'}
+          />
+        }
         title={categoryName}
         accessibilityLabel={categoryName}
         subtitle={

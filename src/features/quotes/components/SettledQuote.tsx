@@ -29,7 +29,11 @@ export function SettledQuote({
     <EmptyState
       size="compact"
       illustration="quotes"
-      title={isOverpaid ? `Overpaid by ${formatMoney(overpaidCents)}` : 'Nothing is left to pay'}
+      title={
+        isOverpaid
+          ? `Overpaid by ${formatMoney(overpaidCents)}`
+          : 'Nothing is left to pay'
+      }
       message={
         isOverpaid
           ? 'When money comes back, add the refund, then tick it here.'

@@ -69,7 +69,9 @@ export function StageFields({
           label={`${title} name`}
           isLabelHidden
           placeholder="Name"
-          className={width / fontScale < MIN_SHARED_ROW_WIDTH ? 'w-full' : 'flex-[3]'}
+          className={
+            width / fontScale < MIN_SHARED_ROW_WIDTH ? 'w-full' : 'flex-[3]'
+          }
         />
         {isLast ? (
           <FieldFrame

@@ -14,7 +14,11 @@ interface StageListProps {
   onPay: (stage: Expense) => void;
 }
 
-export function StageList({ quote, stages, onPay }: StageListProps): ReactElement | null {
+export function StageList({
+  quote,
+  stages,
+  onPay,
+}: StageListProps): ReactElement | null {
   const { projectId, id: quoteId } = quote;
   const navigation = useRootNavigation();
   const isAccepted = quote.status === 'accepted';
@@ -44,7 +48,11 @@ export function StageList({ quote, stages, onPay }: StageListProps): ReactElemen
       {balanceBanner}
       <ListCard>
         {stages.map(stage => (
-          <StageRow key={stage.id} stage={stage} onPress={() => openStage(stage)} />
+          <StageRow
+            key={stage.id}
+            stage={stage}
+            onPress={() => openStage(stage)}
+          />
         ))}
       </ListCard>
     </>

@@ -7,7 +7,10 @@ import { View } from 'react-native';
 import type { Expense } from '../../../shared/api/records';
 import { formatShortDate } from '../../../shared/domain/calendar/formatDate';
 import { formatMoney } from '../../../shared/domain/money/formatMoney';
-import { getDueDate, getStageTask } from '../../../shared/domain/payments/stages';
+import {
+  getDueDate,
+  getStageTask,
+} from '../../../shared/domain/payments/stages';
 import { getExpenseCents } from '../../../shared/domain/totals/expenseCents';
 import { useSchedule } from '../../../shared/hooks/useSchedule';
 import { useToday } from '../../../shared/hooks/useToday';
@@ -48,7 +51,7 @@ export function StageRow({ stage, onPress }: StageRowProps): ReactElement {
   return (
     <ListRow
       title={getStageName(stage)}
-      subtitle={task && describeDueTask(task)}
+      subtitle={task ? describeDueTask(task) : null}
       onPress={onPress}
       leading={
         <View className="max-[359px]:hidden">

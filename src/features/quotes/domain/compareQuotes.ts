@@ -137,13 +137,21 @@ export function compareQuotes(
   };
 }
 
-export function calculateDeviation(quote: Quote, estimate: Estimate): QuoteDeviation {
+export function calculateDeviation(
+  quote: Quote,
+  estimate: Estimate,
+): QuoteDeviation {
   const { estimateCents } = compareQuotes([quote], estimate);
   const { totalCents } = calculateQuoteTotal(quote);
-  return { estimateCents, deviationPercent: findDeviationPercent(totalCents, estimateCents) };
+  return {
+    estimateCents,
+    deviationPercent: findDeviationPercent(totalCents, estimateCents),
+  };
 }
 
 /** Returns the lowest first. */
-export function sortByLikeForLike(quotes: readonly ComparedQuote[]): ComparedQuote[] {
+export function sortByLikeForLike(
+  quotes: readonly ComparedQuote[],
+): ComparedQuote[] {
   return [...quotes].sort((a, b) => a.likeForLikeCents - b.likeForLikeCents);
 }

@@ -1,5 +1,9 @@
 /** What a screen reader says for each column of the comparison, since a bare figure has no context. */
-import type { ComparedQuote, Comparison, ComparisonCell } from './compareQuotes';
+import type {
+  ComparedQuote,
+  Comparison,
+  ComparisonCell,
+} from './compareQuotes';
 import { describeDeviation } from './describeDeviation';
 import type { QuoteNames } from './quoteNames';
 import { formatMoney } from '../../../shared/domain/money/formatMoney';
@@ -33,7 +37,8 @@ export function describeQuoteColumn(
   return [
     names.getVendorName(quote),
     ...cells.map(
-      cell => `${names.getCategoryName(cell.categoryId)}: ${describeCell(cell)}`,
+      cell =>
+        `${names.getCategoryName(cell.categoryId)}: ${describeCell(cell)}`,
     ),
     `Quoted: ${formatMoney(totalCents)}`,
     `Like for like: ${formatMoney(likeForLikeCents)}`,

@@ -1,4 +1,8 @@
-import { type ComparedQuote, type Comparison, sortByLikeForLike } from './compareQuotes';
+import {
+  type ComparedQuote,
+  type Comparison,
+  sortByLikeForLike,
+} from './compareQuotes';
 import type { QuoteNames } from './quoteNames';
 import { formatMoney } from '../../../shared/domain/money/formatMoney';
 

@@ -5,6 +5,8 @@ export function getStageName({ note, isRefund }: Expense): string {
 }
 
 /** "After Hacking", or "At Handover". */
-export function describeDueTask(task: Pick<Task, 'name' | 'isHandover'>): string {
+export function describeDueTask(
+  task: Pick<Task, 'name' | 'isHandover'>,
+): string {
   return `${task.isHandover ? 'At' : 'After'} ${task.name}`;
 }

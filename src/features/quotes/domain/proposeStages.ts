@@ -1,9 +1,7 @@
 import type { Expense, Quote } from '../../../shared/api/records';
 import { allocateCents } from '../../../shared/domain/money/allocateCents';
 import { CENTS_PER_DOLLAR } from '../../../shared/domain/money/cents';
-import {
-  calculateUnscheduledCents,
-} from '../../../shared/domain/payments/stages';
+import { calculateUnscheduledCents } from '../../../shared/domain/payments/stages';
 import type { ScheduledTask } from '../../../shared/domain/schedule/calculateProjectSchedule';
 
 /** An unpaid stage. `expenseId` is null until it is saved. */
@@ -100,4 +98,3 @@ export function proposeStages(
     }))
     .filter(stage => stage.cents > 0);
 }
-

@@ -1,11 +1,23 @@
 import type { z } from 'zod';
 
-import { hasLumpSumField, listSelectableLines, type QuoteFormOutput, type QuoteFormValues, VALUES_SCHEMA } from './quoteFormValues';
+import {
+  hasLumpSumField,
+  listSelectableLines,
+  type QuoteFormOutput,
+  type QuoteFormValues,
+  VALUES_SCHEMA,
+} from './quoteFormValues';
 import type { Estimate } from '../../../shared/domain/estimate/calculateEstimate';
 import { MAX_AMOUNT_CENTS } from '../../../shared/domain/money/cents';
 import { formatMoney } from '../../../shared/domain/money/formatMoney';
-import { calculateQuoteTotal, type QuotePrices } from '../../../shared/domain/totals/calculateQuoteTotal';
-import { allowBlank, createAmountRule } from '../../../shared/ui/form/fieldRules';
+import {
+  calculateQuoteTotal,
+  type QuotePrices,
+} from '../../../shared/domain/totals/calculateQuoteTotal';
+import {
+  allowBlank,
+  createAmountRule,
+} from '../../../shared/ui/form/fieldRules';
 
 const AMOUNT_RULE = createAmountRule();
 const OPTIONAL_AMOUNT_RULE = allowBlank(
@@ -106,4 +118,3 @@ export function createQuoteSchema(
     };
   });
 }
-

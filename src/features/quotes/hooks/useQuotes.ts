@@ -16,6 +16,9 @@ export function useQuotes(projectId: string): Quote[] {
 }
 
 /** Undefined once the quote is deleted. */
-export function useQuote(projectId: string, quoteId: string | undefined): Quote | undefined {
+export function useQuote(
+  projectId: string,
+  quoteId: string | undefined,
+): Quote | undefined {
   return useRecords('quote', projectId).find(({ id }) => id === quoteId);
 }

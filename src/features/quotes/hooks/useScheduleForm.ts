@@ -22,10 +22,7 @@ import {
 } from '../../../shared/ui/form/useScreenForm';
 import { useRootNavigation } from '../../../shared/ui/routes/useRootNavigation';
 import { listLinkablePayments } from '../domain/listLinkablePayments';
-import {
-  proposeStages,
-  type StageDraft,
-} from '../domain/proposeStages';
+import { proposeStages, type StageDraft } from '../domain/proposeStages';
 import {
   createScheduleSchema,
   resolveSchedule,

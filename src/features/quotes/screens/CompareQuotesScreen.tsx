@@ -77,9 +77,9 @@ export function CompareQuotesScreen({
         ))}
         <ComparisonTable projectId={projectId} comparison={comparison} />
         <Text variant="footnote" color="mutedForeground">
-          Prices are after discount and GST, and are flagged when more than {ESTIMATE_RANGE_PERCENT}%
-          from your estimate. Like for like adds your estimate for whatever a
-          quote leaves out.
+          Prices are after discount and GST, and are flagged when more than{' '}
+          {ESTIMATE_RANGE_PERCENT}% from your estimate. Like for like adds your
+          estimate for whatever a quote leaves out.
         </Text>
       </ScreenScroll>
       <ActionMenu

@@ -143,7 +143,9 @@ function PaymentScheduleForm({ quote }: { quote: Quote }): ReactElement {
         {isSettled ? (
           <SettledQuote
             quote={quote}
-            overpaidCents={sumExpenseCents([...paidStages, ...linkedPayments]) - totalCents}
+            overpaidCents={
+              sumExpenseCents([...paidStages, ...linkedPayments]) - totalCents
+            }
           />
         ) : null}
         {drafts.length > 0 && drafts.length < MAX_STAGE_COUNT ? (

@@ -45,7 +45,10 @@ export function QuoteDetailScreen({
       />
     ) : (
       nextStage && (
-        <Button label="Record next payment" onPress={() => setStageToPay(nextStage)} />
+        <Button
+          label="Record next payment"
+          onPress={() => setStageToPay(nextStage)}
+        />
       )
     );
 

@@ -25,7 +25,12 @@ import { AmountLine } from '../components/AmountLine';
 import { CoveredLinesField } from '../components/CoveredLinesField';
 import { MissingQuoteScreen } from '../components/MissingQuoteScreen';
 import { QuoteWorkFields } from '../components/QuoteWorkFields';
-import { getQuoteFormValues, hasLumpSumField, type QuoteFormOutput, type QuoteFormValues } from '../domain/quoteFormValues';
+import {
+  getQuoteFormValues,
+  hasLumpSumField,
+  type QuoteFormOutput,
+  type QuoteFormValues,
+} from '../domain/quoteFormValues';
 import { createQuoteSchema, parsePrices } from '../domain/quoteSchema';
 import { planQuoteUpdate } from '../domain/stageEdits';
 import { useQuote } from '../hooks/useQuotes';
@@ -66,9 +71,7 @@ function QuoteTotal({ control }: ControlProps): ReactElement {
   // The form is long, so a field with an error may be out of view.
   const error =
     errors.pricing?.message ??
-    (submitCount > 0 &&
-      !isValid &&
-      'Check the fields marked in red');
+    (submitCount > 0 && !isValid && 'Check the fields marked in red');
   return (
     <>
       {error ? <FieldError error={error} /> : null}

@@ -183,7 +183,9 @@ test('the main action pays the stage that is due first', async () => {
   await pressButton('Record payment');
 
   await waitFor(() =>
-    expect(listRecords('expense').filter(stage => stage.paid)).toMatchObject([{ amount: 2_000 }]),
+    expect(listRecords('expense').filter(stage => stage.paid)).toMatchObject([
+      { amount: 2_000 },
+    ]),
   );
 });
 
@@ -194,7 +196,10 @@ test('the comparison starts with the lowest quote', async () => {
     items: [{ categoryId: 'flooring', amount: 9_000 }],
     createdAt: '2027-02-20T00:00:00Z',
   });
-  await renderQuotes({ vendor: [vendor, otherVendor], quote: [quote, lowerQuote] });
+  await renderQuotes({
+    vendor: [vendor, otherVendor],
+    quote: [quote, lowerQuote],
+  });
 
   await pressButton('Compare 2 quotes like for like');
 
@@ -250,9 +255,7 @@ test('says when more than the quote has been paid', async () => {
     expense: [buildStage({ amount: 10_400, paid: true })],
   });
 
-  expect(
-    await screen.findByText('Quote overpaid by $400'),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText('Quote overpaid by $400')).toBeOnTheScreen();
 });
 
 describe('a paid stage in the expense form', () => {

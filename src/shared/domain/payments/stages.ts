@@ -1,4 +1,5 @@
 import type { Expense, Quote } from '../../api/records';
+import { countDaysBetween } from '../calendar/dayNumber';
 import type {
   ProjectSchedule,
   ScheduledTask,
@@ -7,6 +8,8 @@ import { calculateQuoteTotal } from '../totals/calculateQuoteTotal';
 import { sumExpenseCents } from '../totals/expenseCents';
 
 export const MAIN_CONTRACT_CATEGORY_ID = 'main_contract';
+
+const DUE_SOON_DAY_COUNT = 7;
 
 export type TaskLookup = Pick<ProjectSchedule, 'taskById'>;
 
@@ -78,4 +81,9 @@ export function getDueDate(
   }
   const isDoneEarly = task.status === 'done' && today < task.projectedFinish;
   return isDoneEarly ? today : task.projectedFinish;
+}
+
+/** Also true once `dueDate` has passed. */
+export function isDueSoon(dueDate: string, today: string): boolean {
+  return countDaysBetween(today, dueDate) <= DUE_SOON_DAY_COUNT;
 }

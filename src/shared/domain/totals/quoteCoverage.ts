@@ -26,9 +26,14 @@ export function getCoveredLines(
   return estimate.lines.filter(line => lineIds.has(line.id));
 }
 
-export function sumCategoryCents(lines: readonly PricedLine[], categoryId: string): number {
+export function sumCategoryCents(
+  lines: readonly PricedLine[],
+  categoryId: string,
+): number {
   return sumCents(
-    lines.filter(line => line.record.categoryId === categoryId).map(line => line.amountCents),
+    lines
+      .filter(line => line.record.categoryId === categoryId)
+      .map(line => line.amountCents),
   );
 }
 
