@@ -67,11 +67,13 @@ function QuoteTotal({ control }: ControlProps): ReactElement {
   const { totalCents } = calculateQuoteTotal(
     parsePrices(useWatch({ control }) as QuoteFormValues),
   );
-  const { errors, isValid, submitCount } = useFormState({ control });
+  const { errors, submitCount } = useFormState({ control });
   // The form is long, so a field with an error may be out of view.
   const error =
     errors.pricing?.message ??
-    (submitCount > 0 && !isValid && 'Check the fields marked in red');
+    (submitCount > 0 &&
+      Object.keys(errors).length > 0 &&
+      'Check the fields marked in red');
   return (
     <>
       {error ? <FieldError error={error} /> : null}
