@@ -135,6 +135,8 @@ test('comparing, accepting and paying', async ({ page, account }) => {
 
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');
+  await expect(page.getByText('Accept a quote')).toBeVisible();
+  await pressButton(page, 'Back');
   await capture(page, 'quotes-list-accepted');
 });
 
