@@ -1,4 +1,4 @@
-import { Fragment, memo, type ReactElement, type ReactNode } from 'react';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { type ImageStyle, type TextStyle, View } from 'react-native';
 import { type MarkedStyles, Renderer, useMarkdown } from 'react-native-marked';
 
@@ -75,15 +75,11 @@ interface MarkdownProps {
 }
 
 /** Selectable paragraphs, lists and bold text. */
-export const Markdown = memo(function Markdown({
-  text,
-  variant,
-}: MarkdownProps): ReactElement {
-  // A renderer numbers its keys from creation, so a cached one would remount the text on each delta.
-  'use no memo';
+export function Markdown({ text, variant }: MarkdownProps): ReactElement {
   const { foreground, muted, border } = useThemeColors();
   const textStyle = { ...TEXT_STYLES[variant], color: foreground };
   const blocks = useMarkdown(text, {
+    // A renderer numbers its keys from creation, so a reused one would remount the text.
     renderer: new TextOnlyRenderer(textStyle),
     styles: createStyles(textStyle),
     theme: {
@@ -97,4 +93,4 @@ export const Markdown = memo(function Markdown({
       ))}
     </View>
   );
-});
+}

@@ -114,6 +114,15 @@ describe('failures', () => {
     expect(screen.getAllByText('Is tax included?')).toHaveLength(1);
   });
 
+  it('offers no suggestion in place of a failed question', async () => {
+    const connection = await (await renderAsk()).sendQuestion();
+
+    act(() => connection.sendError(503));
+
+    await screen.findByText(UNAVAILABLE);
+    expect(screen.queryByText('Where can I save?')).toBeNull();
+  });
+
   it('posts nothing when the sync before it fails', async () => {
     const { api, connections } = await renderAsk();
     api.isReachable = false;
