@@ -31,6 +31,7 @@ export function DocumentList({
   const isOnline = useIsOnline();
   const { mutate, isPending, isError } = useShareFile();
   const [chosenKind, setChosenKind] = useState<DocumentKind | null>(null);
+  const preparingKind = isPending ? chosenKind : null;
 
   const emptyMessages: Partial<Record<DocumentKind, string>> = {
     expenses: hasExpenses ? undefined : 'Add an expense first',
@@ -69,7 +70,7 @@ export function DocumentList({
             key={kind}
             kind={kind}
             emptyMessage={emptyMessages[kind]}
-            isPreparing={isPending ? kind === chosenKind : null}
+            isPreparing={kind === preparingKind}
             isDisabled={!isOnline || isPending}
             onPress={() => shareDocument(kind)}
           />
