@@ -1,2 +1,5 @@
 export { ShareButton } from './components/ShareButton';
-export { useShareAccountData } from './hooks/useShareAccountData';
+export {
+  type AccountDataSharing,
+  useShareAccountData,
+} from './hooks/useShareAccountData';

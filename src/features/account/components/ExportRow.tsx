@@ -3,10 +3,12 @@ import type { ReactElement } from 'react';
 
 import { IconTile } from '../../../shared/ui/IconTile';
 import { ListRow } from '../../../shared/ui/ListRow';
-import { useShareAccountData } from '../../exports';
+import type { AccountDataSharing } from '../../exports';
 
-export function ExportRow(): ReactElement {
-  const { shareAccountData, isPreparing } = useShareAccountData();
+export function ExportRow({
+  shareAccountData,
+  isPreparing,
+}: AccountDataSharing): ReactElement {
   return (
     <ListRow
       leading={<IconTile icon={Download} />}

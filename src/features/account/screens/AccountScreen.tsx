@@ -12,6 +12,7 @@ import { ScreenScroll } from '../../../shared/ui/ScreenScroll';
 import { SectionHeader } from '../../../shared/ui/SectionHeader';
 import { Text } from '../../../shared/ui/Text';
 import { PasskeySection, PrivacySheet } from '../../auth';
+import { useShareAccountData } from '../../exports';
 import { SyncStateRow } from '../../sync';
 import { ExportRow } from '../components/ExportRow';
 import { ProfileRow } from '../components/ProfileRow';
@@ -20,6 +21,7 @@ import { SignOutRow } from '../components/SignOutRow';
 export function AccountScreen(): ReactElement {
   const navigation = useRootNavigation();
   const { appVersion } = useServices();
+  const sharing = useShareAccountData();
   const [isPrivacyOpen, setIsPrivacyOpen] = useState(false);
   return (
     <Screen title="Account" shouldShowSyncStatus={false}>
@@ -32,7 +34,7 @@ export function AccountScreen(): ReactElement {
         <PasskeySection />
         <SectionHeader title="Your data" variant="overline" />
         <ListCard>
-          <ExportRow />
+          <ExportRow {...sharing} />
           <ListRow
             leading={<IconTile icon={ShieldCheck} />}
             title="Privacy notice"

@@ -18,6 +18,7 @@ import { Screen } from '../../../shared/ui/Screen';
 import { ScreenScroll } from '../../../shared/ui/ScreenScroll';
 import { SectionHeader } from '../../../shared/ui/SectionHeader';
 import { Text } from '../../../shared/ui/Text';
+import { useShareAccountData } from '../../exports';
 import { OfflineBanner } from '../../sync';
 import { ExportRow } from '../components/ExportRow';
 import { useDeleteAccount } from '../hooks/useDeleteAccount';
@@ -29,6 +30,7 @@ export function DeleteAccountScreen(): ReactElement {
   const projectCount = useProjects().length;
   const isOnline = useIsOnline();
   const deletion = useDeleteAccount();
+  const sharing = useShareAccountData();
   const [confirmation, setConfirmation] = useState('');
   const typedText = confirmation.trim();
   const isConfirmed = typedText === CONFIRMATION_TEXT;
@@ -61,7 +63,7 @@ export function DeleteAccountScreen(): ReactElement {
           <Button
             label="Delete everything"
             variant="destructive"
-            isDisabled={!isOnline || !isConfirmed}
+            isDisabled={!isOnline || !isConfirmed || sharing.isPreparing}
             isLoading={deletion.isPending}
             onPress={() => deletion.mutate()}
           />
@@ -103,7 +105,7 @@ export function DeleteAccountScreen(): ReactElement {
           <>
             <SectionHeader title="Keep a copy first" variant="overline" />
             <ListCard>
-              <ExportRow />
+              <ExportRow {...sharing} />
             </ListCard>
           </>
         ) : null}

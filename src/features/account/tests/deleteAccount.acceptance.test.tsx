@@ -74,6 +74,19 @@ test('"delete" in lower case asks for capital letters', async () => {
   expect(await screen.findByText('Use capital letters')).toBeOnTheScreen();
 });
 
+test('deleting waits for an export that is being prepared', async () => {
+  const { api } = await openDeletionScreen();
+  api.addRoute('GET', '/me/export', () => new Promise(() => {}));
+  await fillField('Type DELETE to confirm', 'DELETE');
+
+  await pressButton(/^Export my data/);
+
+  await screen.findByText('Preparing your file…');
+  expect(
+    screen.getByRole('button', { name: 'Delete everything' }),
+  ).toBeDisabled();
+});
+
 test('a failed deletion says so and keeps the projects', async () => {
   const { api, userId } = await openDeletionScreen();
   api.isReachable = false;

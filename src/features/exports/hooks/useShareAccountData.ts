@@ -4,7 +4,7 @@ import { useProjects } from '../../../shared/hooks/useProjects';
 import { showNotice } from '../../../shared/ui/notices';
 import { ACCOUNT_DATA_FILE } from '../domain/documents';
 
-interface AccountDataSharing {
+export interface AccountDataSharing {
   /** Reports a failure, or that the device is offline, with a notice. */
   shareAccountData: () => void;
   isPreparing: boolean;
