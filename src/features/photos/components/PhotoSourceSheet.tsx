@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { ActionMenu } from '../../../shared/ui/ActionMenu';
 import { Banner } from '../../../shared/ui/Banner';
 import { Button } from '../../../shared/ui/Button';
+import type { CameraStatus } from '../hooks/useCameraAccess';
 import type { PhotoSource } from '../hooks/usePhotoSource';
 
 const EXPLANATIONS = {
@@ -22,6 +23,11 @@ const EXPLANATIONS = {
   },
 };
 
+const CAMERA_PROBLEMS: Partial<Record<CameraStatus, string>> = {
+  blocked: 'Needs camera access',
+  unavailable: 'Not available on this device',
+};
+
 interface PhotoSourceSheetProps {
   source: PhotoSource;
   title?: string;
@@ -32,6 +38,7 @@ export function PhotoSourceSheet({
   title = 'Add photo',
 }: PhotoSourceSheetProps): ReactElement {
   const { cameraStatus, deniedSources, pickPhotos } = source;
+  const cameraProblem = cameraStatus && CAMERA_PROBLEMS[cameraStatus];
   return (
     <ActionMenu
       title={title}
@@ -41,13 +48,9 @@ export function PhotoSourceSheet({
       actions={[
         {
           label: 'Take photo',
-          description:
-            cameraStatus === 'unavailable'
-              ? 'Not available on this device'
-              : 'Use the camera now',
+          description: cameraProblem ?? 'Use the camera now',
           icon: Camera,
-          isDisabled:
-            cameraStatus === 'blocked' || cameraStatus === 'unavailable',
+          isDisabled: cameraProblem !== undefined,
           onPress: () => pickPhotos('camera'),
         },
         {

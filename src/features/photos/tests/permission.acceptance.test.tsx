@@ -33,7 +33,7 @@ async function renderAndDenyCamera() {
   return app;
 }
 
-it('acceptance 10: with the permission denied, Add photo shows the explanation and the settings button', async () => {
+it('check 10: with the permission denied, Add photo shows the explanation and the settings button', async () => {
   const app = await renderAndDenyCamera();
   app.restartApp();
   fireEvent.press(await screen.findByText(records.project[0].name));
