@@ -51,7 +51,7 @@ export function StageRow({ stage, onPress }: StageRowProps): ReactElement {
   return (
     <ListRow
       title={getStageName(stage)}
-      subtitle={task ? describeDueTask(task) : null}
+      subtitle={task ? describeDueTask(task) : undefined}
       onPress={onPress}
       leading={
         <View className="max-[359px]:hidden">
