@@ -142,6 +142,7 @@ export default defineConfig(
           'structuredClone',
           'TextDecoder',
           'URL',
+          'URLSearchParams',
           'window',
         ].map(name => ({ name, message: MISSING_ON_PHONE })),
       ],

@@ -68,6 +68,24 @@ async def test_the_estimate_explains_an_age_allowance(client, project):
     assert "allowance for the property" in await read_text(client, project, "estimate")
 
 
+async def test_an_item_priced_per_foot_run_is_counted_in_feet(client, project):
+    line = build_line(project, item="Cabinets, per foot run", unit="unit", quantity=28)
+    await save_changes(client, line)
+
+    assert "28 ft run" in await read_text(client, project, "scope")
+
+
+async def test_the_timeline_states_the_days_of_approved_change_orders(client, project):
+    await save_changes(
+        client,
+        build_record("task", project, earlyStart="2027-03-01", earlyFinish="2027-03-05"),
+        build_record("changeOrder", project, daysDelta=3, status="approved"),
+        build_record("changeOrder", project, daysDelta=4, status="proposed"),
+    )
+
+    assert "Handover includes 3 days from" in await read_text(client, project, "estimate")
+
+
 async def test_the_scope_lists_quantities_and_no_price(client, project):
     await save_changes(client, build_line(project), build_edit(project, budgetSgd=35_000))
 

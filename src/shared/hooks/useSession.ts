@@ -17,7 +17,7 @@ interface SessionContextValue {
 
 export type Session = SessionState & {
   signIn: (result: SignInResult) => Promise<void>;
-  /** Clears the device. Call /auth/logout or DELETE /me first. */
+  /** Clears the device. It calls no API route. */
   signOut: () => Promise<void>;
   /** Tries again after the status `failed`. */
   retry: () => Promise<void>;

@@ -12,7 +12,6 @@ const VARIANTS = {
   destructive: { surface: '', content: 'destructive' },
   tonal: { surface: 'bg-accent', content: 'accentForeground' },
   primary: { surface: 'bg-primary', content: 'primaryForeground' },
-  overlay: { surface: 'bg-overlay/60', content: 'primaryForeground' },
 } as const;
 
 interface IconButtonProps {

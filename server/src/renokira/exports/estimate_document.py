@@ -16,7 +16,10 @@ UNIT_LABELS = {
     "lot": ("lot", "lots"),
     "point": ("point", "points"),
     "unit": ("unit", "units"),
+    "foot_run": ("ft run", "ft run"),
 }
+# The catalogue has no unit for a foot run: it uses `unit` and ends the item with this.
+FOOT_RUN_SUFFIX = ", per foot run"
 
 
 def group_lines(data: ProjectData) -> dict[str, list[EstimateLine]]:
@@ -35,7 +38,8 @@ def describe_line(line: EstimateLine, exponent: str = "0.01") -> dict[str, str]:
     if line.quantity is None:
         return {"item": line.item, "quantity": ""}
     quantity = round_half_up(line.quantity, exponent) or line.quantity
-    singular, plural = UNIT_LABELS[line.unit]
+    is_foot_run = line.unit == "unit" and line.item.endswith(FOOT_RUN_SUFFIX)
+    singular, plural = UNIT_LABELS["foot_run" if is_foot_run else line.unit]
     unit = singular if quantity == 1 else plural
     return {"item": line.item, "quantity": f"{format_quantity(quantity)} {unit}"}
 
@@ -48,16 +52,11 @@ def has_age_allowance(line: EstimateLine) -> bool:
     return (line.amount or 0) > (line.quantity or 0) * (line.unit_rate or 0) + 1
 
 
-def list_notes(data: ProjectData, lines: list[EstimateLine]) -> list[str]:
+def list_notes(data: ProjectData) -> list[str]:
     notes = [
         "Prices are in Singapore dollars and include 9% GST.",
         "The ±10% range describes typical market rates. A contractor's quote can fall outside it.",
     ]
-    if any(map(has_age_allowance, lines)):
-        notes.append(
-            "Amounts at market rates include an allowance for the property's age,"
-            " so they are above quantity \N{MULTIPLICATION SIGN} rate."
-        )
     if data.property_type and data.property_type.is_extrapolated:
         notes.append("Figures for this property type are extrapolated from other types.")
     return notes
@@ -96,7 +95,8 @@ def build_estimate_document(data: ProjectData) -> dict[str, Any]:
             }
             for category_id, lines in groups.items()
         ],
-        "notes": list_notes(data, all_lines),
+        "notes": list_notes(data),
+        "hasAgeAllowance": any(map(has_age_allowance, all_lines)),
         "timeline": build_timeline_section(data),
     }
 

@@ -7,7 +7,7 @@ from typing import Any
 
 from renokira.exports.formatting import format_count, format_date, format_day_and_month
 from renokira.exports.project_data import ProjectData
-from renokira.records.schemas import Task
+from renokira.records.schemas import ChangeOrder, Task
 
 MAX_TICK_COUNT = 10
 DAYS_PER_WEEK = 7
@@ -52,10 +52,14 @@ def build_timeline_section(data: ProjectData) -> dict[str, Any] | None:
     day_count = week_count * DAYS_PER_WEEK
     tick_days = ceil(week_count / MAX_TICK_COUNT) * DAYS_PER_WEEK
     projected = data.project.projected_handover_date
+    added_day_count = sum(
+        order.days_delta for order in data.list_records(ChangeOrder) if order.status == "approved"
+    )
     return {
         "start": format_date(start),
         "handover": format_date(finish),
         "projectedHandover": format_date(projected) if projected and projected > finish else None,
+        "addedDays": format_count(added_day_count, "day") if added_day_count else None,
         "duration": format_count(week_count, "week"),
         "ticks": [
             {

@@ -33,6 +33,12 @@
 
 == Itemised estimate
 
+#if data.hasAgeAllowance {
+  block(sticky: true, caption[
+    Amounts at market rates include an allowance for the property's age, so they are above quantity × rate.
+  ])
+}
+
 #item-table(
   category => semibold(category.subtotal),
   line => (text(fill: muted, line.rate), line.amount),

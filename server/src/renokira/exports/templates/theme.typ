@@ -78,6 +78,8 @@
   ..data.categories.map(category => (
     table.header(
       level: 2,
+      // A repeated subtotal would read as counted twice.
+      repeat: false,
       table.cell(colspan: 3, fill: surface, semibold(category.name)),
       table.cell(fill: surface, get-category-cell(category)),
     ),

@@ -62,4 +62,7 @@
     diamond, caption[Milestone],
   )
   caption[Durations are in working days. A delay on the critical path moves Handover.]
+  if timeline.addedDays != none {
+    caption[ Handover includes #timeline.addedDays from approved change orders.]
+  }
 }
