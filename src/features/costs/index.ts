@@ -6,6 +6,7 @@ import { VendorFormScreen } from './screens/VendorFormScreen';
 
 export { BudgetCard } from './components/BudgetCard';
 export { VendorField } from './components/VendorField';
+export { useConfirmPayment } from './hooks/useConfirmPayment';
 export { CostsScreen } from './screens/CostsScreen';
 
 export const costsScreens = {

@@ -1,7 +1,7 @@
 import { EditScopeScreen } from './screens/EditScopeScreen';
 import { RateSourcesScreen } from './screens/RateSourcesScreen';
 
-export { ChangePreview } from './components/ChangePreview';
+export { PlanEditPreview } from './components/PlanEditPreview';
 export { ScopeFields } from './components/ScopeFields';
 export { ScopeFooter } from './components/ScopeFooter';
 export { formatCategoryCount } from './domain/formatCategoryCount';

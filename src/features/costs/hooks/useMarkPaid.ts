@@ -1,8 +1,8 @@
+import { useConfirmPayment } from './useConfirmPayment';
 import type { Expense } from '../../../shared/api/records';
 import { useRecordWriter } from '../../../shared/hooks/useRecordWriter';
 import { useToday } from '../../../shared/hooks/useToday';
 import { showNotice } from '../../../shared/ui/notices';
-import { useConfirmPayment } from '../../../shared/ui/useConfirmPayment';
 import { useWriteAction } from '../../../shared/ui/useWriteAction';
 import { getPaymentFields } from '../domain/expenseForm';
 

@@ -15,7 +15,7 @@ import type { RootScreenProps } from '../../../shared/ui/routes';
 import { Screen } from '../../../shared/ui/Screen';
 import { ScreenScroll } from '../../../shared/ui/ScreenScroll';
 import { useWriteAction } from '../../../shared/ui/useWriteAction';
-import { ChangePreview } from '../components/ChangePreview';
+import { ChangeOrderPreview } from '../components/ChangeOrderPreview';
 import {
   CHANGE_ORDER_SCHEMA,
   getChangeOrderFormValues,
@@ -103,7 +103,11 @@ export function ChangeOrderFormScreen({
           placeholder="Why it is needed, and who asked"
           multiline
         />
-        <ChangePreview projectId={projectId} order={order} control={control} />
+        <ChangeOrderPreview
+          projectId={projectId}
+          order={order}
+          control={control}
+        />
       </ScreenScroll>
     </Screen>
   );

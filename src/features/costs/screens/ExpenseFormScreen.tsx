@@ -13,7 +13,6 @@ import type { RootScreenProps } from '../../../shared/ui/routes';
 import { Screen } from '../../../shared/ui/Screen';
 import { ScreenScroll } from '../../../shared/ui/ScreenScroll';
 import { useConfirm } from '../../../shared/ui/useConfirm';
-import { useConfirmPayment } from '../../../shared/ui/useConfirmPayment';
 import { useWriteAction } from '../../../shared/ui/useWriteAction';
 import { ReceiptPhotos, useHasDraftPhotos } from '../../photos';
 import { ExpenseInputs } from '../components/ExpenseInputs';
@@ -26,6 +25,7 @@ import {
   isScheduledStage,
   type ExpenseFormOutput,
 } from '../domain/expenseForm';
+import { useConfirmPayment } from '../hooks/useConfirmPayment';
 import { useStageRebalance } from '../hooks/useStageRebalance';
 
 export function ExpenseFormScreen({

@@ -6,6 +6,7 @@ import { formatMoney } from '../../../shared/domain/money/formatMoney';
 import { CategoryIcon } from '../../../shared/ui/CategoryIcon';
 import { Checkbox } from '../../../shared/ui/CheckboxRow';
 import { Text } from '../../../shared/ui/Text';
+import { useHasRoomForRowIcon } from '../../../shared/ui/useHasRoomForRowIcon';
 
 interface ScopeRowProps {
   category: WorkCategory;
@@ -22,6 +23,7 @@ export function ScopeRow({
   isChecked,
   onPress,
 }: ScopeRowProps): ReactElement {
+  const hasIcon = useHasRoomForRowIcon();
   const isUnpriced = subtotalCents === null;
   return (
     <Pressable
@@ -30,12 +32,12 @@ export function ScopeRow({
       onPress={onPress}
       className="min-h-14 flex-row items-center gap-3 px-4 py-3 active:bg-muted"
     >
-      <View className="max-[359px]:hidden">
+      {hasIcon ? (
         <CategoryIcon
           categoryId={category.id}
           tone={isChecked ? 'accent' : 'neutral'}
         />
-      </View>
+      ) : null}
       <View className="flex-1">
         <View className="flex-row items-baseline gap-2">
           <Text weight="semibold" className="flex-1">

@@ -16,7 +16,7 @@ import type { RootScreenProps } from '../../../shared/ui/routes';
 import { Screen } from '../../../shared/ui/Screen';
 import { ScreenScroll } from '../../../shared/ui/ScreenScroll';
 import { useConfirm, type ConfirmOptions } from '../../../shared/ui/useConfirm';
-import { ChangePreview } from '../components/ChangePreview';
+import { PlanEditPreview } from '../components/PlanEditPreview';
 import { ScopeFields } from '../components/ScopeFields';
 import { ScopeFooter } from '../components/ScopeFooter';
 import { planScopeEdit, planScopeTasks } from '../domain/planScopeEdit';
@@ -95,7 +95,7 @@ export function EditScopeScreen({
             <Banner tone="destructive" message={form.saveError} />
           ) : null}
           {draft.categoryIds.length > 0 ? (
-            <ChangePreview
+            <PlanEditPreview
               projectId={projectId}
               nextTotalCents={draft.totalCents}
               nextHandoverDate={handoverDate}

@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import type { PropertyFormProps } from './propertyForm';
 import { calculatePlan } from '../../../shared/domain/schedule/calculatePlan';
 import { usePlanInput } from '../../../shared/hooks/useSchedule';
-import { ChangePreview } from '../../estimate';
+import { PlanEditPreview } from '../../estimate';
 import {
   planPropertyEdit,
   type PropertyEditContext,
@@ -28,7 +28,7 @@ export function PropertyChangePreview({
   }
   const { project, estimate, tasks } = planPropertyEdit(context, property);
   return (
-    <ChangePreview
+    <PlanEditPreview
       projectId={project.id}
       nextTotalCents={estimate.totalCents}
       nextHandoverDate={

@@ -17,7 +17,7 @@ import {
   DATE_RULE,
 } from '../../../shared/ui/form/fieldRules';
 import { FormSheet } from '../../../shared/ui/form/FormSheet';
-import { useConfirmPayment } from '../../../shared/ui/useConfirmPayment';
+import { useConfirmPayment } from '../../costs';
 import { getStageName } from '../domain/describeStage';
 import { planPayment } from '../domain/stageEdits';
 

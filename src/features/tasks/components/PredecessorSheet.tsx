@@ -35,23 +35,23 @@ export function PredecessorSheet({
   onClose,
 }: PredecessorSheetProps): ReactElement {
   const [query, setQuery] = useState('');
-  const [refusedTask, setRefusedTask] = useState<ScheduledTask | null>(null);
+  const [rejectedTask, setRejectedTask] = useState<ScheduledTask | null>(null);
   const matches = candidates.filter(task =>
     task.name.toLowerCase().includes(query.trim().toLowerCase()),
   );
 
   function toggleTask(task: ScheduledTask, isChecked: boolean): void {
-    const isRefused =
+    const isRejected =
       isChecked && wouldCreateCycle(candidates, taskId, [task.id]);
-    setRefusedTask(isRefused ? task : null);
-    if (!isRefused) {
+    setRejectedTask(isRejected ? task : null);
+    if (!isRejected) {
       const otherIds = selectedIds.filter(id => id !== task.id);
       onChange(isChecked ? [...otherIds, task.id] : otherIds);
     }
   }
 
   function close(): void {
-    setRefusedTask(null);
+    setRejectedTask(null);
     setQuery('');
     onClose();
   }
@@ -64,11 +64,11 @@ export function PredecessorSheet({
       onClose={close}
       footer={
         <>
-          {refusedTask ? (
+          {rejectedTask ? (
             <Banner
               tone="destructive"
               title={CYCLE_MESSAGE}
-              message={`${refusedTask.name} already waits for this task.`}
+              message={`${rejectedTask.name} already waits for this task.`}
             />
           ) : null}
           <Button label="Done" onPress={close} />

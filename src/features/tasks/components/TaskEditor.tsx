@@ -1,4 +1,3 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 
 import { DeletedTask } from './DeletedTask';
@@ -10,10 +9,10 @@ import { TimingBanner } from './TimingBanner';
 import { WorkFields } from './WorkFields';
 import type { Task } from '../../../shared/api/records';
 import { useSchedule } from '../../../shared/hooks/useSchedule';
+import { DeleteButton } from '../../../shared/ui/DeleteButton';
 import { SaveButton } from '../../../shared/ui/form/SaveButton';
 import { SwitchField } from '../../../shared/ui/form/SwitchField';
 import { TextField } from '../../../shared/ui/form/TextField';
-import { IconButton } from '../../../shared/ui/IconButton';
 import { ListCard } from '../../../shared/ui/ListCard';
 import { Screen } from '../../../shared/ui/Screen';
 import { ScreenScroll } from '../../../shared/ui/ScreenScroll';
@@ -38,10 +37,9 @@ export function TaskEditor({
   const savedTask = schedule.taskById.get(id);
   const { form, preview } = useTaskDraft(initialTask, isNew);
   const { control } = form;
-  const { deleteTask, isDeleting } = useDeleteTask(
+  const { getConfirmation, deleteTask, isDeleting } = useDeleteTask(
     initialTask,
     today,
-    form.leave,
   );
 
   if (!isNew && !savedTask && !isDeleting) {
@@ -58,10 +56,11 @@ export function TaskEditor({
       title={isNew ? 'New task' : initialTask.name}
       actions={
         isNew || isHandover ? null : (
-          <IconButton
-            icon={Trash2}
+          <DeleteButton
             label="Delete task"
-            onPress={() => void deleteTask()}
+            getConfirmation={getConfirmation}
+            onDelete={deleteTask}
+            onDeleted={form.leave}
           />
         )
       }
@@ -71,7 +70,6 @@ export function TaskEditor({
             <HandoverEffect
               preview={preview}
               handoverDate={schedule.handoverDate}
-              today={today}
             />
           ) : null}
           <SaveButton form={form} />

@@ -2,7 +2,6 @@ import { useState } from 'react';
 
 import type { Task } from '../../../shared/api/records';
 import type { RecordEdit } from '../../../shared/application/store/applyEdit';
-import { getWriteErrorMessage } from '../../../shared/application/store/recordLimits';
 import { toTaskEdits } from '../../../shared/application/store/toTaskEdits';
 import { getDueDate, isPayable } from '../../../shared/domain/payments/stages';
 import { calculatePlan } from '../../../shared/domain/schedule/calculatePlan';
@@ -14,16 +13,16 @@ import {
 import { useRecords } from '../../../shared/hooks/useRecords';
 import { useRecordWriter } from '../../../shared/hooks/useRecordWriter';
 import { usePlanInput, useSchedule } from '../../../shared/hooks/useSchedule';
-import { showNotice } from '../../../shared/ui/notices';
-import { useConfirm } from '../../../shared/ui/useConfirm';
+import type { DeleteConfirmation } from '../../../shared/ui/DeleteButton';
 
-/** Asks first, and says what the deletion does to the schedule. */
-export function useDeleteTask(
-  task: Task,
-  today: string,
-  onDeleted: () => void,
-): { deleteTask: () => Promise<void>; isDeleting: boolean } {
-  const confirm = useConfirm();
+interface TaskDeletion {
+  /** Says what the deletion does to the schedule. */
+  getConfirmation: () => DeleteConfirmation;
+  deleteTask: () => Promise<void>;
+  isDeleting: boolean;
+}
+
+export function useDeleteTask(task: Task, today: string): TaskDeletion {
   const writer = useRecordWriter();
   const input = usePlanInput(task.projectId);
   const schedule = useSchedule(task.projectId);
@@ -42,7 +41,7 @@ export function useDeleteTask(
       }));
   }
 
-  async function deleteTask(): Promise<void> {
+  function getConfirmation(): DeleteConfirmation {
     const changes = planTaskDeletion(input.tasks, task.id);
     const tasks = applyTaskChanges(input.tasks, changes);
     const handoverText = describeHandoverMove(
@@ -54,27 +53,24 @@ export function useDeleteTask(
       changes.relinked.length > 0
         ? 'Tasks that wait for it will follow the work before it. '
         : '';
-    const isConfirmed = await confirm({
+    return {
       title: `Delete “${task.name}”?`,
       message: `${handoverText}. ${linkText}Its photos and payments are kept.`,
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (!isConfirmed) {
-      return;
-    }
+    };
+  }
+
+  async function deleteTask(): Promise<void> {
     setIsDeleting(true);
     try {
       await writer.write(task.projectId, [
         ...planStageDates(),
-        ...toTaskEdits(changes),
+        ...toTaskEdits(planTaskDeletion(input.tasks, task.id)),
       ]);
-      onDeleted();
     } catch (error) {
       setIsDeleting(false);
-      showNotice(getWriteErrorMessage(error), 'error');
+      throw error;
     }
   }
 
-  return { deleteTask, isDeleting };
+  return { getConfirmation, deleteTask, isDeleting };
 }

@@ -1,11 +1,12 @@
 import { View } from 'react-native';
 
-import { Text } from './Text';
-import { useConfirm } from './useConfirm';
-import type { Defect, Expense } from '../api/records';
-import { findPaymentRisks } from '../domain/payments/paymentRisks';
-import { useRecords } from '../hooks/useRecords';
-import { useSchedule } from '../hooks/useSchedule';
+import type { Defect, Expense } from '../../../shared/api/records';
+import { formatCount } from '../../../shared/domain/formatCount';
+import { findPaymentRisks } from '../../../shared/domain/payments/paymentRisks';
+import { useRecords } from '../../../shared/hooks/useRecords';
+import { useSchedule } from '../../../shared/hooks/useSchedule';
+import { Text } from '../../../shared/ui/Text';
+import { useConfirm } from '../../../shared/ui/useConfirm';
 
 const MAX_LISTED_DEFECT_COUNT = 4;
 
@@ -61,7 +62,7 @@ export function useConfirmPayment(
     return confirm({
       title:
         defectCount > 0
-          ? `${defectCount} ${defectCount === 1 ? 'defect is' : 'defects are'} still open`
+          ? `${formatCount(defectCount, 'defect is', 'defects are')} still open`
           : 'Pay ahead of the work?',
       message: sentences.filter(Boolean).join(' '),
       details: defectCount > 0 ? renderDefects(uncheckedDefects) : undefined,

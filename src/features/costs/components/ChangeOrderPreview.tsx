@@ -11,7 +11,7 @@ import {
 } from '../domain/changeOrderForm';
 import { useChangeImpact } from '../hooks/useChangeImpact';
 
-interface ChangePreviewProps {
+interface ChangeOrderPreviewProps {
   projectId: string;
   /** Undefined for a new order. */
   order: ChangeOrder | undefined;
@@ -19,11 +19,11 @@ interface ChangePreviewProps {
 }
 
 /** The effect of the typed cost and days, once they are valid. */
-export function ChangePreview({
+export function ChangeOrderPreview({
   projectId,
   order,
   control,
-}: ChangePreviewProps): ReactElement | null {
+}: ChangeOrderPreviewProps): ReactElement | null {
   const getImpact = useChangeImpact(projectId);
   const [direction, cost, days] = useWatch({
     control,
