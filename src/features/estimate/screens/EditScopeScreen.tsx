@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import type { Task } from '../../../shared/api/records';
 import { calculateProjectSchedule } from '../../../shared/domain/schedule/calculateProjectSchedule';
@@ -15,25 +15,17 @@ import { useScreenForm } from '../../../shared/ui/form/useScreenForm';
 import type { RootScreenProps } from '../../../shared/ui/routes';
 import { Screen } from '../../../shared/ui/Screen';
 import { ScreenScroll } from '../../../shared/ui/ScreenScroll';
-import { useConfirm, type ConfirmOptions } from '../../../shared/ui/useConfirm';
 import { PlanEditPreview } from '../components/PlanEditPreview';
 import { ScopeFields } from '../components/ScopeFields';
 import { ScopeFooter } from '../components/ScopeFooter';
+import {
+  StartedTasksDialog,
+  type StartedTasksChoice,
+  type StartedTasksDialogProps,
+} from '../components/StartedTasksDialog';
 import { planScopeEdit, planScopeTasks } from '../domain/planScopeEdit';
 import { SCOPE_SCHEMA, type Scope } from '../domain/scopeSchema';
 import { useScopeDraft } from '../hooks/useScopeDraft';
-
-function createStartedTasksQuestion(startedTasks: Task[]): ConfirmOptions {
-  const names = startedTasks.map(task => task.name).join(', ');
-  return {
-    title: `Already started: ${names}`,
-    message:
-      'This work is leaving your estimate. Remove it from your timeline too, with its progress?',
-    confirmLabel: 'Remove from timeline',
-    cancelLabel: 'Keep on timeline',
-    isDestructive: true,
-  };
-}
 
 export function EditScopeScreen({
   route,
@@ -46,7 +38,7 @@ export function EditScopeScreen({
   const { createId } = useServices();
   const today = useToday();
   const writer = useRecordWriter();
-  const confirm = useConfirm();
+  const [dialog, setDialog] = useState<StartedTasksDialogProps | null>(null);
   const context = {
     project,
     lines,
@@ -55,17 +47,32 @@ export function EditScopeScreen({
     createId,
   };
 
+  async function askAboutStartedTasks(startedTasks: Task[]) {
+    const choice = await new Promise<StartedTasksChoice>(resolve =>
+      setDialog({
+        taskNames: startedTasks.map(task => task.name),
+        onClosed: resolve,
+      }),
+    );
+    setDialog(null);
+    return choice;
+  }
+
   async function saveScope(_: Scope, changes: Partial<Scope>) {
     const { startedTasks } = planScopeTasks(
       context,
       changes.categoryIds ?? project.categoryIds,
     );
-    const shouldDeleteStartedTasks =
-      startedTasks.length > 0 &&
-      (await confirm(createStartedTasksQuestion(startedTasks)));
-    await writer.write(
+    const choice =
+      startedTasks.length > 0
+        ? await askAboutStartedTasks(startedTasks)
+        : 'keep';
+    if (choice === 'cancel') {
+      return false;
+    }
+    return writer.write(
       projectId,
-      planScopeEdit(context, changes, shouldDeleteStartedTasks),
+      planScopeEdit(context, changes, choice === 'remove'),
     );
   }
 
@@ -116,6 +123,7 @@ export function EditScopeScreen({
       <ScreenScroll>
         <ScopeFields draft={draft} propertyTypeId={project.propertyTypeId} />
       </ScreenScroll>
+      {dialog ? <StartedTasksDialog {...dialog} /> : null}
     </Screen>
   );
 }

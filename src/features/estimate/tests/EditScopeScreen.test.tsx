@@ -10,6 +10,18 @@ async function toggleCategory(name: RegExp) {
   fireEvent.press(await screen.findByRole('checkbox', { name }));
 }
 
+async function saveWithoutStartedPainting() {
+  const records = buildSmallProject();
+  const task = records.task.map(record => ({
+    ...record,
+    status: 'in_progress' as const,
+  }));
+  const app = await openEstimate({ ...records, task });
+  await toggleCategory(/^Painting/);
+  await pressButton('Save');
+  return app;
+}
+
 function getNames(tasks: Task[]): string[] {
   return tasks.map(task => task.name).sort();
 }
@@ -61,14 +73,7 @@ describe('Edit scope', () => {
   ])(
     'follows the answer %p about a task that has started',
     async (answer, taskNames) => {
-      const records = buildSmallProject();
-      const task = records.task.map(record => ({
-        ...record,
-        status: 'in_progress' as const,
-      }));
-      const { listSynced } = await openEstimate({ ...records, task });
-      await toggleCategory(/^Painting/);
-      await pressButton('Save');
+      const { listSynced } = await saveWithoutStartedPainting();
 
       await pressButton(answer);
 
@@ -80,6 +85,25 @@ describe('Edit scope', () => {
       expect(getNames(listSynced('task'))).toEqual(taskNames);
     },
   );
+
+  it.each([
+    ['Cancel', () => pressButton('Cancel')],
+    [
+      'a dismissal',
+      async () =>
+        fireEvent(await screen.findByText(/^Already started/), 'requestClose'),
+    ],
+  ])('stays in the form and saves nothing after %s', async (_, closeDialog) => {
+    const { listSynced } = await saveWithoutStartedPainting();
+
+    await closeDialog();
+
+    await screen.findByRole('button', { name: 'Save', disabled: false });
+    expect(screen.getByText(/^Estimate changes from/)).toBeOnTheScreen();
+    expect(listSynced('project')).toMatchObject([
+      { categoryIds: ['flooring', 'painting'] },
+    ]);
+  });
 
   it("restores a category's overrides when it returns to the scope", async () => {
     const { estimateLine } = buildSmallProject({}, { rateOverride: 60 });
