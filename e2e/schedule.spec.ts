@@ -205,3 +205,20 @@ test('500 tasks of 120 days mount only what is near the viewport', async ({
     await page.getByTestId('gantt-chart').locator('*').count(),
   ).toBeLessThan(600);
 });
+
+test("clearing a new task's duration does not move the field", async ({
+  page,
+  account,
+}) => {
+  await account.saveRecords(buildUniqueProject());
+  await signIn(page, account.email);
+  await openProject(page, 'Tampines flat', 'Tasks');
+  await pressButton(page, 'Add task');
+  const duration = page.getByLabel('Working days', { exact: true });
+  const boxBefore = await duration.boundingBox();
+
+  await duration.fill('');
+
+  await expect(page.getByText(/^Handover (stays|moves)/)).toBeHidden();
+  expect(await duration.boundingBox()).toEqual(boxBefore);
+});

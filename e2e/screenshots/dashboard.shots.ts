@@ -5,6 +5,7 @@ import {
   expect,
   getRelativeDate,
   openProject,
+  openTab,
   signIn,
   test,
 } from '../support/fixtures';
@@ -14,6 +15,46 @@ test('a new project', async ({ page, account }) => {
   await signIn(page, account.email);
   await openProject(page, 'Tampines flat');
   await capture(page, 'dashboard-new');
+  await page
+    .getByText('Latest photos')
+    .evaluate(element => element.scrollIntoView());
+  await capture(page, 'dashboard-new-end');
+});
+
+test('a completed project', async ({ page, account }) => {
+  const plan = buildUniqueProject({
+    startDate: getRelativeDate(-40),
+    budgetSgd: 9000,
+  });
+  const projectId = plan.project[0].id;
+  await account.saveRecords({
+    ...plan,
+    task: plan.task.map(task => ({
+      ...task,
+      status: 'done' as const,
+      percentDone: 100,
+    })),
+    expense: [
+      buildExpense({
+        projectId,
+        amount: 5850,
+        paid: true,
+        date: getRelativeDate(-35),
+      }),
+      buildExpense({
+        projectId,
+        amount: 2400,
+        paid: true,
+        categoryId: 'painting',
+        date: getRelativeDate(-25),
+      }),
+    ],
+  });
+  await signIn(page, account.email);
+  await openProject(page, 'Tampines flat');
+  await capture(page, 'dashboard-completed');
+  await openTab(page, 'Tasks');
+  await capture(page, 'tasks-completed');
 });
 
 test('a late project with a long name and the largest amounts', async ({

@@ -12,6 +12,7 @@ import { IconTile } from '../../../shared/ui/IconTile';
 import { ListCard } from '../../../shared/ui/ListCard';
 import { ListRow } from '../../../shared/ui/ListRow';
 import { SectionHeader } from '../../../shared/ui/SectionHeader';
+import { TaskAlertBadges } from '../../tasks';
 
 const MAX_ROW_COUNT = 3;
 
@@ -23,11 +24,9 @@ interface ThisWeekProps {
 }
 
 function TaskBadge({ task }: { task: ScheduledTask }): ReactElement | null {
-  if (task.isOverdue) {
-    return <Badge tone="warning" label="Overdue" />;
-  }
-  if (task.status === 'blocked') {
-    return <Badge tone="destructive" label="Blocked" />;
+  const isBlocked = task.status === 'blocked';
+  if (task.isOverdue || isBlocked) {
+    return <TaskAlertBadges isOverdue={task.isOverdue} isBlocked={isBlocked} />;
   }
   return task.status === 'in_progress' ? (
     <Badge tone="accent" label={`${task.percentDone}%`} />

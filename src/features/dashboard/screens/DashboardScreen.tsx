@@ -67,13 +67,13 @@ export function DashboardScreen({
         <BudgetCard projectId={projectId} />
         <PaymentSummary projectId={projectId} />
         <TaskCounts counts={schedule.taskCountByStatus} onSelect={openTasks} />
+        <LatestPhotos projectId={projectId} />
         <ThisWeek
           schedule={schedule}
           today={today}
           onOpenTask={openTask}
           onOpenAll={() => openTasks()}
         />
-        <LatestPhotos projectId={projectId} />
       </ScreenScroll>
     </Screen>
   );

@@ -47,6 +47,9 @@ export function TaskEditor({
   }
 
   const bannerTask = preview && !preview.hasCycle ? preview.task : savedTask;
+  const timingBanner = bannerTask ? (
+    <TimingBanner task={bannerTask} savedTask={savedTask} today={today} />
+  ) : null;
   const progressFields = (
     <ProgressFields form={form} hasPercent={!isHandover} />
   );
@@ -77,11 +80,15 @@ export function TaskEditor({
       }
     >
       <ScreenScroll spacing="form">
-        {bannerTask ? (
-          <TimingBanner task={bannerTask} savedTask={savedTask} today={today} />
-        ) : null}
+        {isNew ? null : timingBanner}
         {isNew ? null : progressFields}
-        <TextField control={control} name="name" label="Name" />
+        <TextField
+          control={control}
+          name="name"
+          label="Name"
+          placeholder="Fridge delivery"
+          autoFocus={isNew}
+        />
         {isHandover ? null : (
           <>
             <WorkFields control={control} />
@@ -94,6 +101,8 @@ export function TaskEditor({
           </>
         )}
         <EarliestStartField control={control} />
+        {/* A new task has no banner while its duration is invalid, so the banner follows the fields. */}
+        {isNew ? timingBanner : null}
         {isHandover ? null : (
           <ListCard>
             <SwitchField

@@ -15,10 +15,10 @@ import { Button } from '../../../shared/ui/Button';
 import { ChipGroup } from '../../../shared/ui/ChipGroup';
 import { EmptyState } from '../../../shared/ui/EmptyState';
 import { FloatingButton } from '../../../shared/ui/FloatingButton';
-import { ListCardItem } from '../../../shared/ui/ListCardItem';
 import { useRootNavigation } from '../../../shared/ui/routes/useRootNavigation';
 import { getRowPosition } from '../../../shared/ui/rowPosition';
 import { ScreenList } from '../../../shared/ui/ScreenList';
+import { useHasRoomForRowIcon } from '../../../shared/ui/useHasRoomForRowIcon';
 import { useCollapsedTasks } from '../hooks/useCollapsedTasks';
 import { useToggleDone } from '../hooks/useToggleDone';
 
@@ -46,7 +46,8 @@ export function TaskList({
   const navigation = useRootNavigation();
   const schedule = useSchedule(projectId);
   const today = useToday();
-  const toggleDone = useToggleDone();
+  const toggleDone = useToggleDone(projectId);
+  const hasIcon = useHasRoomForRowIcon();
   const openTask = useCallback(
     (taskId?: string) =>
       navigation.navigate('TaskDetail', { projectId, taskId }),
@@ -58,6 +59,8 @@ export function TaskList({
     filter === 'all'
       ? schedule.tasks.slice(collapsedCount)
       : schedule.tasks.filter(task => task.status === filter);
+  // On a small screen, the floating button would cover the action of an empty filter.
+  const canAddTask = filter === 'all' || tasks.length > 0;
   const filterOptions = [
     {
       value: 'all' as const,
@@ -72,19 +75,19 @@ export function TaskList({
   return (
     <>
       <ScreenList
-        hasFloatingButton
+        hasFloatingButton={canAddTask}
         isRefreshable
         data={tasks}
         keyExtractor={task => task.id}
         renderItem={({ item, index }) => (
-          <ListCardItem position={getRowPosition(index, tasks.length)}>
-            <TaskRow
-              task={item}
-              today={today}
-              onPress={openTask}
-              onToggleDone={toggleDone}
-            />
-          </ListCardItem>
+          <TaskRow
+            task={item}
+            position={getRowPosition(index, tasks.length)}
+            today={today}
+            hasIcon={hasIcon}
+            onPress={openTask}
+            onToggleDone={toggleDone}
+          />
         )}
         ListHeaderComponent={
           <View className="gap-3 pb-3">
@@ -124,7 +127,9 @@ export function TaskList({
           />
         }
       />
-      <FloatingButton label="Add task" onPress={() => openTask()} />
+      {canAddTask ? (
+        <FloatingButton label="Add task" onPress={() => openTask()} />
+      ) : null}
     </>
   );
 }

@@ -16,7 +16,7 @@ export function WorkFields({
 }: Pick<TaskDraftForm, 'control'>): ReactElement {
   const { workCategories } = useCatalogue();
   const categoryOptions = [
-    { value: '', label: 'No category' },
+    { value: '', label: 'None' },
     ...workCategories
       .filter(category => !category.isExpenseOnly)
       .map(({ id, name }) => ({ value: id, label: name })),

@@ -1,6 +1,5 @@
-import { useCallback, useRef } from 'react';
+import { useRef } from 'react';
 
-import type { Task } from '../../../shared/api/records';
 import { getWriteErrorMessage } from '../../../shared/application/store/recordLimits';
 import {
   applyStatus,
@@ -9,26 +8,27 @@ import {
 import { useRecordWriter } from '../../../shared/hooks/useRecordWriter';
 import { showNotice } from '../../../shared/ui/notices';
 
-/** Marks a task done. A second call undoes the first, and restores its progress. */
-export function useToggleDone(): (task: Task) => void {
+export type ToggleDone = (taskId: string, current: TaskProgress) => void;
+
+/**
+ * Marks a task done. A second call undoes the first, and restores its progress.
+ * It does not use `useWriteAction`, which would ignore a quick tap on another row.
+ */
+export function useToggleDone(projectId: string): ToggleDone {
   const writer = useRecordWriter();
   const previousByIdRef = useRef(new Map<string, TaskProgress>());
 
-  return useCallback(
-    ({ id, projectId, status, percentDone }) => {
-      const current = { status, percentDone };
-      const previous = previousByIdRef.current.get(id);
-      if (status !== 'done') {
-        previousByIdRef.current.set(id, current);
-      }
-      const next =
-        status === 'done'
-          ? (previous ?? applyStatus(current, 'in_progress'))
-          : applyStatus(current, 'done');
-      writer
-        .update('task', projectId, id, next)
-        .catch(error => showNotice(getWriteErrorMessage(error), 'error'));
-    },
-    [writer],
-  );
+  return (taskId, current) => {
+    const isDone = current.status === 'done';
+    const previous = previousByIdRef.current.get(taskId);
+    if (!isDone) {
+      previousByIdRef.current.set(taskId, current);
+    }
+    const next = isDone
+      ? (previous ?? applyStatus(current, 'in_progress'))
+      : applyStatus(current, 'done');
+    writer
+      .update('task', projectId, taskId, next)
+      .catch(error => showNotice(getWriteErrorMessage(error), 'error'));
+  };
 }

@@ -128,3 +128,17 @@ test('the list says how late the project is and why', async () => {
     await screen.findByText('Running 6 days late: Hacking'),
   ).toBeOnTheScreen();
 });
+
+test.each(['1–3 Mar · Critical', '1–2 Mar · 5 spare days'])(
+  'a row states its dates and slack: %s',
+  async text => {
+    await renderTasks([
+      HACKING,
+      TILING,
+      { ...PAINTING, predecessorIds: [] },
+      HANDOVER,
+    ]);
+
+    expect(await screen.findByText(text)).toBeOnTheScreen();
+  },
+);
