@@ -123,6 +123,13 @@ function buildActiveProject() {
         vendorId: curtainShop.id,
       }),
       buildExpense({
+        projectId,
+        date: getRelativeDate(-12),
+        note: 'Aircon trunking',
+        amount: 1450,
+        categoryId: 'aircon',
+      }),
+      buildExpense({
         ...paid(-2),
         note: 'Rewiring and DB box',
         amount: 6120,
@@ -172,7 +179,6 @@ test('costs of a new project', async ({ page, account }) => {
   await account.saveRecords(buildUniqueProject({ name: NAME }));
   await signIn(page, account.email);
   await openProject(page, NAME);
-  await capture(page, 'costs-budget-none');
   await pressButton(page, 'Set a budget');
   await capture(page, 'costs-budget-sheet');
   await pressButton(page, 'Close');
@@ -215,11 +221,11 @@ test('expenses of a project in progress', async ({ page, account }) => {
   await pressButton(page, 'Back');
   await chooseSegment(page, 'By vendor');
   await capture(page, 'costs-by-vendor');
-  await scrollToText(page, 'Unpaid');
+  await scrollToText(page, 'To pay');
   await capture(page, 'costs-expenses-list');
-  await pressButton(page, 'Show all 3 upcoming payments');
-  await scrollToText(page, 'Upcoming');
-  await capture(page, 'costs-upcoming-expanded');
+  await pressButton(page, 'Show all 4 unpaid expenses');
+  await scrollToText(page, 'To pay');
+  await capture(page, 'costs-unpaid-expanded');
 
   await pressButton(page, /^Carpentry stage/);
   await capture(page, 'costs-expense-stage');
@@ -237,9 +243,11 @@ test('expenses of a project in progress', async ({ page, account }) => {
   await pressButton(page, 'Cancel');
   await pressButton(page, 'Back');
 
+  await pressButton(page, 'Search and filter');
+  await capture(page, 'costs-search');
   await page.getByLabel('Search expenses').fill('marble');
   await capture(page, 'costs-expenses-no-match');
-  await pressButton(page, 'Show all expenses');
+  await pressButton(page, 'Close search');
   await page.context().setOffline(true);
   await pressButton(page, 'Mark paid: Shower niche');
   await expect(
@@ -260,6 +268,10 @@ test('change orders and vendors', async ({ page, account }) => {
   await pressButton(page, /^Extra power points/);
   await capture(page, 'costs-change-edit');
   await pressButton(page, 'Back');
+  await pressButton(page, /^Shower niche/);
+  await page.getByLabel('Cost difference').fill('650');
+  await capture(page, 'costs-change-linked-expense');
+  await pressButton(page, 'Save');
 
   await chooseSegment(page, 'Vendors');
   await capture(page, 'costs-vendors');

@@ -5,10 +5,7 @@ import { IconButton } from './IconButton';
 import { useConfirm, type ConfirmOptions } from './useConfirm';
 import { useWriteAction } from './useWriteAction';
 
-export type DeleteConfirmation = Pick<
-  ConfirmOptions,
-  'title' | 'message' | 'details'
->;
+export type DeleteConfirmation = Partial<ConfirmOptions> & { title: string };
 
 interface DeleteButtonProps {
   /** Read by screen readers. */
@@ -31,9 +28,9 @@ export function DeleteButton({
 
   async function confirmAndDelete() {
     const isConfirmed = await confirm({
-      ...getConfirmation(),
       confirmLabel: 'Delete',
       isDestructive: true,
+      ...getConfirmation(),
     });
     if (isConfirmed) {
       await onDelete();

@@ -1,3 +1,4 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Target from 'lucide-react-native/icons/target';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
@@ -14,8 +15,11 @@ import { useTotals } from '../../../shared/hooks/useTotals';
 import { Badge } from '../../../shared/ui/Badge';
 import { Card } from '../../../shared/ui/Card';
 import { Icon } from '../../../shared/ui/Icon';
+import { useRootNavigation } from '../../../shared/ui/routes/useRootNavigation';
 import { StatusStrip } from '../../../shared/ui/StatusStrip';
 import { Text } from '../../../shared/ui/Text';
+import { formatRemainingBudget } from '../domain/formatRemainingBudget';
+import { useOutOfScopeSpend } from '../hooks/useOutOfScopeSpend';
 
 function BudgetBadge({ budget }: { budget: BudgetState }): ReactElement {
   if (budget.isOver) {
@@ -32,7 +36,7 @@ function BudgetBadge({ budget }: { budget: BudgetState }): ReactElement {
   ) : (
     <Badge
       tone="success"
-      label={`${formatMoney(budget.remainingCents)} left`}
+      label={`${formatRemainingBudget(budget.remainingCents)} left`}
     />
   );
 }
@@ -65,13 +69,21 @@ function BudgetHeading({
 
 /** The Dashboard's card of budget, spend and forecast. */
 export function BudgetCard({ projectId }: { projectId: string }): ReactElement {
+  const navigation = useRootNavigation();
   const totals = useTotals(projectId);
+  const outOfScope = useOutOfScopeSpend(projectId);
   const { budget, committedOverForecastCents } = totals;
   const [openSheet, setOpenSheet] = useState<'budget' | 'forecast' | null>(
     null,
   );
   const editBudget = () => setOpenSheet('budget');
+  const openForecast = () => setOpenSheet('forecast');
   const closeSheet = () => setOpenSheet(null);
+
+  function editScope() {
+    closeSheet();
+    navigation.navigate('EditScope', { projectId });
+  }
 
   return (
     <Card variant="flush">
@@ -83,10 +95,7 @@ export function BudgetCard({ projectId }: { projectId: string }): ReactElement {
             Spending
           </Text>
         )}
-        <BudgetFigures
-          totals={totals}
-          onOpenForecast={() => setOpenSheet('forecast')}
-        />
+        <BudgetFigures totals={totals} onOpenForecast={openForecast} />
       </View>
       {budget && budget.forecastOverCents > 0 ? (
         <StatusStrip
@@ -102,6 +111,18 @@ export function BudgetCard({ projectId }: { projectId: string }): ReactElement {
           label={`Committed is ${formatMoney(committedOverForecastCents)} above the forecast`}
         />
       ) : null}
+      {outOfScope.cents > 0 ? (
+        <StatusStrip
+          tone="warning"
+          icon={CircleAlert}
+          label={`${formatMoney(outOfScope.cents)} of work is not in the forecast`}
+          action={{
+            label: 'Review',
+            accessibilityLabel: 'Review work that is not in the forecast',
+            onPress: openForecast,
+          }}
+        />
+      ) : null}
       {budget ? null : (
         <StatusStrip
           tone="accent"
@@ -115,6 +136,8 @@ export function BudgetCard({ projectId }: { projectId: string }): ReactElement {
       ) : null}
       <ForecastSheet
         totals={totals}
+        outOfScope={outOfScope}
+        onEditScope={editScope}
         isOpen={openSheet === 'forecast'}
         onClose={closeSheet}
       />

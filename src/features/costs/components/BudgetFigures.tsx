@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { LimitMarker } from './LimitMarker';
 import { formatMoney } from '../../../shared/domain/money/formatMoney';
 import type { Totals } from '../../../shared/domain/totals/calculateTotals';
 import { Icon } from '../../../shared/ui/Icon';
@@ -70,16 +71,20 @@ export function BudgetFigures({
     : `a ${formatMoney(forecast.totalCents)} forecast`;
   return (
     <View className="gap-2.5">
-      <ProgressBar
-        label={`${formatMoney(paidCents)} paid and ${formatMoney(committedCents)} committed of ${scaleText}`}
-        size="thick"
-        fraction={paidCents / scaleCents}
-        color={barColors.paid}
-        secondary={{
-          fraction: committedCents / scaleCents,
-          color: barColors.committed,
-        }}
-      />
+      <LimitMarker
+        fraction={budget?.isOver ? budget.budgetCents / scaleCents : null}
+      >
+        <ProgressBar
+          label={`${formatMoney(paidCents)} paid and ${formatMoney(committedCents)} committed of ${scaleText}`}
+          size="thick"
+          fraction={paidCents / scaleCents}
+          color={barColors.paid}
+          secondary={{
+            fraction: committedCents / scaleCents,
+            color: barColors.committed,
+          }}
+        />
+      </LimitMarker>
       <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-2">
         <BarFigure label="Paid" cents={paidCents} color={barColors.paid} />
         <BarFigure

@@ -24,12 +24,13 @@ const STATUS_STRIPS = {
 } as const;
 
 function Deltas({ order }: { order: ChangeOrder }): ReactElement {
-  const { costDelta, daysDelta } = order;
+  const { costDelta, daysDelta, status } = order;
+  const costColor = costDelta < 0 ? 'success' : 'foreground';
   return (
     <View className="items-end self-start">
       <Text
         weight="semibold"
-        color={costDelta < 0 ? 'success' : 'foreground'}
+        color={status === 'rejected' ? 'mutedForeground' : costColor}
         isTabular
       >
         {costDelta === 0
@@ -56,11 +57,12 @@ export function ChangeOrderCard({
 }: ChangeOrderCardProps): ReactElement {
   const navigation = useRootNavigation();
   const { id: changeOrderId, projectId, title, status, costDelta } = order;
-  const describeAction = (label: string) => ({
+  const getActionLabels = (label: string) => ({
     label,
     accessibilityLabel: `${label}: ${title}`,
   });
-  const expenseLabel = `${linkedExpense ? 'View' : 'Record'} ${costDelta < 0 ? 'refund' : 'expense'}`;
+  const isRefund = linkedExpense?.isRefund ?? costDelta < 0;
+  const expenseLabel = `${linkedExpense ? 'View' : 'Record'} ${isRefund ? 'refund' : 'expense'}`;
 
   return (
     <Card variant="flush" className="mb-3">
@@ -75,14 +77,14 @@ export function ChangeOrderCard({
       {status === 'proposed' ? (
         <View className="flex-row gap-2 px-4 pb-3">
           <Button
-            {...describeAction('Reject')}
+            {...getActionLabels('Reject')}
             variant="secondary"
             size="small"
             className="flex-1"
             onPress={() => onDecide('rejected')}
           />
           <Button
-            {...describeAction('Approve')}
+            {...getActionLabels('Approve')}
             icon={Check}
             variant="tonal"
             size="small"
@@ -91,9 +93,9 @@ export function ChangeOrderCard({
           />
         </View>
       ) : null}
-      {status === 'approved' && costDelta !== 0 ? (
+      {status === 'approved' && (costDelta !== 0 || linkedExpense) ? (
         <Button
-          {...describeAction(expenseLabel)}
+          {...getActionLabels(expenseLabel)}
           icon={Receipt}
           variant={linkedExpense ? 'secondary' : 'tonal'}
           size="small"
@@ -113,7 +115,7 @@ export function ChangeOrderCard({
           status === 'proposed'
             ? undefined
             : {
-                ...describeAction('Reopen'),
+                ...getActionLabels('Reopen'),
                 onPress: () => onDecide('proposed'),
               }
         }

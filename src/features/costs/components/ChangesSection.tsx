@@ -3,6 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 
 import { ChangeOrderCard } from './ChangeOrderCard';
 import { LeadingFigure } from './LeadingFigure';
+import type { ChangeOrder } from '../../../shared/api/records';
 import {
   formatDate,
   formatDayCount,
@@ -19,6 +20,7 @@ import { useRootNavigation } from '../../../shared/ui/routes/useRootNavigation';
 import { ScreenList } from '../../../shared/ui/ScreenList';
 import { ScreenScroll } from '../../../shared/ui/ScreenScroll';
 import { Text } from '../../../shared/ui/Text';
+import { useConfirm } from '../../../shared/ui/useConfirm';
 import { useWriteAction } from '../../../shared/ui/useWriteAction';
 import { sortChangeOrders } from '../domain/sortChangeOrders';
 import { useChangeDecision } from '../hooks/useChangeDecision';
@@ -55,10 +57,20 @@ export function ChangesSection({
   const navigation = useRootNavigation();
   const orders = useRecords('changeOrder', projectId);
   const expenses = useRecords('expense', projectId);
-  const decide = useChangeDecision(projectId);
+  const { getConfirmation, applyDecision } = useChangeDecision(projectId);
+  const confirm = useConfirm();
   const runWrite = useWriteAction();
   const sortedOrders = useMemo(() => sortChangeOrders(orders), [orders]);
   const addOrder = () => navigation.navigate('ChangeOrderForm', { projectId });
+
+  async function changeStatus(
+    order: ChangeOrder,
+    status: ChangeOrder['status'],
+  ) {
+    if (await confirm(getConfirmation(order, status))) {
+      await applyDecision(order, status);
+    }
+  }
 
   if (orders.length === 0) {
     return (
@@ -86,7 +98,7 @@ export function ChangesSection({
             linkedExpense={expenses.find(
               expense => expense.changeOrderId === order.id,
             )}
-            onDecide={status => runWrite(() => decide(order, status))}
+            onDecide={status => runWrite(() => changeStatus(order, status))}
           />
         )}
       />

@@ -6,12 +6,12 @@ import { formatMoney } from '../../../shared/domain/money/formatMoney';
 import { SectionHeader } from '../../../shared/ui/SectionHeader';
 import type { MonthItem } from '../domain/groupExpenses';
 import {
-  COLLAPSED_UPCOMING_COUNT,
-  type UpcomingItem,
+  COLLAPSED_UNPAID_COUNT,
+  type UnpaidItem,
 } from '../domain/listExpenseItems';
 
 export function MonthHeader({ month }: { month: MonthItem }): ReactElement {
-  const monthTotal = formatMoney(month.monthCents);
+  const monthTotal = formatMoney(month.monthCents, { decimals: 'never' });
   const isFirstMonth = month.runningCents === month.monthCents;
   return (
     <View className="pb-2 pt-3">
@@ -21,37 +21,37 @@ export function MonthHeader({ month }: { month: MonthItem }): ReactElement {
         detail={
           isFirstMonth
             ? monthTotal
-            : `${monthTotal} · ${formatMoney(month.runningCents)} so far`
+            : `${monthTotal} · total ${formatMoney(month.runningCents, { decimals: 'never' })}`
         }
       />
     </View>
   );
 }
 
-interface UpcomingHeaderProps {
-  upcoming: UpcomingItem;
+interface UnpaidHeaderProps {
+  unpaid: UnpaidItem;
   isExpanded: boolean;
   /** Undefined where the group cannot be collapsed. */
   onToggle: (() => void) | undefined;
 }
 
-export function UpcomingHeader({
-  upcoming: { count, cents },
+export function UnpaidHeader({
+  unpaid: { count, cents },
   isExpanded,
   onToggle,
-}: UpcomingHeaderProps): ReactElement {
+}: UnpaidHeaderProps): ReactElement {
   const label = isExpanded ? 'Show fewer' : `Show all ${count}`;
   return (
     <View className="pb-2 pt-3">
       <SectionHeader
         variant="overline"
-        title="Upcoming"
+        title="To pay"
         detail={formatMoney(cents)}
         action={
-          onToggle && count > COLLAPSED_UPCOMING_COUNT
+          onToggle && count > COLLAPSED_UNPAID_COUNT
             ? {
                 label,
-                accessibilityLabel: `${label} upcoming payments`,
+                accessibilityLabel: `${label} unpaid expenses`,
                 onPress: onToggle,
               }
             : undefined

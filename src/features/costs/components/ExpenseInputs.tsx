@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
-import { useWatch, type Control } from 'react-hook-form';
+import type { Control } from 'react-hook-form';
 
 import { CategoryField } from './CategoryField';
+import { PaymentFields } from './PaymentFields';
 import { VendorField } from './VendorField';
 import { AmountField } from '../../../shared/ui/form/AmountField';
-import { DateField } from '../../../shared/ui/form/DateField';
-import { SwitchField } from '../../../shared/ui/form/SwitchField';
 import { TextField } from '../../../shared/ui/form/TextField';
-import { ListCard } from '../../../shared/ui/ListCard';
 import type {
+  ExpenseFormMode,
   ExpenseFormOutput,
   ExpenseFormValues,
 } from '../domain/expenseForm';
@@ -16,8 +15,7 @@ import type {
 interface ExpenseInputsProps {
   projectId: string;
   control: Control<ExpenseFormValues, unknown, ExpenseFormOutput>;
-  /** An unpaid stage takes its amount, category, vendor and date from its quote. */
-  mode: 'new' | 'existing' | 'scheduledStage';
+  mode: ExpenseFormMode;
 }
 
 export function ExpenseInputs({
@@ -25,11 +23,9 @@ export function ExpenseInputs({
   control,
   mode,
 }: ExpenseInputsProps): ReactElement {
-  const [isRefund, isPaid] = useWatch({ control, name: ['isRefund', 'paid'] });
-  const isStage = mode === 'scheduledStage';
   return (
     <>
-      {isStage ? null : (
+      {mode === 'scheduledStage' ? null : (
         <>
           <AmountField
             control={control}
@@ -52,29 +48,7 @@ export function ExpenseInputs({
         label="Note"
         placeholder="What it was for"
       />
-      {isStage ? null : (
-        <DateField control={control} name="date" label="Date" />
-      )}
-      <ListCard>
-        <SwitchField
-          control={control}
-          name="paid"
-          title={isRefund ? 'Received' : 'Paid'}
-          subtitle={
-            isPaid
-              ? undefined
-              : `Listed as still to ${isRefund ? 'come' : 'pay'}`
-          }
-        />
-        {isStage ? null : (
-          <SwitchField
-            control={control}
-            name="isRefund"
-            title="Refund"
-            subtitle="Money back, taken off your totals"
-          />
-        )}
-      </ListCard>
+      <PaymentFields control={control} mode={mode} />
     </>
   );
 }

@@ -7,14 +7,14 @@ import {
 } from 'react';
 import { View, type FlatList } from 'react-native';
 
-import { MonthHeader, UpcomingHeader } from './ExpenseGroupHeader';
+import { MonthHeader, UnpaidHeader } from './ExpenseGroupHeader';
 import { ExpenseRow } from './ExpenseRow';
 import type { Expense } from '../../../shared/api/records';
 import { getDueDate } from '../../../shared/domain/payments/stages';
 import { useSchedule } from '../../../shared/hooks/useSchedule';
 import { useToday } from '../../../shared/hooks/useToday';
-import { ListCardItem } from '../../../shared/ui/ListCardItem';
 import { ScreenList } from '../../../shared/ui/ScreenList';
+import { useHasRoomForRowIcon } from '../../../shared/ui/useHasRoomForRowIcon';
 import {
   listExpenseItems,
   type ExpenseListItem,
@@ -24,7 +24,7 @@ import { useNameLookup } from '../hooks/useNameLookup';
 
 function getItemKey(item: ExpenseListItem): string {
   switch (item.type) {
-    case 'upcoming':
+    case 'unpaid':
       return item.type;
     case 'month':
       return item.date;
@@ -36,10 +36,10 @@ function getItemKey(item: ExpenseListItem): string {
 interface ExpenseListProps {
   projectId: string;
   expenses: readonly Expense[];
-  /** A filtered list shows every upcoming expense. */
+  /** A filtered list shows every unpaid expense. */
   isFiltered?: boolean;
-  header: ReactNode;
-  emptyState: ReactElement;
+  header?: ReactNode;
+  emptyState?: ReactElement;
   ref?: Ref<FlatList<ExpenseListItem>>;
 }
 
@@ -56,18 +56,19 @@ export function ExpenseList({
   const schedule = useSchedule(projectId);
   const today = useToday();
   const markPaid = useMarkPaid(projectId);
+  const hasIcon = useHasRoomForRowIcon();
   const [isExpanded, setIsExpanded] = useState(false);
-  const isUpcomingExpanded = isExpanded || isFiltered;
+  const isUnpaidExpanded = isExpanded || isFiltered;
   const items = useMemo(
-    () => listExpenseItems(expenses, { schedule, today, isUpcomingExpanded }),
-    [expenses, schedule, today, isUpcomingExpanded],
+    () => listExpenseItems(expenses, { schedule, today, isUnpaidExpanded }),
+    [expenses, schedule, today, isUnpaidExpanded],
   );
 
   function renderItem({ item }: { item: ExpenseListItem }) {
-    if (item.type === 'upcoming') {
+    if (item.type === 'unpaid') {
       return (
-        <UpcomingHeader
-          upcoming={item}
+        <UnpaidHeader
+          unpaid={item}
           isExpanded={isExpanded}
           onToggle={isFiltered ? undefined : () => setIsExpanded(!isExpanded)}
         />
@@ -78,15 +79,15 @@ export function ExpenseList({
     }
     const { expense, position } = item;
     return (
-      <ListCardItem position={position}>
-        <ExpenseRow
-          expense={expense}
-          names={names}
-          dueDate={getDueDate(expense, schedule, today)}
-          today={today}
-          onMarkPaid={expense.paid ? undefined : () => markPaid(expense)}
-        />
-      </ListCardItem>
+      <ExpenseRow
+        expense={expense}
+        position={position}
+        names={names}
+        dueDate={getDueDate(expense, schedule, today)}
+        today={today}
+        hasIcon={hasIcon}
+        onMarkPaid={expense.paid ? undefined : markPaid}
+      />
     );
   }
 

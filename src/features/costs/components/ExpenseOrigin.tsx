@@ -12,7 +12,7 @@ import { useToday } from '../../../shared/hooks/useToday';
 import { Banner } from '../../../shared/ui/Banner';
 import { Card } from '../../../shared/ui/Card';
 import { useRootNavigation } from '../../../shared/ui/routes/useRootNavigation';
-import { isScheduledStage } from '../domain/expenseForm';
+import { isScheduledStage } from '../domain/expensePayment';
 import { NO_VENDOR_NAME } from '../domain/vendors';
 import { useNameLookup } from '../hooks/useNameLookup';
 

@@ -1,108 +1,109 @@
 import Clock from 'lucide-react-native/icons/clock';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { memo, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import type { Expense } from '../../../shared/api/records';
 import { formatShortDate } from '../../../shared/domain/calendar/formatDate';
 import { formatMoney } from '../../../shared/domain/money/formatMoney';
 import { getExpenseCents } from '../../../shared/domain/totals/expenseCents';
 import { Badge } from '../../../shared/ui/Badge';
-import { CategoryIcon } from '../../../shared/ui/CategoryIcon';
-import { ListRow } from '../../../shared/ui/ListRow';
+import { getCategoryIcon } from '../../../shared/ui/CategoryIcon';
+import { IconTile } from '../../../shared/ui/IconTile';
+import { ListCardItem } from '../../../shared/ui/ListCardItem';
 import { useRootNavigation } from '../../../shared/ui/routes/useRootNavigation';
+import type { RowPosition } from '../../../shared/ui/rowPosition';
 import { StatusStrip } from '../../../shared/ui/StatusStrip';
 import { Text } from '../../../shared/ui/Text';
-import { describeDueDate } from '../domain/describeDueDate';
+import { describePaymentStatus } from '../domain/describePaymentStatus';
 import type { NameLookup } from '../domain/filterExpenses';
-
-/** Below this width, in points at normal text size, the text needs the icon's space. */
-const MIN_WIDTH_WITH_ICON = 340;
 
 interface ExpenseRowProps {
   expense: Expense;
+  position: RowPosition;
   names: NameLookup;
   dueDate: string;
   today: string;
+  hasIcon: boolean;
   /** Undefined for a paid expense, whose props then stay equal between renders. */
-  onMarkPaid: (() => void) | undefined;
+  onMarkPaid: ((expense: Expense) => void) | undefined;
 }
 
+/** It has fewer views than a `ListRow`, because a long list mounts many. */
 export const ExpenseRow = memo(function ExpenseRow({
   expense,
+  position,
   names,
   dueDate,
   today,
+  hasIcon,
   onMarkPaid,
 }: ExpenseRowProps): ReactElement {
-  const { note, categoryId, vendorId, paid: isPaid, isRefund } = expense;
+  const { id, projectId, note, categoryId, vendorId, isRefund } = expense;
   const navigation = useRootNavigation();
-  const { width, fontScale } = useWindowDimensions();
   const amountText = formatMoney(getExpenseCents(expense), {
     decimals: 'always',
   });
-  const paidLabel = isRefund ? 'Refunded' : 'Paid';
+  const { label, tone, actionLabel } = describePaymentStatus(
+    expense,
+    dueDate,
+    today,
+  );
   const categoryName = names.getCategoryName(categoryId);
   const title = note || categoryName;
-  const source =
-    names.findVendorName(vendorId) ?? (note ? categoryName : undefined);
-  const subtitle = [source, isPaid && formatShortDate(expense.date, today)]
+  const subtitle = [
+    expense.paid && formatShortDate(expense.date, today),
+    names.findVendorName(vendorId) ?? (note && categoryName),
+  ]
     .filter(Boolean)
     .join(' · ');
-  const unpaidStatus = isRefund
-    ? ({ label: 'Refund to come', tone: 'neutral', icon: Undo2 } as const)
-    : { ...describeDueDate(dueDate, today), icon: Clock };
-  const actionLabel = isRefund ? 'Mark received' : 'Mark paid';
 
   return (
-    <>
-      <ListRow
-        title={title}
-        subtitle={subtitle}
-        accessibilityLabel={[
-          title,
-          amountText,
-          isPaid ? paidLabel : unpaidStatus.label,
-          subtitle,
-        ]
+    <ListCardItem position={position}>
+      <Pressable
+        role="button"
+        aria-label={[title, amountText, label, subtitle]
           .filter(Boolean)
           .join(', ')}
-        leading={
-          width / fontScale < MIN_WIDTH_WITH_ICON ? null : (
-            <CategoryIcon categoryId={categoryId} />
-          )
-        }
         onPress={() =>
-          navigation.navigate('ExpenseForm', {
-            projectId: expense.projectId,
-            expenseId: expense.id,
-          })
+          navigation.navigate('ExpenseForm', { projectId, expenseId: id })
         }
-        trailing={
-          <View className="items-end gap-1">
-            <Text
-              weight="semibold"
-              color={isRefund ? 'success' : 'foreground'}
-              isTabular
-            >
-              {amountText}
+        className="min-h-14 flex-row flex-wrap content-center items-center gap-x-3 px-4 py-2.5 active:bg-muted"
+      >
+        {hasIcon ? <IconTile icon={getCategoryIcon(categoryId)} /> : null}
+        <View className="shrink grow basis-[88px]">
+          <Text weight="semibold" numberOfLines={2}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="footnote" color="mutedForeground" numberOfLines={1}>
+              {subtitle}
             </Text>
-            {isPaid ? <Badge tone="success" label={paidLabel} /> : null}
-          </View>
-        }
-      />
-      {onMarkPaid ? (
-        <View className="mx-3 -mt-1 mb-3 overflow-hidden rounded-control">
-          <StatusStrip
-            {...unpaidStatus}
-            action={{
-              label: actionLabel,
-              accessibilityLabel: `${actionLabel}: ${title}`,
-              onPress: onMarkPaid,
-            }}
-          />
+          ) : null}
         </View>
+        <View className="ml-auto items-end gap-0.5">
+          <Text
+            weight="semibold"
+            color={isRefund ? 'success' : 'foreground'}
+            isTabular
+          >
+            {amountText}
+          </Text>
+          {actionLabel ? null : <Badge tone={tone} label={label} />}
+        </View>
+      </Pressable>
+      {actionLabel && onMarkPaid ? (
+        <StatusStrip
+          label={label}
+          tone={tone}
+          icon={isRefund ? Undo2 : Clock}
+          action={{
+            label: actionLabel,
+            accessibilityLabel: `${actionLabel}: ${title}`,
+            onPress: () => onMarkPaid(expense),
+          }}
+        />
       ) : null}
-    </>
+    </ListCardItem>
   );
 });

@@ -2,15 +2,13 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { LimitMarker, MARKER_CLASS_NAME } from './LimitMarker';
 import { formatMoney } from '../../../shared/domain/money/formatMoney';
-import { Button } from '../../../shared/ui/Button';
 import { Icon } from '../../../shared/ui/Icon';
 import { ProgressBar } from '../../../shared/ui/ProgressBar';
 import { Text } from '../../../shared/ui/Text';
-import { getChartColor } from '../../../shared/ui/theme/colors';
 
 const COLLAPSED_ROW_COUNT = 3;
-const TICK_CLASS_NAME = 'h-3 w-0.5 rounded-full bg-foreground';
 
 export interface SpendBar {
   key: string;
@@ -25,11 +23,9 @@ const formatDollars = (cents: number) =>
 
 function SpendRow({
   bar,
-  index,
   scaleCents,
 }: {
   bar: SpendBar;
-  index: number;
   scaleCents: number;
 }): ReactElement {
   const { name, cents, estimateCents, onPress } = bar;
@@ -68,19 +64,13 @@ function SpendRow({
           ) : null}
         </View>
       </View>
-      <View className="justify-center">
+      <LimitMarker fraction={estimateCents ? estimateCents / scaleCents : null}>
         <ProgressBar
           size="thin"
           fraction={cents / scaleCents}
-          color={getChartColor(index)}
+          color={isAboveEstimate ? 'warning' : 'primaryText'}
         />
-        {estimateCents ? (
-          <View
-            className={`absolute -ml-px ${TICK_CLASS_NAME}`}
-            style={{ left: `${(estimateCents / scaleCents) * 100}%` }}
-          />
-        ) : null}
-      </View>
+      </LimitMarker>
     </Pressable>
   );
 }
@@ -95,33 +85,28 @@ export function SpendChart({ bars }: { bars: SpendBar[] }): ReactElement {
   );
   return (
     <View className="-mb-2 -mt-1">
-      {visibleBars.map((bar, index) => (
-        <SpendRow
-          key={bar.key}
-          bar={bar}
-          index={index}
-          scaleCents={scaleCents}
-        />
+      {visibleBars.map(bar => (
+        <SpendRow key={bar.key} bar={bar} scaleCents={scaleCents} />
       ))}
-      <View className="flex-row items-center justify-between">
-        <View className="flex-row items-center gap-1.5">
-          {visibleBars.some(bar => bar.estimateCents) ? (
-            <>
-              <View className={TICK_CLASS_NAME} />
-              <Text variant="caption" color="mutedForeground" className="py-2">
-                Estimate
-              </Text>
-            </>
-          ) : null}
-        </View>
+      <View className="flex-row items-center gap-1.5">
+        {visibleBars.some(bar => bar.estimateCents) ? (
+          <>
+            <View className={`h-3 ${MARKER_CLASS_NAME}`} />
+            <Text variant="footnote" color="mutedForeground" className="py-2">
+              Estimate
+            </Text>
+          </>
+        ) : null}
         {bars.length > COLLAPSED_ROW_COUNT ? (
-          <Button
-            label={isExpanded ? 'Show fewer' : `Show all ${bars.length}`}
-            variant="plain"
-            size="small"
-            className="-mb-1 -mr-3"
+          <Pressable
+            role="button"
             onPress={() => setIsExpanded(!isExpanded)}
-          />
+            className="-mb-2.5 -mr-4 ml-auto min-h-11 px-4 pt-2 active:opacity-60"
+          >
+            <Text variant="label" color="primaryText">
+              {isExpanded ? 'Show fewer' : `Show all ${bars.length}`}
+            </Text>
+          </Pressable>
         ) : null}
       </View>
     </View>

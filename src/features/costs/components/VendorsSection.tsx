@@ -1,12 +1,11 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
-import { LeadingFigure } from './LeadingFigure';
+import { OwedCard } from './OwedCard';
 import { VendorRow } from './VendorRow';
-import { formatMoney } from '../../../shared/domain/money/formatMoney';
 import { useRecords } from '../../../shared/hooks/useRecords';
 import { useTotals } from '../../../shared/hooks/useTotals';
-import { Card } from '../../../shared/ui/Card';
 import { EmptyState } from '../../../shared/ui/EmptyState';
 import { FloatingButton } from '../../../shared/ui/FloatingButton';
 import { ListCardItem } from '../../../shared/ui/ListCardItem';
@@ -50,16 +49,9 @@ export function VendorsSection({
         data={totals}
         keyExtractor={total => total.vendorId ?? NO_VENDOR_NAME}
         ListHeaderComponent={
-          <Card className="mb-3">
-            <LeadingFigure
-              label="Still owed"
-              text={formatMoney(owedCents, { decimals: 'always' })}
-              aside={{
-                label: 'Paid',
-                text: formatMoney(paidCents, { decimals: 'always' }),
-              }}
-            />
-          </Card>
+          <View className="pb-3">
+            <OwedCard owedCents={owedCents} paidCents={paidCents} />
+          </View>
         }
         renderItem={({ item: total, index }) => (
           <ListCardItem position={getRowPosition(index, totals.length)}>

@@ -8,7 +8,7 @@ import {
   type TotalsInput,
 } from '../../../shared/domain/totals/calculateTotals';
 
-export interface Outlook {
+export interface ProjectForecast {
   forecastCents: number;
   /** The forecast above the budget, or 0. */
   overBudgetCents: number;
@@ -16,13 +16,13 @@ export interface Outlook {
 }
 
 export interface ChangeImpact {
-  before: Outlook;
-  after: Outlook;
+  before: ProjectForecast;
+  after: ProjectForecast;
 }
 
 type ProjectState = TotalsInput & Omit<PlanInput, 'changeOrders'>;
 
-function calculateOutlook(state: ProjectState): Outlook {
+function calculateProjectForecast(state: ProjectState): ProjectForecast {
   const { forecast, budget } = calculateTotals(state);
   return {
     forecastCents: forecast.totalCents,
@@ -41,7 +41,7 @@ export function calculateChangeImpact(
     order,
   ];
   return {
-    before: calculateOutlook(state),
-    after: calculateOutlook({ ...state, changeOrders }),
+    before: calculateProjectForecast(state),
+    after: calculateProjectForecast({ ...state, changeOrders }),
   };
 }

@@ -13,6 +13,8 @@ import {
 
 export const MAX_DAYS_ADDED = 365;
 
+const SIGN_PREFIX = /^\s*([-+\u2212])\s*/;
+
 /** The iOS decimal pad has no minus key, so `direction` carries the sign. */
 const DELTA_FIELDS = z.object({
   direction: z.enum(['adds', 'saves']),
@@ -49,6 +51,22 @@ export const CHANGE_ORDER_SCHEMA = DELTA_FIELDS.extend({
 
 export type ChangeOrderFormValues = z.input<typeof CHANGE_ORDER_SCHEMA>;
 export type ChangeOrderFormOutput = z.output<typeof CHANGE_ORDER_SCHEMA>;
+
+/** Splits a leading sign from a typed or pasted cost. `direction` is undefined without one. */
+export function splitCostSign(text: string): {
+  direction?: ChangeOrderFormValues['direction'];
+  cost: string;
+} {
+  const match = SIGN_PREFIX.exec(text);
+  if (!match) {
+    return { cost: text };
+  }
+  const [prefix, sign] = match;
+  return {
+    direction: sign === '+' ? 'adds' : 'saves',
+    cost: text.slice(prefix.length),
+  };
+}
 
 /** Returns null while the cost or the days are invalid. The other fields may be incomplete. */
 export function parseDeltas(

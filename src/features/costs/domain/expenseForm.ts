@@ -3,7 +3,6 @@ import { z } from 'zod';
 import type { ChangeOrder, Expense } from '../../../shared/api/records';
 import { toCents } from '../../../shared/domain/money/cents';
 import { formatAmountInput } from '../../../shared/domain/money/formatMoney';
-import { isPayable } from '../../../shared/domain/payments/stages';
 import {
   createAmountRule,
   DATE_RULE,
@@ -23,6 +22,9 @@ export const EXPENSE_SCHEMA = z.object({
 
 export type ExpenseFormValues = z.input<typeof EXPENSE_SCHEMA>;
 export type ExpenseFormOutput = z.output<typeof EXPENSE_SCHEMA>;
+
+/** A `scheduledStage` takes its amount, category, vendor and date from its quote. */
+export type ExpenseFormMode = 'new' | 'existing' | 'scheduledStage';
 
 export function getExpenseFormValues(expense: Expense): ExpenseFormValues {
   return {
@@ -71,19 +73,4 @@ export function getNewExpenseFormValues({
     paid: false,
     isRefund: changeOrder.costDelta < 0,
   };
-}
-
-/** The fields to write when `expense` is paid. A future date, or a stage's, was only a plan and becomes today. */
-export function getPaymentFields(
-  expense: Expense,
-  today: string,
-): Partial<Pick<Expense, 'paid' | 'date'>> {
-  return expense.quoteId === null && expense.date <= today
-    ? { paid: true }
-    : { paid: true, date: today };
-}
-
-/** The quote's schedule owns these stages, so that they keep adding up to the quote. */
-export function isScheduledStage(expense: Expense): boolean {
-  return expense.quoteId !== null && isPayable(expense);
 }

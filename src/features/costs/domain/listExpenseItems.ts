@@ -1,4 +1,3 @@
-import { isScheduledStage } from './expenseForm';
 import {
   compareNewestFirst,
   groupExpenses,
@@ -13,54 +12,59 @@ import {
 import { sumExpenseCents } from '../../../shared/domain/totals/expenseCents';
 import { getRowPosition } from '../../../shared/ui/rowPosition';
 
-export const COLLAPSED_UPCOMING_COUNT = 2;
+export const COLLAPSED_UNPAID_COUNT = 2;
 
-export interface UpcomingItem {
-  type: 'upcoming';
-  /** Of every upcoming expense, listed or not. */
+export interface UnpaidItem {
+  type: 'unpaid';
+  /** Of every unpaid expense, listed or not. */
   count: number;
   cents: number;
 }
 
-export type ExpenseListItem = UpcomingItem | MonthItem | ExpenseItem;
+export type ExpenseListItem = UnpaidItem | MonthItem | ExpenseItem;
 
 interface ListOptions {
   schedule: TaskLookup;
   today: string;
-  isUpcomingExpanded: boolean;
+  isUnpaidExpanded: boolean;
 }
 
-/** Lists unpaid stages and future bills first, soonest first, and then the other expenses by month. */
+interface DueExpense {
+  expense: Expense;
+  dueDate: string;
+}
+
+/** Orders bills by due date, and the refunds still to come after them. */
+function compareDueFirst(a: DueExpense, b: DueExpense): number {
+  if (a.expense.isRefund !== b.expense.isRefund) {
+    return a.expense.isRefund ? 1 : -1;
+  }
+  if (a.dueDate !== b.dueDate) {
+    return a.dueDate < b.dueDate ? -1 : 1;
+  }
+  return compareNewestFirst(b.expense, a.expense);
+}
+
+/** Lists the unpaid expenses, earliest due date first, and then the paid ones by month. */
 export function listExpenseItems(
   expenses: readonly Expense[],
-  { schedule, today, isUpcomingExpanded }: ListOptions,
+  { schedule, today, isUnpaidExpanded }: ListOptions,
 ): ExpenseListItem[] {
-  const isUpcoming = (expense: Expense) =>
-    isScheduledStage(expense) || (!expense.paid && expense.date > today);
-  const monthItems = groupExpenses(
-    expenses.filter(expense => !isUpcoming(expense)),
-  );
-  const upcoming = expenses
-    .filter(isUpcoming)
-    .map(expense => ({
-      ...expense,
-      date: getDueDate(expense, schedule, today),
-      expense,
-    }))
-    .sort((a, b) => compareNewestFirst(b, a));
-  if (upcoming.length === 0) {
+  const monthItems = groupExpenses(expenses.filter(expense => expense.paid));
+  const unpaid = expenses.filter(expense => !expense.paid);
+  if (unpaid.length === 0) {
     return monthItems;
   }
 
-  const listed = isUpcomingExpanded
-    ? upcoming
-    : upcoming.slice(0, COLLAPSED_UPCOMING_COUNT);
+  const listed = unpaid
+    .map(expense => ({
+      expense,
+      dueDate: getDueDate(expense, schedule, today),
+    }))
+    .sort(compareDueFirst)
+    .slice(0, isUnpaidExpanded ? unpaid.length : COLLAPSED_UNPAID_COUNT);
   return [
-    {
-      type: 'upcoming',
-      count: upcoming.length,
-      cents: sumExpenseCents(upcoming),
-    },
+    { type: 'unpaid', count: unpaid.length, cents: sumExpenseCents(unpaid) },
     ...listed.map(({ expense }, index): ExpenseItem => ({
       type: 'expense',
       expense,

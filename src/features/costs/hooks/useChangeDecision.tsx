@@ -5,7 +5,7 @@ import { formatMoney } from '../../../shared/domain/money/formatMoney';
 import { sumExpenseCents } from '../../../shared/domain/totals/expenseCents';
 import { useRecords } from '../../../shared/hooks/useRecords';
 import { useRecordWriter } from '../../../shared/hooks/useRecordWriter';
-import { useConfirm } from '../../../shared/ui/useConfirm';
+import { useConfirm, type ConfirmOptions } from '../../../shared/ui/useConfirm';
 import { ChangeImpactTable } from '../components/ChangeImpactTable';
 
 /** The order's next status, or its deletion. */
@@ -18,10 +18,14 @@ const VERBS: Record<Decision, string> = {
   deleted: 'Delete',
 };
 
-/** Returns a function that shows a decision's effect, asks, and applies it. It resolves to false if declined. */
-export function useChangeDecision(
-  projectId: string,
-): (order: ChangeOrder, decision: Decision) => Promise<boolean> {
+interface ChangeDecision {
+  /** Shows the decision's effect on the forecast and on Handover. */
+  getConfirmation: (order: ChangeOrder, decision: Decision) => ConfirmOptions;
+  /** Reversing an approval also offers to delete the order's unpaid expense. */
+  applyDecision: (order: ChangeOrder, decision: Decision) => Promise<void>;
+}
+
+export function useChangeDecision(projectId: string): ChangeDecision {
   const writer = useRecordWriter();
   const confirm = useConfirm();
   const expenses = useRecords('expense', projectId);
@@ -51,25 +55,26 @@ export function useChangeDecision(
       : [];
   }
 
-  return async (order, decision) => {
+  function getConfirmation(order: ChangeOrder, decision: Decision) {
     const status = decision === 'deleted' ? 'rejected' : decision;
-    const isConfirmed = await confirm({
+    return {
       title: `${VERBS[decision]} this change?`,
       message: order.title,
       details: <ChangeImpactTable impact={getImpact({ ...order, status })} />,
       confirmLabel: `${VERBS[decision]} change`,
       isDestructive: status === 'rejected',
-    });
-    if (!isConfirmed) {
-      return false;
-    }
+    };
+  }
+
+  async function applyDecision(order: ChangeOrder, decision: Decision) {
     const target = { entity: 'changeOrder', id: order.id } as const;
     await writer.write(projectId, [
       decision === 'deleted'
         ? { ...target, action: 'delete' }
-        : { ...target, action: 'update', fields: { status } },
+        : { ...target, action: 'update', fields: { status: decision } },
       ...(order.status === 'approved' ? await askToDeleteExpenses(order) : []),
     ]);
-    return true;
-  };
+  }
+
+  return { getConfirmation, applyDecision };
 }

@@ -4,7 +4,7 @@ import { useRecordWriter } from '../../../shared/hooks/useRecordWriter';
 import { useToday } from '../../../shared/hooks/useToday';
 import { showNotice } from '../../../shared/ui/notices';
 import { useWriteAction } from '../../../shared/ui/useWriteAction';
-import { getPaymentFields } from '../domain/expenseForm';
+import { getPaymentFields } from '../domain/expensePayment';
 
 export function useMarkPaid(projectId: string): (expense: Expense) => void {
   const writer = useRecordWriter();

@@ -1,70 +1,96 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import type { ChangeOrder } from '../../../shared/api/records';
 import { useRecordEditor } from '../../../shared/hooks/useRecordEditor';
-import { AmountField } from '../../../shared/ui/form/AmountField';
+import { useRecords } from '../../../shared/hooks/useRecords';
+import { useRecordWriter } from '../../../shared/hooks/useRecordWriter';
+import { DeleteButton } from '../../../shared/ui/DeleteButton';
 import { SaveButton } from '../../../shared/ui/form/SaveButton';
-import { SegmentedField } from '../../../shared/ui/form/SegmentedField';
-import { StepperField } from '../../../shared/ui/form/StepperField';
 import { TextField } from '../../../shared/ui/form/TextField';
 import { useScreenForm } from '../../../shared/ui/form/useScreenForm';
-import { IconButton } from '../../../shared/ui/IconButton';
 import type { RootScreenProps } from '../../../shared/ui/routes';
 import { Screen } from '../../../shared/ui/Screen';
 import { ScreenScroll } from '../../../shared/ui/ScreenScroll';
-import { useWriteAction } from '../../../shared/ui/useWriteAction';
 import { ChangeOrderPreview } from '../components/ChangeOrderPreview';
+import { DeltaFields } from '../components/DeltaFields';
+import { LinkedExpenseEffect } from '../components/LinkedExpenseEffect';
 import {
   CHANGE_ORDER_SCHEMA,
   getChangeOrderFormValues,
-  MAX_DAYS_ADDED,
+  type ChangeOrderFormOutput,
 } from '../domain/changeOrderForm';
+import { planLinkedExpense } from '../domain/planLinkedExpense';
 import { useChangeDecision } from '../hooks/useChangeDecision';
-
-const DIRECTIONS = [
-  { value: 'adds', label: 'Adds' },
-  { value: 'saves', label: 'Saves' },
-];
 
 export function ChangeOrderFormScreen({
   route,
 }: RootScreenProps<'ChangeOrderForm'>): ReactElement {
   const { projectId, changeOrderId } = route.params;
-  const decide = useChangeDecision(projectId);
-  const runWrite = useWriteAction();
+  const writer = useRecordWriter();
+  const { getConfirmation, applyDecision } = useChangeDecision(projectId);
   const { record: order, save } = useRecordEditor(
     'changeOrder',
     projectId,
     changeOrderId,
   );
+  const linkedExpense = useRecords('expense', projectId).find(
+    expense => expense.changeOrderId === order?.id,
+  );
+
+  function saveOrder(
+    values: ChangeOrderFormOutput,
+    changes: Partial<ChangeOrderFormOutput>,
+  ) {
+    if (!order || !linkedExpense || changes.costDelta === undefined) {
+      return save(values, changes);
+    }
+    const { edit } = planLinkedExpense(
+      linkedExpense,
+      order.costDelta,
+      changes.costDelta,
+    );
+    return writer.write(projectId, [
+      {
+        action: 'update',
+        entity: 'changeOrder',
+        id: order.id,
+        fields: changes,
+      },
+      ...(edit ? [edit] : []),
+    ]);
+  }
+
   const form = useScreenForm({
     schema: CHANGE_ORDER_SCHEMA,
     defaultValues: getChangeOrderFormValues(order),
-    onSave: save,
+    onSave: saveOrder,
   });
   const { control } = form;
-
-  async function deleteOrder(existingOrder: ChangeOrder) {
-    if (await decide(existingOrder, 'deleted')) {
-      form.leave();
-    }
-  }
 
   return (
     <Screen
       title={order ? 'Edit change order' : 'New change order'}
       actions={
         order ? (
-          <IconButton
-            icon={Trash2}
+          <DeleteButton
             label="Delete change order"
-            onPress={() => runWrite(() => deleteOrder(order))}
+            getConfirmation={() => getConfirmation(order, 'deleted')}
+            onDelete={() => applyDecision(order, 'deleted')}
+            onDeleted={form.leave}
           />
         ) : null
       }
-      footer={<SaveButton form={form} />}
+      footer={
+        <>
+          {order && linkedExpense ? (
+            <LinkedExpenseEffect
+              order={order}
+              expense={linkedExpense}
+              control={control}
+            />
+          ) : null}
+          <SaveButton form={form} />
+        </>
+      }
     >
       <ScreenScroll spacing="form">
         <TextField
@@ -74,28 +100,7 @@ export function ChangeOrderFormScreen({
           placeholder="Extra power points"
           autoFocus={!order}
         />
-        <View className="gap-2">
-          <SegmentedField
-            control={control}
-            name="direction"
-            label="Cost"
-            options={DIRECTIONS}
-          />
-          <AmountField
-            control={control}
-            name="cost"
-            label="Cost difference"
-            isLabelHidden
-          />
-        </View>
-        <StepperField
-          control={control}
-          name="days"
-          label="Days added"
-          hint="Working days before handover"
-          min={0}
-          max={MAX_DAYS_ADDED}
-        />
+        <DeltaFields control={control} />
         <TextField
           control={control}
           name="reason"

@@ -1,7 +1,11 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
-import type { ComponentType, ReactElement } from 'react';
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ComponentType, type ReactElement } from 'react';
 
 import { useProject } from '../../../shared/hooks/useProject';
+import { useRecords } from '../../../shared/hooks/useRecords';
+import { IconButton } from '../../../shared/ui/IconButton';
 import type { Option } from '../../../shared/ui/option';
 import type {
   ProjectTabProps,
@@ -12,6 +16,7 @@ import { Screen } from '../../../shared/ui/Screen';
 import { SegmentedControl } from '../../../shared/ui/SegmentedControl';
 import { ShareButton } from '../../exports';
 import { ChangesSection } from '../components/ChangesSection';
+import { ExpenseSearch } from '../components/ExpenseSearch';
 import { ExpensesSection } from '../components/ExpensesSection';
 import { VendorsSection } from '../components/VendorsSection';
 
@@ -35,25 +40,43 @@ export function CostsScreen({
   const project = useProject(projectId);
   const navigation = useNavigation<NavigationProp<ProjectTabRoutes, 'Costs'>>();
   const section = params?.section ?? 'expenses';
+  const hasExpenses = useRecords('expense', projectId).length > 0;
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
+  const canSearch = section === 'expenses' && (hasExpenses || isSearchOpen);
   const Section = {
-    expenses: ExpensesSection,
+    expenses: isSearchOpen ? ExpenseSearch : ExpensesSection,
     changes: ChangesSection,
     quotes: QuoteList,
     vendors: VendorsSection,
   }[section];
+
+  function selectSection(nextSection: CostsSection) {
+    setIsSearchOpen(false);
+    navigation.setParams({ section: nextSection });
+  }
+
   return (
     <Screen
       title="Costs"
       subtitle={project.name}
-      actions={<ShareButton projectId={projectId} documents={['expenses']} />}
+      actions={
+        <>
+          {canSearch ? (
+            <IconButton
+              icon={isSearchOpen ? X : Search}
+              label={isSearchOpen ? 'Close search' : 'Search and filter'}
+              onPress={() => setIsSearchOpen(!isSearchOpen)}
+            />
+          ) : null}
+          <ShareButton projectId={projectId} documents={['expenses']} />
+        </>
+      }
       toolbar={
         <SegmentedControl
           label="Section"
           options={SECTIONS}
           value={section}
-          onChange={nextSection =>
-            navigation.setParams({ section: nextSection })
-          }
+          onChange={selectSection}
         />
       }
     >

@@ -2,11 +2,9 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Phone from 'lucide-react-native/icons/phone';
 import { useMemo, type ReactElement } from 'react';
 
-import { formatMoney } from '../../../shared/domain/money/formatMoney';
 import { useRecords } from '../../../shared/hooks/useRecords';
 import { useTotals } from '../../../shared/hooks/useTotals';
 import { Button } from '../../../shared/ui/Button';
-import { Card } from '../../../shared/ui/Card';
 import { EmptyState } from '../../../shared/ui/EmptyState';
 import { FloatingButton } from '../../../shared/ui/FloatingButton';
 import { IconButton } from '../../../shared/ui/IconButton';
@@ -15,7 +13,7 @@ import { useRootNavigation } from '../../../shared/ui/routes/useRootNavigation';
 import { Screen } from '../../../shared/ui/Screen';
 import { callVendor } from '../components/callVendor';
 import { ExpenseList } from '../components/ExpenseList';
-import { LeadingFigure } from '../components/LeadingFigure';
+import { OwedCard } from '../components/OwedCard';
 import { NO_VENDOR_NAME } from '../domain/vendors';
 
 export function VendorExpensesScreen({
@@ -56,15 +54,7 @@ export function VendorExpensesScreen({
         projectId={projectId}
         expenses={expenses}
         header={
-          <Card className="gap-3">
-            <LeadingFigure
-              label="Still owed"
-              text={formatMoney(owedCents, { decimals: 'always' })}
-              aside={{
-                label: 'Paid',
-                text: formatMoney(paidCents, { decimals: 'always' }),
-              }}
-            />
+          <OwedCard owedCents={owedCents} paidCents={paidCents}>
             {vendor?.phone ? (
               <Button
                 label={`Call ${vendor.phone}`}
@@ -74,7 +64,7 @@ export function VendorExpensesScreen({
                 onPress={() => callVendor(vendor)}
               />
             ) : null}
-          </Card>
+          </OwedCard>
         }
         emptyState={
           <EmptyState

@@ -40,6 +40,60 @@ test('warns when committed spend exceeds the forecast', async () => {
   ).toBeOnTheScreen();
 });
 
+test.each([
+  [12_570.9, '$12,570 left'],
+  [99.9, '$99.90 left'],
+])('shows a remainder of %d as "%s"', async (budgetSgd, text) => {
+  await renderBudget(budgetSgd);
+
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+});
+
+test('marks the budget on a bar that exceeds it', async () => {
+  await renderBudget(10_000, { expense: [buildExpense({ amount: 12_500 })] });
+
+  expect(await screen.findByTestId('limit-marker')).toHaveStyle({
+    left: '80%',
+  });
+});
+
+describe('spend on work outside the scope', () => {
+  const expense = [buildExpense({ amount: 4500, categoryId: 'aircon' })];
+
+  test('is stated on the card, and leaves the forecast unchanged', async () => {
+    await renderBudget(35_000, { expense });
+
+    expect(
+      await screen.findByText('$4,500 of work is not in the forecast'),
+    ).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: /^Forecast \$32,000/ }),
+    ).toBeOnTheScreen();
+  });
+
+  test('is named in the forecast sheet', async () => {
+    await renderBudget(35_000, { expense });
+
+    await pressButton(/^Review work/);
+
+    expect(
+      await screen.findByText('$4,500 of your spending is not counted'),
+    ).toBeOnTheScreen();
+    expect(screen.getByText(/outside your scope: Aircon\./)).toBeOnTheScreen();
+  });
+
+  test('links to Edit scope', async () => {
+    await renderBudget(35_000, { expense });
+    await pressButton(/^Review work/);
+
+    await pressButton('Edit scope');
+
+    expect(
+      await screen.findByRole('heading', { name: 'Edit scope' }),
+    ).toBeOnTheScreen();
+  });
+});
+
 test('breaks the forecast down into its terms', async () => {
   await renderBudget(null, {
     changeOrder: [buildChangeOrder({ status: 'approved' })],

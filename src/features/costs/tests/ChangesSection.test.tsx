@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { chooseSegment, renderCosts } from './renderCosts';
 import { buildChangeOrder, buildExpense } from '../../../../test/factories';
@@ -24,6 +24,80 @@ test('saves a proposed saving as a negative cost difference', async () => {
   await expectSynced('changeOrder', [
     { costDelta: -1200, daysDelta: 0, status: 'proposed' },
   ]);
+});
+
+test.each([
+  ['-800', 'Saves', '800'],
+  ['\u2212800', 'Saves', '800'],
+  ['+2,000', 'Adds', '2,000'],
+])('reads the sign of "%s" as %s', async (text, direction, cost) => {
+  await renderChanges({});
+  await pressButton('Add change order');
+
+  await fillField('Cost difference', text);
+
+  expect(
+    await screen.findByRole('radio', { name: direction, checked: true }),
+  ).toBeOnTheScreen();
+  expect(screen.getByLabelText('Cost difference')).toHaveDisplayValue(cost);
+});
+
+test('clears the error under the cost once days are added', async () => {
+  const message = 'Enter a cost difference or days added';
+  await renderChanges({});
+  await pressButton('Add change order');
+  await pressButton('Save');
+  await screen.findByText(message);
+
+  await fillField('Days added', '3');
+
+  await waitFor(() => expect(screen.queryByText(message)).toBeNull());
+});
+
+describe('changing an approved +$2,000 order with an expense to a saving of $800', () => {
+  async function editOrder(isPaid: boolean) {
+    const app = await renderChanges({
+      changeOrder: [approvedOrder],
+      expense: [
+        buildExpense({
+          changeOrderId: approvedOrder.id,
+          amount: 2000,
+          paid: isPaid,
+        }),
+      ],
+    });
+    await pressButton(/^Extra power points/);
+    await fillField('Cost difference', '-800');
+    return app;
+  }
+
+  test('says what happens to an unpaid expense', async () => {
+    await editOrder(false);
+
+    expect(
+      await screen.findByText('Its expense becomes a refund of $800'),
+    ).toBeOnTheScreen();
+  });
+
+  test('turns an unpaid expense into that refund', async () => {
+    const { expectSynced } = await editOrder(false);
+
+    await pressButton('Save');
+
+    await expectSynced('changeOrder', [{ costDelta: -800 }]);
+    await expectSynced('expense', [{ amount: 800, isRefund: true }]);
+  });
+
+  test('does not label a paid expense as a refund', async () => {
+    await editOrder(true);
+
+    await pressButton('Save');
+
+    await screen.findByText(/^Forecast \$31,200/);
+    expect(
+      screen.getByRole('button', { name: /^View expense: / }),
+    ).toBeOnTheScreen();
+  });
 });
 
 test('previews the forecast while the cost is typed', async () => {

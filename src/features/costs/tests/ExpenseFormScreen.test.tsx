@@ -12,6 +12,15 @@ async function startExpense(amount: string) {
   return app;
 }
 
+async function pickDate(date: string) {
+  await pressButton(/^Date, /);
+  await fillField('Date picker', date);
+}
+
+function togglePaid() {
+  fireEvent.press(screen.getByRole('switch', { name: 'Paid' }));
+}
+
 test('saves a paid expense dated today from an amount and a suggested category', async () => {
   const { expectSynced } = await startExpense('$1,200.50');
 
@@ -26,6 +35,45 @@ test('saves a paid expense dated today from an amount and a suggested category',
       vendorId: null,
     },
   ]);
+});
+
+test('saves a new expense with a future date as unpaid', async () => {
+  const { expectSynced } = await startExpense('50');
+
+  await pickDate('2027-03-02');
+  await pressButton('Save');
+
+  await expectSynced('expense', [{ date: '2027-03-02', paid: false }]);
+});
+
+test('turns Paid on again when a future date is corrected', async () => {
+  await startExpense('50');
+  await pickDate('2027-03-02');
+
+  await pickDate('2027-02-02');
+
+  expect(screen.getByRole('switch', { name: 'Paid' })).toBeChecked();
+});
+
+test('leaves Paid as the user set it when the date changes', async () => {
+  await startExpense('50');
+  togglePaid();
+
+  await pickDate('2027-02-02');
+
+  expect(screen.getByRole('switch', { name: 'Paid' })).not.toBeChecked();
+});
+
+test('dates the payment of a bill due next month today', async () => {
+  const { expectSynced } = await renderCosts({
+    expense: [buildExpense({ note: 'Fridge', date: '2027-04-10' })],
+  });
+  await pressButton(/^Fridge/);
+
+  togglePaid();
+  await pressButton('Save');
+
+  await expectSynced('expense', [{ paid: true, date: '2027-03-01' }]);
 });
 
 test('names what is wrong beside each field and keeps the text', async () => {

@@ -24,6 +24,7 @@ const records = {
       amount: 1500,
       categoryId: 'appliances',
       date: '2027-02-10',
+      paid: true,
     }),
   ],
 };
@@ -31,7 +32,7 @@ const records = {
 test("shows each month's total and the running total", async () => {
   await renderCosts(records);
 
-  expect(await screen.findByText('$3,000 · $4,500 so far')).toBeOnTheScreen();
+  expect(await screen.findByText('$3,000 · total $4,500')).toBeOnTheScreen();
 });
 
 test('marks an expense paid with one tap and keeps its date', async () => {
@@ -46,7 +47,7 @@ test('marks an expense paid with one tap and keeps its date', async () => {
 
 test('dates the payment of a future bill today', async () => {
   const { expectSynced } = await renderCosts({
-    expense: [buildExpense({ note: 'Fridge', date: '2027-04-10' })],
+    expense: [buildExpense({ note: 'Fridge', date: '2027-03-05' })],
   });
 
   await pressButton('Mark paid: Fridge');
@@ -76,20 +77,21 @@ test('warns before a stage is paid ahead of its task, then dates the payment tod
   await expectSynced('expense', [{ paid: true, date: '2027-03-01' }]);
 });
 
-test('shows further upcoming payments on request', async () => {
+test('shows further unpaid expenses on request', async () => {
   await renderCosts({
     expense: ['04', '05', '06'].map(month =>
       buildExpense({ note: `Instalment ${month}`, date: `2027-${month}-01` }),
     ),
   });
 
-  await pressButton('Show all 3 upcoming payments');
+  await pressButton('Show all 3 unpaid expenses');
 
   expect(await screen.findByText('Instalment 06')).toBeOnTheScreen();
 });
 
 test('lists only the expenses that match the search', async () => {
   await renderCosts(records);
+  await pressButton('Search and filter');
 
   await fillField('Search expenses', 'ah seng');
 
@@ -97,8 +99,28 @@ test('lists only the expenses that match the search', async () => {
   expect(screen.getByText('Vinyl')).toBeOnTheScreen();
 });
 
+test('hides the summary before the first letter, so that typing does not move the field', async () => {
+  await renderCosts(records);
+
+  await pressButton('Search and filter');
+
+  expect(await screen.findByLabelText('Search expenses')).toBeOnTheScreen();
+  expect(screen.queryByText('Committed')).toBeNull();
+});
+
+test('lists every expense again when the search is closed', async () => {
+  await renderCosts(records);
+  await pressButton('Search and filter');
+  await fillField('Search expenses', 'ah seng');
+
+  await pressButton('Close search');
+
+  expect(await screen.findByText('Fridge')).toBeOnTheScreen();
+});
+
 test('offers to clear a filter that matches nothing', async () => {
   await renderCosts(records);
+  await pressButton('Search and filter');
   await chooseSegment('Refunds');
   await screen.findByText('No matching expenses');
 

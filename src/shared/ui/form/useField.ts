@@ -11,6 +11,14 @@ export interface BoundFieldProps<Values extends FieldValues, Output> {
   name: FieldPath<Values>;
 }
 
+interface FieldOptions<
+  Values extends FieldValues,
+  Output,
+> extends BoundFieldProps<Values, Output> {
+  /** Validated again when this field changes, for a rule that spans both. */
+  dependentName?: FieldPath<Values>;
+}
+
 interface Field<Value> {
   value: Value;
   error: string | undefined;
@@ -23,11 +31,12 @@ interface Field<Value> {
 export function useField<Value, Values extends FieldValues, Output>({
   control,
   name,
-}: BoundFieldProps<Values, Output>): Field<Value> {
+  dependentName,
+}: FieldOptions<Values, Output>): Field<Value> {
   const {
     field: { value, onChange, onBlur, ref },
     fieldState: { error, isDirty },
-  } = useController({ control, name });
+  } = useController({ control, name, rules: { deps: dependentName } });
   return {
     value,
     error: error?.message,
