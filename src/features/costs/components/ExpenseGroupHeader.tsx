@@ -11,7 +11,7 @@ import {
 } from '../domain/listExpenseItems';
 
 export function MonthHeader({ month }: { month: MonthItem }): ReactElement {
-  const monthTotal = formatMoney(month.monthCents, { decimals: 'never' });
+  const monthTotal = formatMoney(month.monthCents);
   const isFirstMonth = month.runningCents === month.monthCents;
   return (
     <View className="pb-2 pt-3">
@@ -21,7 +21,7 @@ export function MonthHeader({ month }: { month: MonthItem }): ReactElement {
         detail={
           isFirstMonth
             ? monthTotal
-            : `${monthTotal} · total ${formatMoney(month.runningCents, { decimals: 'never' })}`
+            : `${monthTotal} · total ${formatMoney(month.runningCents)}`
         }
       />
     </View>

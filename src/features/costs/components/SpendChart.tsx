@@ -67,15 +67,19 @@ function SpendRow({
       <LimitMarker fraction={estimateCents ? estimateCents / scaleCents : null}>
         <ProgressBar
           size="thin"
-          fraction={cents / scaleCents}
-          color={isAboveEstimate ? 'warning' : 'primaryText'}
+          fraction={Math.min(cents, estimateCents ?? cents) / scaleCents}
+          secondary={
+            isAboveEstimate
+              ? { fraction: cents / scaleCents, color: 'warning' }
+              : undefined
+          }
         />
       </LimitMarker>
     </Pressable>
   );
 }
 
-/** Horizontal bars on one scale. A tick marks a bar's estimate. */
+/** Horizontal bars on one scale. A tick marks a bar's estimate, and the excess is amber. */
 export function SpendChart({ bars }: { bars: SpendBar[] }): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleBars = isExpanded ? bars : bars.slice(0, COLLAPSED_ROW_COUNT);

@@ -42,6 +42,9 @@ export function planLinkedExpense(
     };
   }
   const isRefund = nextCents < 0;
+  const nextNoun = isRefund ? 'a refund' : 'a bill';
+  const changeText =
+    isRefund === expense.isRefund ? 'changes to' : `becomes ${nextNoun} of`;
   return {
     edit: {
       ...target,
@@ -49,6 +52,6 @@ export function planLinkedExpense(
       fields: { amount: Math.abs(nextCostDelta), isRefund },
     },
     nextCents,
-    description: `Its ${noun} becomes ${isRefund ? 'a refund' : 'a bill'} of ${formatMoney(Math.abs(nextCents))}`,
+    description: `Its ${noun} ${changeText} ${formatMoney(Math.abs(nextCents))}`,
   };
 }

@@ -6,7 +6,7 @@ const bill = buildExpense({ amount: 2000 });
 test('an unpaid expense takes the new cost', () => {
   expect(planLinkedExpense(bill, 2000, 2500.5)).toMatchObject({
     edit: { action: 'update', fields: { amount: 2500.5, isRefund: false } },
-    description: 'Its expense becomes a bill of $2,500.50',
+    description: 'Its expense changes to $2,500.50',
   });
 });
 
