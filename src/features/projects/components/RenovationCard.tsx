@@ -1,6 +1,6 @@
 import Flag from 'lucide-react-native/icons/flag';
 import { memo, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { GROUP_ICONS } from './propertyGroups';
 import { FiguresSkeleton } from './RenovationCardSkeleton';
@@ -20,11 +20,9 @@ import { ProgressBar } from '../../../shared/ui/ProgressBar';
 import { useRootNavigation } from '../../../shared/ui/routes/useRootNavigation';
 import { StatusStrip } from '../../../shared/ui/StatusStrip';
 import { Text } from '../../../shared/ui/Text';
+import { useHasRoomForRowIcon } from '../../../shared/ui/useHasRoomForRowIcon';
 import { ProjectCover } from '../../photos';
 import { describeKeyDate, STATUS_BADGES } from '../domain/projectStatus';
-
-/** Below this width, in points at normal text size, the name needs the icon's space. */
-const MIN_WIDTH_WITH_ICON = 360;
 
 interface RenovationCardProps {
   project: Project;
@@ -65,7 +63,7 @@ export const RenovationCard = memo(function RenovationCard({
 }: RenovationCardProps): ReactElement {
   const navigation = useRootNavigation();
   const catalogue = useCatalogue();
-  const { width, fontScale } = useWindowDimensions();
+  const hasRoomForIcon = useHasRoomForRowIcon();
   const group =
     findPropertyType(catalogue, project.propertyTypeId)?.group ?? 'other';
   const { startDate: firstWorkingDate } = calculatePlan({
@@ -82,9 +80,7 @@ export const RenovationCard = memo(function RenovationCard({
       <ProjectCover projectId={project.id} />
       <View className="gap-3 p-4">
         <View className="flex-row items-center gap-3">
-          {width / fontScale < MIN_WIDTH_WITH_ICON ? null : (
-            <IconTile icon={GROUP_ICONS[group]} />
-          )}
+          {hasRoomForIcon ? <IconTile icon={GROUP_ICONS[group]} /> : null}
           <View className="flex-1">
             <Text variant="heading" weight="bold" numberOfLines={2}>
               {project.name}

@@ -18,6 +18,7 @@ import { Badge } from '../../../shared/ui/Badge';
 import { IconTile } from '../../../shared/ui/IconTile';
 import { ListRow } from '../../../shared/ui/ListRow';
 import { Text } from '../../../shared/ui/Text';
+import { useHasRoomForRowIcon } from '../../../shared/ui/useHasRoomForRowIcon';
 import { describeDueTask, getStageName } from '../domain/describeStage';
 
 function getStageStatus(stage: Expense, dueDate: string, today: string) {
@@ -42,6 +43,7 @@ interface StageRowProps {
 export function StageRow({ stage, onPress }: StageRowProps): ReactElement {
   const schedule = useSchedule(stage.projectId);
   const today = useToday();
+  const hasRoomForIcon = useHasRoomForRowIcon();
   const task = getStageTask(stage, schedule);
   const { icon, tone, label } = getStageStatus(
     stage,
@@ -54,9 +56,9 @@ export function StageRow({ stage, onPress }: StageRowProps): ReactElement {
       subtitle={task ? describeDueTask(task) : undefined}
       onPress={onPress}
       leading={
-        <View className="max-[359px]:hidden">
+        hasRoomForIcon ? (
           <IconTile icon={icon} tone={tone} size="small" />
-        </View>
+        ) : null
       }
       trailing={
         <View className="items-end gap-1">
