@@ -3,6 +3,10 @@ import type { Scope } from './scopeSchema';
 import type { Catalogue } from '../../../shared/api/catalogue';
 import type { EstimateLine, Project, Task } from '../../../shared/api/records';
 import type { RecordEdit } from '../../../shared/application/store/applyEdit';
+import {
+  planStageDates,
+  type StageDateContext,
+} from '../../../shared/application/store/planStageDates';
 import { toTaskEdits } from '../../../shared/application/store/toTaskEdits';
 import { getSizeFactor } from '../../../shared/domain/estimate/catalogueLookup';
 import { selectLines } from '../../../shared/domain/estimate/selectLines';
@@ -11,7 +15,7 @@ import {
   type ScopeChanges,
 } from '../../../shared/domain/schedule/generateTasks';
 
-export interface ScopeEditContext {
+export interface ScopeEditContext extends StageDateContext {
   project: Project;
   lines: readonly EstimateLine[];
   tasks: readonly Task[];
@@ -45,17 +49,17 @@ export function planScopeEdit(
 ): RecordEdit[] {
   const { project, lines, catalogue } = context;
   const nextProject = { ...project, ...changes };
+  const taskChanges = planScopeTasks(
+    context,
+    nextProject.categoryIds,
+    shouldDeleteStartedTasks,
+  );
   return [
     { action: 'update', entity: 'project', id: project.id, fields: changes },
     ...toGeneratedLineEdits(
       selectLines(nextProject, lines, catalogue.benchmarks).unsavedLines,
     ),
-    ...toTaskEdits(
-      planScopeTasks(
-        context,
-        nextProject.categoryIds,
-        shouldDeleteStartedTasks,
-      ),
-    ),
+    ...planStageDates(taskChanges.deletedIds, context),
+    ...toTaskEdits(taskChanges),
   ];
 }

@@ -7,7 +7,7 @@ import { useCatalogue } from '../../../shared/hooks/useCatalogue';
 import { useProject } from '../../../shared/hooks/useProject';
 import { useRecords } from '../../../shared/hooks/useRecords';
 import { useRecordWriter } from '../../../shared/hooks/useRecordWriter';
-import { usePlanInput } from '../../../shared/hooks/useSchedule';
+import { usePlanInput, useSchedule } from '../../../shared/hooks/useSchedule';
 import { useServices } from '../../../shared/hooks/useServices';
 import { useToday } from '../../../shared/hooks/useToday';
 import { Banner } from '../../../shared/ui/Banner';
@@ -43,8 +43,11 @@ export function EditScopeScreen({
     project,
     lines,
     tasks: planInput.tasks,
+    expenses: useRecords('expense', projectId),
+    schedule: useSchedule(projectId),
     catalogue,
     createId,
+    today,
   };
 
   async function askAboutStartedTasks(startedTasks: Task[]) {

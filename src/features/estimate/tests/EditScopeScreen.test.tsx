@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { expectTotal, openEstimate } from './openEstimate';
+import { buildExpense } from '../../../../test/factories';
 import { pressButton } from '../../../../test/renderApp';
 import { buildSmallProject } from '../../../../test/smallCatalogue';
 import type { Task } from '../../../shared/api/records';
@@ -64,6 +65,22 @@ describe('Edit scope', () => {
 
     await waitFor(() =>
       expect(getNames(listSynced('task'))).toEqual(['Flooring', 'Handover']),
+    );
+  });
+
+  it("keeps the due date of a removed task's unpaid stage", async () => {
+    const records = buildSmallProject();
+    const stage = buildExpense({
+      taskId: records.task.find(task => task.name === 'Flooring')!.id,
+      date: '2027-02-01',
+    });
+    const { listSynced } = await openEstimate({ ...records, expense: [stage] });
+
+    await toggleCategory(/^Flooring/);
+    await pressButton('Save');
+
+    await waitFor(() =>
+      expect(listSynced('expense')).toMatchObject([{ date: '2027-03-04' }]),
     );
   });
 

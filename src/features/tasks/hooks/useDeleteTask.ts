@@ -1,9 +1,8 @@
 import { useState } from 'react';
 
 import type { Task } from '../../../shared/api/records';
-import type { RecordEdit } from '../../../shared/application/store/applyEdit';
+import { planStageDates } from '../../../shared/application/store/planStageDates';
 import { toTaskEdits } from '../../../shared/application/store/toTaskEdits';
-import { getDueDate, isPayable } from '../../../shared/domain/payments/stages';
 import { calculatePlan } from '../../../shared/domain/schedule/calculatePlan';
 import { describeHandoverMove } from '../../../shared/domain/schedule/describeHandoverMove';
 import {
@@ -29,18 +28,6 @@ export function useDeleteTask(task: Task, today: string): TaskDeletion {
   const expenses = useRecords('expense', task.projectId);
   const [isDeleting, setIsDeleting] = useState(false);
 
-  /** Without its task, a stage is due on its own date, which may be out of date. */
-  function planStageDates(): RecordEdit[] {
-    return expenses
-      .filter(expense => expense.taskId === task.id && isPayable(expense))
-      .map(stage => ({
-        action: 'update',
-        entity: 'expense',
-        id: stage.id,
-        fields: { date: getDueDate(stage, schedule, today) },
-      }));
-  }
-
   function getConfirmation(): DeleteConfirmation {
     const changes = planTaskDeletion(input.tasks, task.id);
     const tasks = applyTaskChanges(input.tasks, changes);
@@ -63,7 +50,7 @@ export function useDeleteTask(task: Task, today: string): TaskDeletion {
     setIsDeleting(true);
     try {
       await writer.write(task.projectId, [
-        ...planStageDates(),
+        ...planStageDates([task.id], { expenses, schedule, today }),
         ...toTaskEdits(planTaskDeletion(input.tasks, task.id)),
       ]);
     } catch (error) {
