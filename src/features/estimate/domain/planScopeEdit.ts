@@ -14,6 +14,7 @@ import {
   planScopeChange,
   type ScopeChanges,
 } from '../../../shared/domain/schedule/generateTasks';
+import { getNewTaskStartDate } from '../../../shared/domain/schedule/taskChanges';
 
 export interface ScopeEditContext extends StageDateContext {
   project: Project;
@@ -25,7 +26,7 @@ export interface ScopeEditContext extends StageDateContext {
 
 /** Returns the task changes of a project whose scope becomes `categoryIds`. */
 export function planScopeTasks(
-  { project, tasks, catalogue, createId }: ScopeEditContext,
+  { project, tasks, catalogue, createId, today }: ScopeEditContext,
   categoryIds: readonly string[],
   shouldDeleteStartedTasks = false,
 ): ScopeChanges {
@@ -37,6 +38,7 @@ export function planScopeTasks(
     workCategories: catalogue.workCategories,
     sizeFactor: getSizeFactor(catalogue, project.propertyTypeId),
     createId,
+    earliestStartDate: getNewTaskStartDate(project.startDate, today),
     shouldDeleteStartedTasks,
   });
 }

@@ -57,6 +57,21 @@ describe('Edit scope', () => {
     );
   });
 
+  it('starts a task added in mid-project no earlier than today', async () => {
+    const { listSynced } = await openEstimate(
+      buildSmallProject({ startDate: '2027-01-04' }),
+    );
+
+    await toggleCategory(/^Doors/);
+    await pressButton('Save');
+
+    await waitFor(() =>
+      expect(listSynced('task')).toContainEqual(
+        expect.objectContaining({ name: 'Doors', earlyStart: '2027-03-01' }),
+      ),
+    );
+  });
+
   it('deletes the task of a removed category without asking if it has not started', async () => {
     const { listSynced } = await openEstimate();
 

@@ -1,6 +1,9 @@
 import { type ReactElement, useState } from 'react';
 
-import { createTask } from '../../../shared/domain/schedule/taskChanges';
+import {
+  createTask,
+  getNewTaskStartDate,
+} from '../../../shared/domain/schedule/taskChanges';
 import { usePlanInput } from '../../../shared/hooks/useSchedule';
 import { useServices } from '../../../shared/hooks/useServices';
 import { useToday } from '../../../shared/hooks/useToday';
@@ -26,8 +29,7 @@ export function TaskDetailScreen({
           projectId,
           name: '',
           order: Math.max(0, ...tasks.map(task => task.order)) + 1,
-          // Without this, a task added in mid-project would be overdue at once.
-          earliestStartDate: today > project.startDate ? today : null,
+          earliestStartDate: getNewTaskStartDate(project.startDate, today),
         }),
   );
 

@@ -28,6 +28,8 @@ export interface TaskGenerationInput {
 export interface ScopeChangeInput extends TaskGenerationInput {
   tasks: readonly Task[];
   previousCategoryIds: readonly string[];
+  /** For the added tasks: see `getNewTaskStartDate`. */
+  earliestStartDate?: string | null;
   /** The user's answer about `startedTasks`. */
   shouldDeleteStartedTasks?: boolean;
 }
@@ -132,6 +134,7 @@ export function planScopeChange(input: ScopeChangeInput): ScopeChanges {
       durationDays: calculateDuration(category, input.sizeFactor),
       isMilestone: category.milestoneName !== null,
       milestoneName: category.milestoneName,
+      earliestStartDate: input.earliestStartDate ?? null,
     });
     const others = [...taskByCategoryId].filter(([, { id }]) => links.has(id));
     const earlierIds = others

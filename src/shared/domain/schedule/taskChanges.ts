@@ -39,6 +39,14 @@ export function createTask(
   };
 }
 
+/** Returns the `earliestStartDate` that keeps a task added in mid-project from being overdue at once. */
+export function getNewTaskStartDate(
+  projectStartDate: string,
+  today: string,
+): string | null {
+  return today > projectStartDate ? today : null;
+}
+
 /** Returns everything that must finish before any of `ids` starts. */
 export function collectAncestorIds(
   ids: readonly string[],
