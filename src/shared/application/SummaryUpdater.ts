@@ -9,6 +9,7 @@ import { calculatePlan } from '../domain/schedule/calculatePlan';
 import {
   calculatePercentComplete,
   getProjectStatus,
+  isHandedOver,
 } from '../domain/schedule/taskProgress';
 
 /** Keeps the calculation off the path of the tap, and ends before the user is back on the list. */
@@ -47,6 +48,7 @@ function calculateSummary(
     percentComplete: calculatePercentComplete(tasks),
     status: getProjectStatus(tasks),
     handoverDate: plan.handoverDate,
+    isHandedOver: isHandedOver(tasks),
     coverPhoto: cover && { id: cover.id, thumbnailUrl: cover.thumbnailUrl },
   };
 }

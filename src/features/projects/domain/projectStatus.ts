@@ -17,9 +17,16 @@ export const STATUS_BADGES: Record<ProjectStatus, StatusLabel> = {
 /** Describes the date that matters most at the project's current status. */
 export function describeKeyDate(
   startDate: string,
-  { status, handoverDate }: Pick<ProjectSummary, 'status' | 'handoverDate'>,
+  {
+    status,
+    handoverDate,
+    isHandedOver,
+  }: Pick<ProjectSummary, 'status' | 'handoverDate' | 'isHandedOver'>,
   today: string,
 ): StatusLabel {
+  if (isHandedOver || status === 'completed') {
+    return { label: 'Handed over', tone: 'success' };
+  }
   switch (status) {
     case 'planning':
       return startDate < today
@@ -39,7 +46,5 @@ export function describeKeyDate(
             // The summary does not know of delays, so the tone must not suggest "on time".
             tone: 'accent',
           };
-    case 'completed':
-      return { label: 'Handed over', tone: 'success' };
   }
 }

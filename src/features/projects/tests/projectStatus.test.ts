@@ -17,3 +17,15 @@ describe('describeKeyDate for a plan from 1 March to 8 May', () => {
     ).toEqual({ label, tone });
   });
 });
+
+test('a project is handed over while another task is still open', () => {
+  const summary = {
+    status: 'in_progress',
+    handoverDate: '2027-05-08',
+    isHandedOver: true,
+  } as const;
+
+  expect(describeKeyDate('2027-03-01', summary, '2027-05-10').label).toBe(
+    'Handed over',
+  );
+});

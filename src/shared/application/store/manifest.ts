@@ -7,6 +7,8 @@ const projectSummarySchema = z.object({
   percentComplete: z.number(),
   status: z.enum(['planning', 'in_progress', 'completed']),
   handoverDate: z.string(),
+  /** Absent from a summary that an earlier release stored. */
+  isHandedOver: z.boolean().optional(),
   coverPhoto: z.object({ id: z.string(), thumbnailUrl: z.string() }).nullable(),
 });
 

@@ -41,6 +41,7 @@ describe('SummaryUpdater', () => {
       percentComplete: 25,
       status: 'in_progress',
       handoverDate: '2027-03-04',
+      isHandedOver: false,
       coverPhoto: null,
     });
   });
