@@ -1,5 +1,7 @@
 /** What the store needs to know about each entity. It mirrors the server's record schemas. */
 import type { EntityFields, EntityName } from '../../api/records';
+import { LINE_DEFAULTS } from '../../domain/estimate/createLine';
+import { createTaskDefaults } from '../../domain/schedule/taskChanges';
 
 /** Each entity refers only to itself and to those before it, so changes are pushed in this order. */
 export const ENTITY_NAMES: readonly EntityName[] = [
@@ -83,38 +85,8 @@ function createDefaults(ownerId: string, createdAt: string) {
       percentComplete: null,
       projectedHandoverDate: null,
     },
-    estimateLine: {
-      benchmarkId: null,
-      propertyTypeId: null,
-      order: 0,
-      item: '',
-      unit: 'lot',
-      qtyPerSqm: 0,
-      rateBudget: 0,
-      rateStandard: 0,
-      ratePremium: 0,
-      quantityOverride: null,
-      rateOverride: null,
-      isExcluded: false,
-      quantity: null,
-      unitRate: null,
-      amount: null,
-    },
-    task: {
-      categoryId: null,
-      predecessorIds: [],
-      status: 'not_started',
-      percentDone: 0,
-      isMilestone: false,
-      isHandover: false,
-      milestoneName: null,
-      earliestStartDate: null,
-      order: 0,
-      earlyStart: null,
-      earlyFinish: null,
-      slackDays: null,
-      critical: null,
-    },
+    estimateLine: LINE_DEFAULTS,
+    task: createTaskDefaults(),
     vendor: { trade: '', phone: '' },
     changeOrder: {
       costDelta: 0,

@@ -8,14 +8,23 @@ const LINE_ID_NAMESPACE = parseUuid('6f1c1d0e-8a54-4c53-9d0b-3b7a5e2f41c8');
 /** The fields of a benchmark that a saved line keeps a copy of. */
 export type BenchmarkCopy = Omit<Benchmark, 'id' | 'source'>;
 
-const UNEDITED_FIELDS = {
+export const LINE_DEFAULTS = {
+  benchmarkId: null,
+  propertyTypeId: null,
+  order: 0,
+  item: '',
+  unit: 'lot',
+  qtyPerSqm: 0,
+  rateBudget: 0,
+  rateStandard: 0,
+  ratePremium: 0,
   quantityOverride: null,
   rateOverride: null,
   isExcluded: false,
   quantity: null,
   unitRate: null,
   amount: null,
-};
+} satisfies Partial<EstimateLine>;
 
 /** Deterministic, so that two offline devices create the same record. */
 export function getLineId(projectId: string, benchmarkId: string): string {
@@ -41,11 +50,11 @@ export function createBenchmarkLine(
   benchmark: Benchmark,
 ): EstimateLine {
   return {
+    ...LINE_DEFAULTS,
     id: getLineId(projectId, benchmark.id),
     projectId,
     benchmarkId: benchmark.id,
     ...copyBenchmark(benchmark),
-    ...UNEDITED_FIELDS,
   };
 }
 
@@ -53,16 +62,5 @@ export function createBenchmarkLine(
 export function createCustomLine(
   fields: Pick<EstimateLine, 'id' | 'projectId' | 'categoryId' | 'order'>,
 ): EstimateLine {
-  return {
-    ...fields,
-    benchmarkId: null,
-    propertyTypeId: null,
-    item: '',
-    unit: 'lot',
-    qtyPerSqm: 0,
-    rateBudget: 0,
-    rateStandard: 0,
-    ratePremium: 0,
-    ...UNEDITED_FIELDS,
-  };
+  return { ...LINE_DEFAULTS, ...fields };
 }

@@ -17,13 +17,13 @@ export interface TaskChanges {
 
 export type PredecessorMap = Map<string, readonly string[]>;
 
-/** Returns a task that has not started, with `fields` over the defaults. */
-export function createTask(
-  fields: Pick<Task, 'id' | 'projectId' | 'name' | 'order'> & Partial<Task>,
-): Task {
+export function createTaskDefaults(): Omit<
+  Task,
+  'id' | 'projectId' | 'name' | 'durationDays'
+> {
   return {
     categoryId: null,
-    durationDays: MIN_DURATION_DAYS,
+    order: 0,
     predecessorIds: [],
     status: 'not_started',
     percentDone: 0,
@@ -35,6 +35,16 @@ export function createTask(
     earlyFinish: null,
     slackDays: null,
     critical: null,
+  };
+}
+
+/** Returns a task that has not started, with `fields` over the defaults. */
+export function createTask(
+  fields: Pick<Task, 'id' | 'projectId' | 'name' | 'order'> & Partial<Task>,
+): Task {
+  return {
+    ...createTaskDefaults(),
+    durationDays: MIN_DURATION_DAYS,
     ...fields,
   };
 }
