@@ -33,5 +33,5 @@ test.each([
 test('opens a saving as a positive amount', () => {
   expect(
     getChangeOrderFormValues(buildChangeOrder({ costDelta: -1200.5 })),
-  ).toMatchObject({ direction: 'saves', cost: '1,200.50' });
+  ).toMatchObject({ direction: 'saves', cost: '1200.50' });
 });

@@ -22,9 +22,9 @@ export function formatMoney(cents: number, format: MoneyFormat = {}): string {
   return `${magnitude === 0 ? '' : sign}$${groupThousands(digits)}`;
 }
 
-/** Formats non-negative cents as the initial text of an amount field: "1,200.50". */
+/** Formats non-negative cents as the initial text of an amount field: "1200.50". */
 export function formatAmountInput(cents: number): string {
-  return groupThousands(formatDigits(cents, false));
+  return formatDigits(cents, false);
 }
 
 /** Inserts commas in the integer part of a decimal string. */

@@ -30,7 +30,7 @@ describe('formatMoney', () => {
 });
 
 describe('formatAmountInput', () => {
-  it('groups thousands and omits the currency symbol', () => {
-    expect(formatAmountInput(120050)).toBe('1,200.50');
+  it('omits the currency symbol and separators', () => {
+    expect(formatAmountInput(120050)).toBe('1200.50');
   });
 });
