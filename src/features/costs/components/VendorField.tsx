@@ -51,14 +51,15 @@ export function VendorField<Values extends FieldValues, Output>({
   );
 
   return (
-    <FieldFrame label={label} error={error}>
-      <View className="flex-row gap-2">
+    <FieldFrame label={label}>
+      <View className="flex-row items-start gap-2">
         <Select
           label={label}
           isLabelHidden
           className="flex-1"
           options={options}
           value={value}
+          error={error}
           onChange={onChange}
         />
         <Button
@@ -67,6 +68,7 @@ export function VendorField<Values extends FieldValues, Output>({
           icon={Plus}
           variant="tonal"
           size="small"
+          className="h-[50px]"
           onPress={() => setIsCreating(true)}
         />
         {isCreating ? (

@@ -5,10 +5,12 @@ import { isPayable } from '../../../shared/domain/payments/stages';
 export function getPaymentFields(
   expense: Expense,
   today: string,
-): Partial<Pick<Expense, 'paid' | 'date'>> {
-  return expense.quoteId === null && expense.date <= today
-    ? { paid: true }
-    : { paid: true, date: today };
+): Partial<Pick<Expense, 'paid' | 'date' | 'amount'>> {
+  if (expense.quoteId !== null) {
+    // Writing `amount` overrides an earlier revision on a device that has not synced yet.
+    return { paid: true, date: today, amount: expense.amount };
+  }
+  return expense.date <= today ? { paid: true } : { paid: true, date: today };
 }
 
 /** The quote's schedule owns these stages, so that they keep adding up to the quote. */
