@@ -27,13 +27,13 @@ export function ProjectTabs(props: RootScreenProps<'Project'>): ReactElement {
       tabBar={tabBarProps => <ProjectTabBar {...tabBarProps} />}
     >
       <Tab.Screen name="Overview">
-        {() => <DashboardScreen projectId={projectId} params={undefined} />}
+        {() => <DashboardScreen projectId={projectId} />}
       </Tab.Screen>
       <Tab.Screen name="Estimate">
-        {() => <EstimateScreen projectId={projectId} params={undefined} />}
+        {() => <EstimateScreen projectId={projectId} />}
       </Tab.Screen>
       <Tab.Screen name="Timeline">
-        {() => <TimelineScreen projectId={projectId} params={undefined} />}
+        {() => <TimelineScreen projectId={projectId} />}
       </Tab.Screen>
       <Tab.Screen name="Tasks">
         {({ route }) => (
@@ -50,10 +50,10 @@ export function ProjectTabs(props: RootScreenProps<'Project'>): ReactElement {
         )}
       </Tab.Screen>
       <Tab.Screen name="Photos">
-        {() => <PhotosScreen projectId={projectId} params={undefined} />}
+        {() => <PhotosScreen projectId={projectId} />}
       </Tab.Screen>
       <Tab.Screen name="Ask">
-        {() => <AskScreen projectId={projectId} params={undefined} />}
+        {() => <AskScreen projectId={projectId} />}
       </Tab.Screen>
     </Tab.Navigator>
   );

@@ -8,14 +8,18 @@ import { IconButton } from './IconButton';
 import { useThemeColors } from './theme/useThemeColors';
 
 interface SearchFieldProps {
-  /** Also the placeholder. */
   label: string;
+  /** Defaults to `label`. */
+  placeholder?: string;
+  autoFocus?: boolean;
   value: string;
   onChange: (text: string) => void;
 }
 
 export function SearchField({
   label,
+  placeholder = label,
+  autoFocus,
   value,
   onChange,
 }: SearchFieldProps): ReactElement {
@@ -25,7 +29,8 @@ export function SearchField({
       <Icon icon={Search} color="mutedForeground" size={18} />
       <TextInput
         aria-label={label}
-        placeholder={label}
+        placeholder={placeholder}
+        autoFocus={autoFocus}
         placeholderTextColor={colors.mutedForeground}
         value={value}
         onChangeText={onChange}

@@ -5,8 +5,8 @@ import { ExpenseList } from './ExpenseList';
 import { useRecords } from '../../../shared/hooks/useRecords';
 import { ChipGroup } from '../../../shared/ui/ChipGroup';
 import { EmptyState } from '../../../shared/ui/EmptyState';
-import { Input } from '../../../shared/ui/Input';
 import type { Option } from '../../../shared/ui/option';
+import { SearchField } from '../../../shared/ui/SearchField';
 import {
   filterExpenses,
   NO_FILTER,
@@ -44,16 +44,12 @@ export function ExpenseSearch({
   return (
     <>
       <View className="gap-3 px-4 pb-2">
-        <Input
+        <SearchField
           label="Search expenses"
-          isLabelHidden
           placeholder="Note, vendor or amount"
           autoFocus
-          autoCapitalize="none"
-          autoCorrect={false}
-          returnKeyType="search"
           value={filter.query}
-          onChangeText={query => applyFilter({ ...filter, query })}
+          onChange={query => applyFilter({ ...filter, query })}
         />
         <ChipGroup
           label="Show"

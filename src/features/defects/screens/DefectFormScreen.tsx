@@ -1,9 +1,9 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 
 import { useRecordEditor } from '../../../shared/hooks/useRecordEditor';
 import { useRecordWriter } from '../../../shared/hooks/useRecordWriter';
+import { DeleteButton } from '../../../shared/ui/DeleteButton';
 import {
   createNameRule,
   NOTE_RULE,
@@ -13,12 +13,9 @@ import { SaveButton } from '../../../shared/ui/form/SaveButton';
 import { SegmentedField } from '../../../shared/ui/form/SegmentedField';
 import { TextField } from '../../../shared/ui/form/TextField';
 import { useScreenForm } from '../../../shared/ui/form/useScreenForm';
-import { IconButton } from '../../../shared/ui/IconButton';
 import type { RootScreenProps } from '../../../shared/ui/routes';
 import { Screen } from '../../../shared/ui/Screen';
 import { ScreenScroll } from '../../../shared/ui/ScreenScroll';
-import { useConfirm } from '../../../shared/ui/useConfirm';
-import { useWriteAction } from '../../../shared/ui/useWriteAction';
 import { VendorField } from '../../costs';
 import { AttachmentPhotos, useHasDraftPhotos } from '../../photos';
 import { RoomField } from '../components/RoomField';
@@ -41,8 +38,6 @@ export function DefectFormScreen({
 }: RootScreenProps<'DefectForm'>): ReactElement {
   const { projectId, defectId } = route.params;
   const writer = useRecordWriter();
-  const confirm = useConfirm();
-  const runWrite = useWriteAction();
   const {
     record: defect,
     recordId,
@@ -61,28 +56,19 @@ export function DefectFormScreen({
   });
   const { control } = form;
 
-  async function deleteDefect(id: string) {
-    const isConfirmed = await confirm({
-      title: 'Delete this defect?',
-      message: 'Its photos are deleted too.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await writer.delete('defect', projectId, id);
-      form.leave();
-    }
-  }
-
   return (
     <Screen
       title={defect ? 'Edit defect' : 'New defect'}
       actions={
         defect ? (
-          <IconButton
-            icon={Trash2}
+          <DeleteButton
             label="Delete defect"
-            onPress={() => runWrite(() => deleteDefect(defect.id))}
+            getConfirmation={() => ({
+              title: 'Delete this defect?',
+              message: 'Its photos are deleted too.',
+            })}
+            onDelete={() => writer.delete('defect', projectId, defect.id)}
+            onDeleted={form.leave}
           />
         ) : null
       }

@@ -41,7 +41,7 @@ export function getUnitNames(line: NamedLine): UnitNames {
 }
 
 /** "46.5 ft run". */
-export function describeQuantity(
+function describeQuantity(
   quantity: number,
   line: NamedLine,
   decimalPlaces?: number,

@@ -6,11 +6,11 @@ import type { PublicHoliday } from '../../../shared/api/catalogue';
 import { formatDate } from '../../../shared/domain/calendar/formatDate';
 import { formatCount } from '../../../shared/domain/formatCount';
 import { calculatePlan } from '../../../shared/domain/schedule/calculatePlan';
-import { describeHandoverMove } from '../../../shared/domain/schedule/describeHandoverMove';
 import { useRecordWriter } from '../../../shared/hooks/useRecordWriter';
 import { usePlanInput } from '../../../shared/hooks/useSchedule';
 import { Banner } from '../../../shared/ui/Banner';
 import { Button } from '../../../shared/ui/Button';
+import { HandoverMoveLine } from '../../../shared/ui/HandoverMoveLine';
 import { ListCard } from '../../../shared/ui/ListCard';
 import { ListRow } from '../../../shared/ui/ListRow';
 import { showNotice } from '../../../shared/ui/notices';
@@ -29,16 +29,11 @@ interface HolidayOfferProps {
 function HandoverPreview({
   projectId,
   handoverDate,
-  today,
 }: HolidayOfferProps): ReactElement {
   const input = usePlanInput(projectId);
   const project = { ...input.project, shouldSkipPublicHolidays: true };
   const nextDate = calculatePlan({ ...input, project }).handoverDate;
-  return (
-    <Text variant="label" color="warning" className="text-center">
-      {describeHandoverMove(handoverDate, nextDate, today)}
-    </Text>
-  );
+  return <HandoverMoveLine currentDate={handoverDate} nextDate={nextDate} />;
 }
 
 export function HolidayOffer(props: HolidayOfferProps): ReactElement {

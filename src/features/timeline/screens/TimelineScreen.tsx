@@ -20,6 +20,11 @@ import { HolidayOffer } from '../components/HolidayOffer';
 import { ScheduleWarnings } from '../components/ScheduleWarnings';
 import { buildChartModel } from '../domain/chartModel';
 
+/** Uses no-break spaces, so that the range wraps only after its dash. */
+function keepDatesUnbroken(range: string): string {
+  return range.replaceAll(' ', '\u00a0').replace('–\u00a0', '– ');
+}
+
 export function TimelineScreen({
   projectId,
 }: ProjectTabProps<'Timeline'>): ReactElement {
@@ -79,7 +84,9 @@ export function TimelineScreen({
               {formatDayCount(schedule.workingDayCount, 'working')}
             </Text>
             <Text variant="heading" weight="bold">
-              {formatShortDateRange(startDate, handoverDate, today)}
+              {keepDatesUnbroken(
+                formatShortDateRange(startDate, handoverDate, today),
+              )}
             </Text>
           </>
         }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 const projectSummarySchema = z.object({
   estimateTotalCents: z.number(),

@@ -45,5 +45,5 @@ export interface RootScreenProps<Name extends keyof RootRoutes> {
 
 export interface ProjectTabProps<Name extends keyof ProjectTabRoutes> {
   projectId: string;
-  params: ProjectTabRoutes[Name];
+  params?: ProjectTabRoutes[Name];
 }

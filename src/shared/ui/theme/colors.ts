@@ -6,21 +6,6 @@ export type ColorToken = keyof ThemeColors;
 
 export const THEME_COLORS: Record<ColorScheme, ThemeColors> = palettes;
 
-const CHART_COLORS: ColorToken[] = [
-  'chartBlue',
-  'chartPurple',
-  'chartOrange',
-  'chartTeal',
-  'chartPink',
-  'chartYellow',
-  'chartGreen',
-];
-
-/** Returns the colour of the chart series at `index`. The colours repeat. */
-export function getChartColor(index: number): ColorToken {
-  return CHART_COLORS[index % CHART_COLORS.length] ?? 'chartBlue';
-}
-
 /** Converts `#rrggbb` to the `R G B` form of Tailwind's colour variables. */
 export function toRgbChannels(hexColor: string): string {
   return [1, 3, 5]
