@@ -58,7 +58,11 @@ export default defineConfig(({ mode }) => ({
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
     extensions,
   },
-  optimizeDeps: { rolldownOptions: { resolve: { extensions }, moduleTypes } },
+  optimizeDeps: {
+    // The dependency scan does not see the import that the React Compiler adds.
+    include: ['react/compiler-runtime'],
+    rolldownOptions: { resolve: { extensions }, moduleTypes },
+  },
   css: {
     postcss: { plugins: [tailwindcss(resolvePath('../tailwind.config.js'))] },
   },
