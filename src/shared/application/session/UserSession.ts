@@ -10,7 +10,6 @@ import { LocalStore } from '../store/LocalStore';
 import { RecordWriter } from '../store/RecordWriter';
 import { SummaryUpdater } from '../SummaryUpdater';
 import { DerivedFieldsWriter } from '../sync/DerivedFieldsWriter';
-import { StageMerger } from '../sync/StageMerger';
 import { SyncClient } from '../sync/SyncClient';
 import { SyncEngine } from '../sync/SyncEngine';
 
@@ -76,9 +75,8 @@ export async function openUserSession(
   const syncClient = new SyncClient(store, apiClient, services, projectId =>
     derivedFields.writeDerivedFields(projectId),
   );
-  const stageMerger = new StageMerger(store, writer);
   const syncEngine = new SyncEngine(store, services, () =>
-    stageMerger.mergeAfterSync(() => syncClient.synchroniseRecords()),
+    syncClient.synchroniseRecords(),
   );
   const summaryUpdater = new SummaryUpdater(store, catalogueCache);
 
