@@ -1,6 +1,8 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useRef } from 'react';
 
 import { unwrapResponse } from '../../../shared/application/api/ApiError';
+import type { SignInResult } from '../../../shared/application/session/UserSession';
 import { useApiClient, useSession } from '../../../shared/hooks/useSession';
 
 export function useRequestCode(): UseMutationResult<void, Error, string> {
@@ -17,12 +19,16 @@ export function useVerifyCode(
 ): UseMutationResult<void, Error, string> {
   const apiClient = useApiClient();
   const { signIn } = useSession();
+  // A code works once, so a retry after a failure on the device reuses its result.
+  const resultRef = useRef<SignInResult>(null);
   return useMutation({
     async mutationFn(code) {
       const body = { email, code };
-      await signIn(
-        unwrapResponse(await apiClient.POST('/auth/verify', { body })),
-      );
+      const result =
+        resultRef.current ??
+        unwrapResponse(await apiClient.POST('/auth/verify', { body }));
+      resultRef.current = result;
+      await signIn(result);
     },
   });
 }

@@ -107,6 +107,24 @@ describe('the code screen', () => {
     ).toBeOnTheScreen();
   });
 
+  test('does not redeem the code again when storing the session is retried', async () => {
+    const { api, services } = await openCodeScreen();
+    jest
+      .spyOn(services.tokenStore, 'writeToken')
+      .mockRejectedValueOnce(new Error('Keystore error'));
+    await fillField('6-digit code', SIGN_IN_CODE);
+    await screen.findByText(UNAVAILABLE);
+    api.addRoute('POST', '/auth/verify', () => {
+      throw new HttpError(401, 'invalid_code');
+    });
+
+    await pressButton('Retry');
+
+    expect(
+      await screen.findByRole('heading', { name: 'Projects' }),
+    ).toBeOnTheScreen();
+  });
+
   test('asks the system to autofill the code', async () => {
     await openCodeScreen();
 

@@ -6,11 +6,14 @@ export function getPaymentFields(
   expense: Expense,
   today: string,
 ): Partial<Pick<Expense, 'paid' | 'date' | 'amount'>> {
-  if (expense.quoteId !== null) {
+  const isStage = expense.quoteId !== null;
+  const isAmountDerived = isStage || expense.changeOrderId !== null;
+  return {
+    paid: true,
+    ...((isStage || expense.date > today) && { date: today }),
     // Writing `amount` overrides an earlier revision on a device that has not synced yet.
-    return { paid: true, date: today, amount: expense.amount };
-  }
-  return expense.date <= today ? { paid: true } : { paid: true, date: today };
+    ...(isAmountDerived && { amount: expense.amount }),
+  };
 }
 
 /** The quote's schedule owns these stages, so that they keep adding up to the quote. */

@@ -38,7 +38,7 @@ export function planLinkedExpense(
     return {
       edit: { ...target, action: 'delete' },
       nextCents,
-      description: `Its ${noun} will be deleted`,
+      description: `Its ${noun} and any receipts will be deleted`,
     };
   }
   const isRefund = nextCents < 0;

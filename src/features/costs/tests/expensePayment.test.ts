@@ -10,3 +10,16 @@ test("paying a stage writes its amount, so that another device's revision cannot
     amount: 5000,
   });
 });
+
+test("paying a change order's expense writes its amount and keeps its date", () => {
+  const expense = buildExpense({
+    changeOrderId: 'order',
+    amount: 500,
+    date: '2027-02-20',
+  });
+
+  expect(getPaymentFields(expense, '2027-03-01')).toEqual({
+    paid: true,
+    amount: 500,
+  });
+});

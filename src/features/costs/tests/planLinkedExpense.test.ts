@@ -13,7 +13,7 @@ test('an unpaid expense takes the new cost', () => {
 test('an unpaid expense is deleted when the order no longer has a cost', () => {
   expect(planLinkedExpense(bill, 2000, 0)).toMatchObject({
     edit: { action: 'delete', id: bill.id },
-    description: 'Its expense will be deleted',
+    description: 'Its expense and any receipts will be deleted',
   });
 });
 
