@@ -1,4 +1,4 @@
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import type { ReactElement } from 'react';
 
 import {
@@ -29,7 +29,7 @@ export function DelayBanner({
   return (
     <Banner
       tone="warning"
-      icon={CalendarClock}
+      icon={ClockAlert}
       title={`Running ${formatDayCount(lateDayCount)} late`}
       message={message}
       onPress={() => onOpenTask(causingTask.id)}

@@ -9,6 +9,7 @@ import type { NextPayment } from '../../../shared/domain/payments/summarisePayme
 import { truncateText } from '../../../shared/domain/truncateText';
 import { useToday } from '../../../shared/hooks/useToday';
 import { Banner } from '../../../shared/ui/Banner';
+import { getDueTone } from '../../../shared/ui/getDueTone';
 import { useRootNavigation } from '../../../shared/ui/routes/useRootNavigation';
 import { useQuoteNames } from '../hooks/useQuoteNames';
 
@@ -25,6 +26,7 @@ export function NextPaymentBanner({
   const navigation = useRootNavigation();
   const today = useToday();
   const { getVendorName, getCategoryName } = useQuoteNames(projectId);
+  const dueTone = getDueTone(dueDate, today);
   const dueText =
     dueDate === today
       ? 'due today'
@@ -44,7 +46,7 @@ export function NextPaymentBanner({
 
   return (
     <Banner
-      tone={isDueSoon(dueDate, today) ? 'warning' : 'accent'}
+      tone={dueTone === 'neutral' ? 'accent' : dueTone}
       icon={Clock}
       title={`${formatMoney(toCents(expense.amount))} ${dueText}`}
       message={subject + warning}

@@ -20,12 +20,20 @@ import { ProgressBar } from '../../../shared/ui/ProgressBar';
 import { useRootNavigation } from '../../../shared/ui/routes/useRootNavigation';
 import { StatusStrip } from '../../../shared/ui/StatusStrip';
 import { Text } from '../../../shared/ui/Text';
+import type { Tone } from '../../../shared/ui/theme/tones';
 import {
   calculateDeviation,
   type QuoteDeviation,
 } from '../domain/compareQuotes';
 import { describeAgainstEstimate } from '../domain/describeDeviation';
 import { useQuoteNames } from '../hooks/useQuoteNames';
+
+function getDeviationTone({ deviationPercent }: QuoteDeviation): Tone {
+  if (deviationPercent === null) {
+    return 'neutral';
+  }
+  return deviationPercent > 0 ? 'destructive' : 'warning';
+}
 
 function getStatusStrip(
   quote: Quote,
@@ -36,7 +44,7 @@ function getStatusStrip(
     case 'received':
       return {
         icon: Scale,
-        tone: deviation.deviationPercent === null ? 'neutral' : 'warning',
+        tone: getDeviationTone(deviation),
         label: describeAgainstEstimate(deviation),
       };
     case 'accepted':

@@ -15,6 +15,7 @@ import { getExpenseCents } from '../../../shared/domain/totals/expenseCents';
 import { useSchedule } from '../../../shared/hooks/useSchedule';
 import { useToday } from '../../../shared/hooks/useToday';
 import { Badge } from '../../../shared/ui/Badge';
+import { getDueTone } from '../../../shared/ui/getDueTone';
 import { IconTile } from '../../../shared/ui/IconTile';
 import { ListRow } from '../../../shared/ui/ListRow';
 import { Text } from '../../../shared/ui/Text';
@@ -23,7 +24,7 @@ import { describeDueTask, getStageName } from '../domain/describeStage';
 
 function getStageStatus(stage: Expense, dueDate: string, today: string) {
   if (!stage.paid) {
-    const tone = dueDate <= today ? 'warning' : 'neutral';
+    const tone = getDueTone(dueDate, today);
     const label = `Due ${formatShortDate(dueDate, today)}`;
     return { icon: Clock, tone, label } as const;
   }
@@ -62,7 +63,11 @@ export function StageRow({ stage, onPress }: StageRowProps): ReactElement {
       }
       trailing={
         <View className="items-end gap-1">
-          <Text weight="semibold" isTabular>
+          <Text
+            weight="semibold"
+            color={stage.isRefund ? 'success' : 'foreground'}
+            isTabular
+          >
             {formatMoney(getExpenseCents(stage), { decimals: 'always' })}
           </Text>
           <Badge tone={tone} label={label} />

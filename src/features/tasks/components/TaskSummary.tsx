@@ -13,6 +13,12 @@ import { ProgressBar } from '../../../shared/ui/ProgressBar';
 import { StatusStrip } from '../../../shared/ui/StatusStrip';
 import { Text } from '../../../shared/ui/Text';
 
+const HANDOVER_TONES = {
+  planning: 'neutral',
+  in_progress: 'accent',
+  completed: 'success',
+} as const;
+
 interface TaskSummaryProps {
   schedule: ProjectSchedule;
   today: string;
@@ -44,7 +50,7 @@ export function TaskSummary({
         />
       ) : (
         <StatusStrip
-          tone={status === 'planning' ? 'neutral' : 'success'}
+          tone={schedule.isHandedOver ? 'success' : HANDOVER_TONES[status]}
           icon={Flag}
           label={
             schedule.isHandedOver
