@@ -13,6 +13,7 @@ import { IconButton } from '../../../shared/ui/IconButton';
 import { IconTile } from '../../../shared/ui/IconTile';
 import { ListRow } from '../../../shared/ui/ListRow';
 import type { Tone } from '../../../shared/ui/theme/tones';
+import { useHasRoomForRowIcon } from '../../../shared/ui/useHasRoomForRowIcon';
 import { NO_VENDOR_NAME } from '../domain/vendors';
 
 function listBalances({
@@ -49,8 +50,14 @@ export function VendorRow({
   total,
   onPress,
 }: VendorRowProps): ReactElement {
+  const hasRoomForIcon = useHasRoomForRowIcon();
   const name = vendor?.name ?? NO_VENDOR_NAME;
   const balances = listBalances(total);
+  const icon = vendor ? (
+    <IconTile icon={HardHat} />
+  ) : (
+    <IconTile icon={Receipt} tone="neutral" />
+  );
   return (
     <ListRow
       title={name}
@@ -62,13 +69,7 @@ export function VendorRow({
         .filter(Boolean)
         .join(', ')}
       subtitle={vendor?.trade}
-      leading={
-        vendor ? (
-          <IconTile icon={HardHat} />
-        ) : (
-          <IconTile icon={Receipt} tone="neutral" />
-        )
-      }
+      leading={hasRoomForIcon ? icon : null}
       accessory={
         vendor?.phone ? (
           <View className="pr-2">

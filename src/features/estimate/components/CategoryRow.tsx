@@ -10,6 +10,7 @@ import { CategoryIcon } from '../../../shared/ui/CategoryIcon';
 import { Icon } from '../../../shared/ui/Icon';
 import { ProgressBar } from '../../../shared/ui/ProgressBar';
 import { Text } from '../../../shared/ui/Text';
+import { useHasRoomForRowIcon } from '../../../shared/ui/useHasRoomForRowIcon';
 import { formatShare } from '../domain/formatShare';
 
 interface CategoryRowProps {
@@ -28,6 +29,7 @@ export function CategoryRow({
   onPress,
 }: CategoryRowProps): ReactElement {
   const { categoryId, subtotalCents, hasBenchmark } = category;
+  const hasRoomForIcon = useHasRoomForRowIcon();
   return (
     <Pressable
       role="button"
@@ -35,7 +37,7 @@ export function CategoryRow({
       onPress={onPress}
       className="flex-row items-center gap-3 py-3 pl-4 pr-3 active:bg-muted"
     >
-      <CategoryIcon categoryId={categoryId} />
+      {hasRoomForIcon ? <CategoryIcon categoryId={categoryId} /> : null}
       <View className="flex-1 gap-0.5">
         <View className="flex-row gap-2">
           <Text weight="semibold" className="flex-1">

@@ -11,6 +11,7 @@ import { Badge } from '../../../shared/ui/Badge';
 import { IconTile } from '../../../shared/ui/IconTile';
 import { ListRow } from '../../../shared/ui/ListRow';
 import { useThemeColors } from '../../../shared/ui/theme/useThemeColors';
+import { useHasRoomForRowIcon } from '../../../shared/ui/useHasRoomForRowIcon';
 import type { DocumentKind } from '../domain/documents';
 
 interface DocumentOption {
@@ -70,8 +71,9 @@ export function DocumentRow({
   onPress,
 }: DocumentRowProps): ReactElement {
   const colors = useThemeColors();
+  const hasRoomForIcon = useHasRoomForRowIcon();
   const { title, description, format, icon } = OPTIONS[kind];
-  const leading = <IconTile icon={icon} />;
+  const leading = hasRoomForIcon ? <IconTile icon={icon} /> : null;
   return isPreparing ? (
     <ListRow
       leading={leading}

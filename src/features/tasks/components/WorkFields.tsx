@@ -22,13 +22,13 @@ export function WorkFields({
       .map(({ id, name }) => ({ value: id, label: name })),
   ];
   return (
-    <View className="flex-row gap-3">
+    <View className="flex-row flex-wrap gap-x-3 gap-y-4">
       <SelectField
         control={control}
         name="categoryId"
         label="Category"
         options={categoryOptions}
-        className="flex-1"
+        className="shrink grow basis-44"
       />
       <StepperField
         control={control}
