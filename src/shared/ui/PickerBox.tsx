@@ -30,6 +30,7 @@ export function PickerBox({
     >
       {leadingIcon ? <Icon icon={leadingIcon} color="primaryText" /> : null}
       <Text
+        variant="input"
         color={isPlaceholder ? 'mutedForeground' : 'foreground'}
         numberOfLines={1}
         className="flex-1"

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { joinClasses } from './joinClasses';
 import type { Option } from './option';
 import { Text } from './Text';
 import { SHADOWS } from './theme/shadows';
+
+const MAX_EQUAL_SEGMENT_COUNT = 3;
 
 export interface Segment<Value extends string> extends Option<Value> {
   /** A second line, such as a tier's total. */
@@ -25,6 +27,10 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  // More segments, or larger text, fit only when each is as wide as its label.
+  const hasEqualWidths =
+    options.length <= MAX_EQUAL_SEGMENT_COUNT && fontScale <= 1;
   return (
     <View
       role="radiogroup"
@@ -43,7 +49,10 @@ export function SegmentedControl<Value extends string>({
             }
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            className="min-h-11 shrink grow py-[3px] active:opacity-70"
+            className={joinClasses(
+              'min-h-11 shrink grow py-[3px] active:opacity-70',
+              hasEqualWidths && 'basis-0',
+            )}
           >
             <View
               className={joinClasses(

@@ -30,6 +30,7 @@ const VARIANTS = {
   title: { className: 'text-title tracking-[-0.6px]', weight: 'bold' },
   figure: { className: 'text-figure tracking-[-0.4px]', weight: 'bold' },
   heading: { className: 'text-heading', weight: 'semibold' },
+  input: { className: 'text-input', weight: 'regular' },
   body: { className: 'text-body', weight: 'regular' },
   label: { className: 'text-footnote', weight: 'semibold' },
   footnote: { className: 'text-footnote', weight: 'regular' },

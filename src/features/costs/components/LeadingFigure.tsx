@@ -28,7 +28,7 @@ export function LeadingFigure({
 }: LeadingFigureProps): ReactElement {
   const colors = COLORS[tone];
   return (
-    <View className="flex-row flex-wrap items-end justify-between gap-x-3 gap-y-1">
+    <View className="flex-row flex-wrap items-end gap-x-3 gap-y-1">
       <View accessible className="max-w-full">
         <Text variant="overline" color={colors.label}>
           {label}
@@ -44,7 +44,7 @@ export function LeadingFigure({
         </Text>
       </View>
       {aside ? (
-        <View accessible className="pb-0.5">
+        <View accessible className="ml-auto items-end pb-0.5">
           <Text variant="footnote" color={colors.label}>
             {aside.label}
           </Text>
