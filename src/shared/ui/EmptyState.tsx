@@ -43,7 +43,13 @@ export function EmptyState({
           {message}
         </Text>
       ) : null}
-      {action ? <Button className="mt-4" {...action} /> : null}
+      {action ? (
+        <Button
+          className="mt-4"
+          size={isCompact ? 'small' : undefined}
+          {...action}
+        />
+      ) : null}
       {children}
     </View>
   );

@@ -64,6 +64,7 @@ export function GuideScreen(): ReactElement {
         {guide.articles ? null : <GuideLoadState guide={guide} />}
         {guide.articles && sections.length === 0 ? (
           <EmptyState
+            size="compact"
             illustration="search"
             title="No matching articles"
             message="Try another word, or ask the assistant."

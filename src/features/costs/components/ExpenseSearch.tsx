@@ -73,7 +73,6 @@ export function ExpenseSearch({
             action={{
               label: 'Show all expenses',
               variant: 'secondary',
-              size: 'small',
               onPress: () => applyFilter(NO_FILTER),
             }}
           />

@@ -33,7 +33,7 @@ export function DefectSummary({ counts }: { counts: Counts }): ReactElement {
         <Text variant="figure" isTabular>
           {title}
         </Text>
-        <Text variant="label" isTabular>
+        <Text variant="footnote" color="mutedForeground">
           {`${counts.checked} of ${totalCount} checked`}
         </Text>
       </View>

@@ -1,4 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -51,6 +52,7 @@ export function NoProjectsState({
       message="Check your connection and try again. You can start a new project in the meantime."
       action={{
         label: 'Retry',
+        icon: RotateCw,
         isLoading: refresh.refreshing,
         onPress: refresh.onRefresh,
       }}

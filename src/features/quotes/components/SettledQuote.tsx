@@ -44,7 +44,6 @@ export function SettledQuote({
           ? {
               label: 'Add a refund',
               variant: 'secondary',
-              size: 'small',
               onPress: recordRefund,
             }
           : undefined

@@ -86,7 +86,7 @@ export function TaskEditor({
           control={control}
           name="name"
           label="Name"
-          placeholder="Fridge delivery"
+          placeholder="e.g. Fridge delivery"
           autoFocus={isNew}
         />
         {isHandover ? null : (

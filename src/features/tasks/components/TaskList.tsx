@@ -120,7 +120,6 @@ export function TaskList({
                 : {
                     label: 'Show all tasks',
                     variant: 'secondary',
-                    size: 'small',
                     onPress: () => onFilterChange('all'),
                   }
             }

@@ -1,3 +1,4 @@
+import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useCallback, useMemo } from 'react';
 
 import {
@@ -50,7 +51,11 @@ export function TimelineScreen({
             illustration="tasks"
             title="Nothing is scheduled"
             message="Add a task to start the timeline."
-            action={{ label: 'Add task', onPress: () => openTask() }}
+            action={{
+              label: 'Add task',
+              icon: Plus,
+              onPress: () => openTask(),
+            }}
           />
         </ScreenScroll>
       </Screen>
