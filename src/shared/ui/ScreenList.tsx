@@ -29,7 +29,7 @@ function Row<Item>({ item, index, renderItem }: RowProps<Item>): ReactElement {
   return renderItem({ item, index });
 }
 
-/** A row renders again when its item changes, not whenever the list does. */
+/** A row renders again when its item or `renderItem` changes, not whenever the list does. */
 const MemoisedRow = memo(Row) as typeof Row;
 
 /** The virtualised body of a `Screen`, with its gutter. */

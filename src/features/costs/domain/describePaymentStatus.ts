@@ -1,6 +1,6 @@
 import type { Expense } from '../../../shared/api/records';
 import { formatShortDate } from '../../../shared/domain/calendar/formatDate';
-import { isDueSoon } from '../../../shared/domain/payments/stages';
+import { getDueTone } from '../../../shared/ui/getDueTone';
 import type { Tone } from '../../../shared/ui/theme/tones';
 
 export interface PaymentStatus {
@@ -26,15 +26,10 @@ export function describePaymentStatus(
     };
   }
   const dateText = formatShortDate(dueDate, today);
-  if (dueDate < today) {
-    return {
-      label: `Unpaid since ${dateText}`,
-      tone: 'destructive',
-      actionLabel: 'Mark paid',
-    };
-  }
-  const label = dueDate === today ? 'Due today' : `Due ${dateText}`;
-  return isDueSoon(dueDate, today)
-    ? { label, tone: 'warning', actionLabel: 'Mark paid' }
-    : { label, tone: 'neutral' };
+  const tone = getDueTone(dueDate, today);
+  const dueLabel = dueDate === today ? 'Due today' : `Due ${dateText}`;
+  const label = dueDate < today ? `Unpaid since ${dateText}` : dueLabel;
+  return tone === 'neutral'
+    ? { label, tone }
+    : { label, tone, actionLabel: 'Mark paid' };
 }
