@@ -8,6 +8,15 @@ const LINE_ID_NAMESPACE = parseUuid('6f1c1d0e-8a54-4c53-9d0b-3b7a5e2f41c8');
 /** The fields of a benchmark that a saved line keeps a copy of. */
 export type BenchmarkCopy = Omit<Benchmark, 'id' | 'source'>;
 
+const UNEDITED_FIELDS = {
+  quantityOverride: null,
+  rateOverride: null,
+  isExcluded: false,
+  quantity: null,
+  unitRate: null,
+  amount: null,
+};
+
 export const LINE_DEFAULTS = {
   benchmarkId: null,
   propertyTypeId: null,
@@ -18,12 +27,7 @@ export const LINE_DEFAULTS = {
   rateBudget: 0,
   rateStandard: 0,
   ratePremium: 0,
-  quantityOverride: null,
-  rateOverride: null,
-  isExcluded: false,
-  quantity: null,
-  unitRate: null,
-  amount: null,
+  ...UNEDITED_FIELDS,
 } satisfies Partial<EstimateLine>;
 
 /** Deterministic, so that two offline devices create the same record. */
@@ -50,11 +54,11 @@ export function createBenchmarkLine(
   benchmark: Benchmark,
 ): EstimateLine {
   return {
-    ...LINE_DEFAULTS,
     id: getLineId(projectId, benchmark.id),
     projectId,
     benchmarkId: benchmark.id,
     ...copyBenchmark(benchmark),
+    ...UNEDITED_FIELDS,
   };
 }
 
