@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
-import { useWatch, type Control } from 'react-hook-form';
+import type { Control } from 'react-hook-form';
 
 import { ChangeImpactTable } from './ChangeImpactTable';
 import type { ChangeOrder } from '../../../shared/api/records';
 import { FieldFrame } from '../../../shared/ui/FieldFrame';
-import {
-  parseDeltas,
-  type ChangeOrderFormOutput,
-  type ChangeOrderFormValues,
+import type {
+  ChangeOrderFormOutput,
+  ChangeOrderFormValues,
 } from '../domain/changeOrderForm';
 import { useChangeImpact } from '../hooks/useChangeImpact';
+import { useTypedDeltas } from '../hooks/useTypedDeltas';
 
 interface ChangeOrderPreviewProps {
   projectId: string;
@@ -25,11 +25,7 @@ export function ChangeOrderPreview({
   control,
 }: ChangeOrderPreviewProps): ReactElement | null {
   const getImpact = useChangeImpact(projectId);
-  const [direction, cost, days] = useWatch({
-    control,
-    name: ['direction', 'cost', 'days'],
-  });
-  const deltas = parseDeltas({ direction, cost, days });
+  const deltas = useTypedDeltas(control);
   if (!deltas) {
     return null;
   }

@@ -1,16 +1,16 @@
 import Receipt from 'lucide-react-native/icons/receipt';
 import type { ReactElement } from 'react';
-import { useWatch, type Control } from 'react-hook-form';
+import type { Control } from 'react-hook-form';
 
 import type { ChangeOrder, Expense } from '../../../shared/api/records';
 import { getExpenseCents } from '../../../shared/domain/totals/expenseCents';
 import { EffectLine, getEffectDirection } from '../../../shared/ui/EffectLine';
-import {
-  parseDeltas,
-  type ChangeOrderFormOutput,
-  type ChangeOrderFormValues,
+import type {
+  ChangeOrderFormOutput,
+  ChangeOrderFormValues,
 } from '../domain/changeOrderForm';
 import { planLinkedExpense } from '../domain/planLinkedExpense';
+import { useTypedDeltas } from '../hooks/useTypedDeltas';
 
 interface LinkedExpenseEffectProps {
   order: ChangeOrder;
@@ -24,11 +24,7 @@ export function LinkedExpenseEffect({
   expense,
   control,
 }: LinkedExpenseEffectProps): ReactElement | null {
-  const [direction, cost, days] = useWatch({
-    control,
-    name: ['direction', 'cost', 'days'],
-  });
-  const deltas = parseDeltas({ direction, cost, days });
+  const deltas = useTypedDeltas(control);
   if (!deltas || deltas.costDelta === order.costDelta) {
     return null;
   }

@@ -1,6 +1,9 @@
 import type { WorkCategory } from '../../../shared/api/catalogue';
 import { sumCents } from '../../../shared/domain/money/cents';
-import type { ForecastInput } from '../../../shared/domain/totals/calculateForecast';
+import {
+  collectCountedIds,
+  type ForecastInput,
+} from '../../../shared/domain/totals/calculateForecast';
 import { getExpenseCents } from '../../../shared/domain/totals/expenseCents';
 
 export interface OutOfScopeSpend {
@@ -17,12 +20,7 @@ export function calculateOutOfScopeSpend(
   workCategories: readonly WorkCategory[],
 ): OutOfScopeSpend {
   const acceptedQuotes = quotes.filter(({ status }) => status === 'accepted');
-  const approvedOrders = changeOrders.filter(
-    ({ status }) => status === 'approved',
-  );
-  const countedRecordIds = new Set<string | null>(
-    [...acceptedQuotes, ...approvedOrders].map(({ id }) => id),
-  );
+  const countedRecordIds = collectCountedIds({ changeOrders, quotes });
   const countedCategoryIds = new Set([
     ...estimate.categories.map(({ categoryId }) => categoryId),
     ...acceptedQuotes.flatMap(({ items }) =>

@@ -9,8 +9,13 @@ export function useNameLookup(projectId: string): NameLookup {
   const vendorNames = new Map<string | null, string>(
     vendors.map(({ id, name }) => [id, name]),
   );
+  // A search looks up the category of every expense on each keystroke.
+  const categoryNames = new Map(
+    catalogue.workCategories.map(({ id, name }) => [id, name]),
+  );
   return {
-    getCategoryName: categoryId => getCategoryName(catalogue, categoryId),
+    getCategoryName: categoryId =>
+      categoryNames.get(categoryId) ?? getCategoryName(catalogue, categoryId),
     findVendorName: vendorId => vendorNames.get(vendorId),
   };
 }

@@ -1,10 +1,8 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 
 import type { TaskProgress } from '../../../shared/domain/schedule/taskProgress';
-import { Icon } from '../../../shared/ui/Icon';
-import { joinClasses } from '../../../shared/ui/joinClasses';
+import { CheckRing } from '../../../shared/ui/CheckRing';
 import type { ToggleDone } from '../hooks/useToggleDone';
 
 /** It takes the task's fields, not the task, so that a change of dates does not render it. */
@@ -30,16 +28,7 @@ export function DoneCheckbox({
       onPress={() => onToggle(taskId, { status, percentDone })}
       className="justify-center pl-2 pr-4 active:opacity-60"
     >
-      <View
-        className={joinClasses(
-          'h-7 w-7 items-center justify-center rounded-full border-2',
-          isDone ? 'border-success bg-success' : 'border-control',
-        )}
-      >
-        {isDone ? (
-          <Icon icon={Check} color="card" size={16} strokeWidth={3} />
-        ) : null}
-      </View>
+      <CheckRing variant={isDone ? 'filled' : 'empty'} />
     </Pressable>
   );
 }

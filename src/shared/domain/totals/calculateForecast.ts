@@ -33,6 +33,19 @@ export interface Forecast {
   totalCents: number;
 }
 
+/** The ids of the approved orders and accepted quotes. The forecast already counts an expense under one. */
+export function collectCountedIds({
+  changeOrders,
+  quotes,
+}: Pick<ForecastInput, 'changeOrders' | 'quotes'>): Set<string | null> {
+  return new Set(
+    [
+      ...changeOrders.filter(order => order.status === 'approved'),
+      ...quotes.filter(quote => quote.status === 'accepted'),
+    ].map(record => record.id),
+  );
+}
+
 export function calculateForecast({
   estimate,
   expenses,
@@ -59,10 +72,7 @@ export function calculateForecast({
     approvedOrders.map(order => toCents(order.costDelta)),
   );
 
-  // An expense under an approved order or an accepted quote is already in the sums above.
-  const countedIds = new Set<string | null>(
-    [...approvedOrders, ...acceptedQuotes].map(record => record.id),
-  );
+  const countedIds = collectCountedIds({ changeOrders, quotes });
   const purchasesCents = sumExpenseCents(
     expenses.filter(
       expense =>
